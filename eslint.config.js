@@ -1,0 +1,65 @@
+const { readdirSync } = require('node:fs');
+const { defineConfig } = require('eslint/config');
+const expo = require('eslint-config-expo/flat');
+
+const below = (target, from) => ({
+  target: `./src/${target}`,
+  from: from.map((layer) => `./src/${layer}`),
+  message: 'Imports run one way: app and routes → features → shared, native, infrastructure.',
+});
+
+const throughIndex = (feature) => ({
+  target: ['./src/app/**', './src/routes/**', `./src/features/!(${feature})/**`],
+  from: `./src/features/${feature}`,
+  except: ['./index.ts'],
+  message: 'A feature is reached only through its index.ts.',
+});
+
+const top = ['app', 'routes', 'features'];
+const lucideBarrel = { name: 'lucide-react-native', allowTypeImports: true, message: 'Import icons/NAME.' };
+
+module.exports = defineConfig([
+  expo,
+  { ignores: ['dist*/', 'android/', 'ios/', 'public/', '.expo/', '.cache/', 'test-results/'] },
+  { settings: { 'import/resolver': { typescript: true } } },
+  {
+    files: ['*.js', 'scripts/**', 'plugins/**', 'targets/**', 'e2e/**'],
+    languageOptions: { globals: { __dirname: 'readonly', Buffer: 'readonly' } },
+  },
+  { files: ['**/*.ts', '**/*.tsx'], rules: { '@typescript-eslint/no-explicit-any': 'error' } },
+  {
+    files: ['src/**'],
+    ignores: ['**/*.test.*', 'src/test/**'],
+    rules: {
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+      '@typescript-eslint/no-restricted-imports': ['error', { paths: [lucideBarrel] }],
+      'import/no-restricted-paths': [
+        'error',
+        {
+          zones: [
+            below('features', ['app', 'routes']),
+            ...['shared', 'native', 'infrastructure', 'theme', 'i18n'].map((layer) => below(layer, top)),
+            ...readdirSync(`${__dirname}/src/features`).map(throughIndex),
+          ],
+        },
+      ],
+    },
+  },
+  {
+    files: ['src/**/domain/**'],
+    ignores: ['**/*.test.*'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          patterns: [
+            {
+              regex: '^(react|expo|zustand|@tanstack/|@/infrastructure|@/shared/(ui|hooks))',
+              message: 'domain/ is pure TypeScript: no React, no device, no storage.',
+            },
+          ],
+        },
+      ],
+    },
+  },
+]);

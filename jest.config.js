@@ -1,0 +1,32 @@
+const expo = require('jest-expo/jest-preset');
+
+const common = {
+  moduleNameMapper: {
+    '^@/assets/(.*)$': '<rootDir>/assets/$1',
+    '^@/(.*)$': '<rootDir>/src/$1',
+    '^lucide-react-native/icons/(.*)$': '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+  },
+  roots: ['<rootDir>/src', '<rootDir>/scripts'],
+};
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      ...common,
+      displayName: 'logic',
+      testMatch: ['**/*.test.ts'],
+      testEnvironment: 'node',
+      transform: { '\\.[jt]sx?$': expo.transform['\\.[jt]sx?$'] },
+    },
+    {
+      ...common,
+      displayName: 'app',
+      testMatch: ['**/*.test.tsx'],
+      preset: 'jest-expo',
+      resolver: 'react-native-worklets/jest/resolver',
+      setupFiles: ['react-native-gesture-handler/jestSetup'],
+      setupFilesAfterEnv: ['<rootDir>/src/test/setup.ts'],
+    },
+  ],
+};

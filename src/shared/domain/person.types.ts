@@ -1,0 +1,36 @@
+export const SEXES = ['male', 'female'] as const;
+export type Sex = (typeof SEXES)[number];
+
+export const LANGUAGES = ['en', 'es', 'ko', 'fr', 'vi'] as const;
+export type Language = (typeof LANGUAGES)[number];
+
+export interface Body {
+  sex: Sex;
+  birthYear: number;
+  weightKg: number;
+  heightCm: number;
+  /** Hip joint to floor, standing. */
+  legLengthCm: number | null;
+}
+
+export interface Profile extends Body {
+  id: string;
+  hrMax: number | null;
+  hrRest: number | null;
+  language: Language;
+}
+
+export interface Athlete extends Body {
+  id: string;
+  alias: string;
+  /** Epoch ms, like every instant in the data model. */
+  createdAt: number;
+}
+
+export const PLANS = ['monthly', 'annual'] as const;
+export type Plan = (typeof PLANS)[number];
+
+export interface Entitlement {
+  plan: Plan;
+  premiumUntil: number;
+}
