@@ -1,3 +1,5 @@
+import type { PoseModel } from '@/shared/domain/kickTest.types';
+
 export const LANDMARK_COUNT = 33;
 /** x, y, z, visibility. */
 export const LANDMARK_STRIDE = 4;
@@ -14,3 +16,22 @@ export interface PoseFrame {
    */
   points: Float32Array | null;
 }
+
+export type CameraFacing = 'front' | 'back';
+
+/**
+ * While framing, the model may be swapped for a lighter one and the lock goes to the person nearest the centre.
+ * In a set or a rest, both are fixed.
+ */
+export type CameraPhase = 'framing' | 'set' | 'rest';
+
+/** `cameraBusy`: it would not start. `cameraLost`: it stopped while running. */
+export type CameraFault = 'denied' | 'noCamera' | 'cameraBusy' | 'cameraLost' | 'modelFailed';
+
+export type CameraStatus =
+  | { state: 'starting' }
+  /** `settled` turns true once the frame rate has been measured on a body, and the model chosen. */
+  | { state: 'running'; fps: number; model: PoseModel; settled: boolean }
+  | { state: CameraFault };
+
+export type CameraPermission = 'granted' | 'undetermined' | 'denied';

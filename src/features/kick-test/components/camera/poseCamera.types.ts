@@ -1,0 +1,14 @@
+import type { StyleProp, ViewStyle } from 'react-native';
+import type { CameraFacing, CameraPhase, CameraStatus, PoseFrame } from '../../domain/pose.types';
+
+export interface PoseCameraProps {
+  facing: CameraFacing;
+  phase: CameraPhase;
+  /** Called for every analysed frame, outside React's rendering. */
+  onPose: (frame: PoseFrame) => void;
+  /** Called on every change of state, and about once a second while running. */
+  onStatus: (status: CameraStatus) => void;
+  /** What a screen reader calls the picture. */
+  label: string;
+  style?: StyleProp<ViewStyle>;
+}
