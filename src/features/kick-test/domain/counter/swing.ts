@@ -1,0 +1,75 @@
+import type { Leg } from '@/shared/domain/kickTest.types';
+
+import { STANDING } from './anatomy';
+
+/** What the camera saw between one swing and the next. */
+export interface Pause {
+  /** Time for which both feet were plainly down. */
+  downMs: number;
+  /** The foot was lost, merged with the other, or moved faster than a foot can. */
+  broken: boolean;
+  /** The next swing began in mid-air. */
+  leapt: boolean;
+}
+
+/** A stretch of frames with a foot above the knee. Heights are in leg lengths. */
+export interface Swing {
+  start: number;
+  end: number;
+  frames: number;
+  topT: number;
+  top: number;
+  kneeAtTop: number;
+  /** Above zero the frames favour the left leg. */
+  leftVotes: number;
+  before: Pause;
+}
+
+/** A foot this near hip height has reached it, within the model's noise. */
+const HIP_HIGH = 0.96;
+/** Midway between the height that must count (the hip) and the one that must not (three quarters of it). */
+const COUNTING_HEIGHT = 0.875;
+/** In a kick the thigh is raised, which a heel flick lacks, and the shin does not hang, as in a knee raise. */
+const RAISED_KNEE = STANDING.knee + 0.12;
+const HANGING_SHIN = 0.65 * (STANDING.knee - STANDING.ankle);
+
+/** Two tops nearer than this would be over four kicks a second. */
+const SHORTEST_CYCLE_MS = 230;
+/** A leg cannot drop below the knee and come back faster than this. */
+const SHORTEST_RETURN_MS = 75;
+/** The longest that the model is forgiven for losing a raised foot. */
+export const LONGEST_DROPOUT_MS = 400;
+/** Feet seen down for this long did land. */
+export const LANDED_MS = 120;
+
+export const legOf = (swing: Swing): Leg => (swing.leftVotes > 0 ? 'left' : 'right');
+
+const isKickShaped = ({ top, kneeAtTop }: Swing) => kneeAtTop > RAISED_KNEE && kneeAtTop - top < HANGING_SHIN;
+
+export const counts = (swing: Swing): boolean =>
+  swing.frames > 1 && swing.top >= (isKickShaped(swing) ? COUNTING_HEIGHT : HIP_HIGH);
+
+export const isLowAttempt = (swing: Swing): boolean =>
+  swing.frames > 1 && !counts(swing) && isKickShaped(swing) && !swing.before.leapt;
+
+/** Whether `next` is the rest of `swing`, cut off from it by a fault of the model. */
+export function continues(swing: Swing, next: Swing): boolean {
+  const apartMs = next.start - swing.end;
+  const { downMs, broken, leapt } = next.before;
+  if (next.topT - swing.topT < SHORTEST_CYCLE_MS) return true;
+  if (downMs >= LANDED_MS || apartMs > LONGEST_DROPOUT_MS) return false;
+  if (legOf(swing) === legOf(next)) return broken || apartMs < SHORTEST_RETURN_MS;
+  return leapt && apartMs < SHORTEST_CYCLE_MS / 2;
+}
+
+export function joined(swing: Swing, next: Swing): Swing {
+  const higher = next.frames > 1 && next.top > swing.top ? next : swing;
+  return {
+    ...higher,
+    start: swing.start,
+    end: next.end,
+    frames: swing.frames + next.frames,
+    leftVotes: swing.leftVotes + next.leftVotes,
+    before: swing.before,
+  };
+}
