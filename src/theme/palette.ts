@@ -33,7 +33,8 @@ const light = {
   leftLeg: '#1763B8',
   rightLeg: '#A35A00',
 
-  // Drawn over the camera picture, so the same in both schemes.
+  // Drawn over other content or the camera picture, so the same in both schemes.
+  backdrop: 'rgba(20,20,23,0.6)',
   stage: '#000000',
   stageScrim: 'rgba(0,0,0,0.62)',
   onStage: '#FFFFFF',

@@ -1,0 +1,56 @@
+// Hermes has no Intl.PluralRules.
+import 'intl-pluralrules';
+
+import { createInstance } from 'i18next';
+import { initReactI18next, useTranslation } from 'react-i18next';
+
+import type { Language } from '@/shared/domain/person.types';
+
+import { createFormat, type Format } from './format';
+import en from './locales/en';
+import es from './locales/es';
+import fr from './locales/fr';
+import ko from './locales/ko';
+import vi from './locales/vi';
+
+export type { Format };
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: typeof en };
+  }
+}
+
+// Behind functions, so that the bundler evaluates a language only when it is used.
+const TEXT: Record<Language, () => object> = { en: () => en, es: () => es, ko: () => ko, fr: () => fr, vi: () => vi };
+
+export const i18n = createInstance();
+
+void i18n.use(initReactI18next).init({
+  lng: 'en',
+  fallbackLng: 'en',
+  resources: { en: { translation: en } },
+  initAsync: false,
+  // React and the PDF template escape what they show.
+  interpolation: { escapeValue: false },
+});
+
+export function showLanguage(language: Language): void {
+  if (i18n.language === language) return;
+  i18n.addResourceBundle(language, 'translation', TEXT[language]());
+  void i18n.changeLanguage(language);
+}
+
+const formats = new Map<string, Format>();
+
+export function formatFor(language: string): Format {
+  const format = formats.get(language) ?? createFormat(language, i18n.getFixedT(language));
+  formats.set(language, format);
+  return format;
+}
+
+export function useLanguage(): Language {
+  return useTranslation().i18n.language as Language;
+}
+
+export const useFormat = (): Format => formatFor(useLanguage());

@@ -1,0 +1,15 @@
+import club from './club';
+import common from './common';
+import data from './data';
+import devices from './devices';
+import history from './history';
+import kickTest from './kickTest';
+import pdf from './pdf';
+import premium from './premium';
+import profile from './profile';
+import readiness from './readiness';
+import report from './report';
+import settings from './settings';
+import workout from './workout';
+
+export default { common, profile, premium, history, club, settings, kickTest, workout, report, pdf, readiness, data, devices };

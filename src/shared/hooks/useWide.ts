@@ -1,0 +1,5 @@
+import { useWindowDimensions } from 'react-native';
+
+import { WIDE_FROM } from '@/theme/metrics';
+
+export const useWide = (): boolean => useWindowDimensions().width >= WIDE_FROM;

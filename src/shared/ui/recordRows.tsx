@@ -1,0 +1,64 @@
+import { router } from 'expo-router';
+import Zap from 'lucide-react-native/icons/zap';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useFormat } from '@/i18n';
+import type { KickTestSummary } from '@/shared/domain/kickTest.types';
+import type { SessionSummary } from '@/shared/domain/session.types';
+
+import { AppText } from './AppText';
+import { Row } from './Row';
+import { SESSION_ICONS } from './sessionIcons';
+
+const joined = (parts: unknown[]): string => parts.filter(Boolean).join(' · ');
+
+/** Opens the session's report. `dated` shows the day in place of the time, for a list that spans days. */
+export function SessionRow({ session, dated }: { session: SessionSummary; dated?: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const detail = joined([
+    dated ? format.day(session.day) : format.time(session),
+    format.duration((session.endedAt - session.startedAt) / 1000),
+    session.distanceM && `${format.number(session.distanceM / 1000, 2)} km`,
+    session.rounds && t('common.rounds', { count: session.rounds }),
+    `RPE ${session.rpe}`,
+  ]);
+  return (
+    <Row
+      icon={SESSION_ICONS[session.type]}
+      title={t(`common.sessionType.${session.type}`)}
+      detail={detail}
+      trailing={
+        <View style={styles.load}>
+          <AppText kind="button">{format.number(session.load)}</AppText>
+          <AppText kind="caption">{t('common.load')}</AppText>
+        </View>
+      }
+      onPress={() => router.push(`/session/${session.id}`)}
+    />
+  );
+}
+
+export function TestRow({ test, isBaseline }: { test: KickTestSummary; isBaseline?: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const detail = joined([
+    format.day(test.day, 'full'),
+    test.fatigueIndexPct !== null && t('common.fatigue', { value: format.percent(test.fatigueIndexPct, 1) }),
+    isBaseline && t('common.baseline'),
+    test.flagged && t('common.flagged'),
+  ]);
+  return (
+    <Row
+      icon={Zap}
+      tone={test.flagged ? 'fair' : 'info'}
+      title={joined([t('common.kickTest'), t('common.kicks', { count: test.totalKicks })])}
+      detail={detail}
+      onPress={() => router.push(`/result/${test.id}`)}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ load: { alignItems: 'flex-end' } });
