@@ -4,7 +4,8 @@ import subsetFont from 'subset-font';
 const from = 'node_modules/pretendard/dist';
 const to = 'assets/generated/fonts';
 
-const range = (first, last) => Array.from({ length: last - first + 1 }, (_, i) => String.fromCodePoint(first + i));
+const range = (first, last) =>
+  Array.from({ length: last - first + 1 }, (_, i) => String.fromCodePoint(first + i));
 // Latin with Vietnamese, punctuation, subscripts, arrows and mathematical signs.
 const LATIN = [...range(0x20, 0x36f), ...range(0x1e00, 0x1eff), ...range(0x2000, 0x22ff)].join('');
 

@@ -47,7 +47,10 @@ export function createFormat(locale: string, t: TFunction): Format {
     return formatter.format(instant);
   }
 
-  const fixed = (digits: number): Intl.NumberFormatOptions => ({ minimumFractionDigits: digits, maximumFractionDigits: digits });
+  const fixed = (digits: number): Intl.NumberFormatOptions => ({
+    minimumFractionDigits: digits,
+    maximumFractionDigits: digits,
+  });
   const isShownAsZero = (value: number, digits: number): boolean => Math.abs(value) < 0.5 / 10 ** digits;
 
   function number(value: number, digits = 0): string {
@@ -58,10 +61,13 @@ export function createFormat(locale: string, t: TFunction): Format {
   return {
     number,
     typed: (value) => formatNumber(value, 'typed', { maximumFractionDigits: 2, useGrouping: false }),
-    signed: (value, digits = 0) => (value > 0 && !isShownAsZero(value, digits) ? '+' : '') + number(value, digits),
-    percent: (value, digits = 0) => formatNumber(value / 100, `percent${digits}`, { ...fixed(digits), style: 'percent' }),
+    signed: (value, digits = 0) =>
+      (value > 0 && !isShownAsZero(value, digits) ? '+' : '') + number(value, digits),
+    percent: (value, digits = 0) =>
+      formatNumber(value / 100, `percent${digits}`, { ...fixed(digits), style: 'percent' }),
     day: (day, style = 'medium') => formatDate(Date.parse(day), style, DAY_STYLES[style]),
-    time: ({ startedAt, utcOffsetMin }) => formatDate(startedAt + utcOffsetMin * MINUTE_MS, 'time', { hour: 'numeric', minute: '2-digit' }),
+    time: ({ startedAt, utcOffsetMin }) =>
+      formatDate(startedAt + utcOffsetMin * MINUTE_MS, 'time', { hour: 'numeric', minute: '2-digit' }),
     duration(seconds) {
       if (Math.round(seconds) < 60) return t('common.duration.seconds', { s: Math.round(seconds) });
       const minutes = Math.round(seconds / 60);

@@ -22,7 +22,13 @@ declare module 'i18next' {
 }
 
 // Behind functions, so that the bundler evaluates a language only when it is used.
-const TEXT: Record<Language, () => object> = { en: () => en, es: () => es, ko: () => ko, fr: () => fr, vi: () => vi };
+const TEXT: Record<Language, () => object> = {
+  en: () => en,
+  es: () => es,
+  ko: () => ko,
+  fr: () => fr,
+  vi: () => vi,
+};
 
 export const i18n = createInstance();
 
@@ -39,6 +45,8 @@ export function showLanguage(language: Language): void {
   if (i18n.language === language) return;
   i18n.addResourceBundle(language, 'translation', TEXT[language]());
   void i18n.changeLanguage(language);
+  // A browser's screen reader takes its voice from the page.
+  globalThis.document?.documentElement.setAttribute('lang', language);
 }
 
 const formats = new Map<string, Format>();

@@ -19,7 +19,9 @@ const FILES: Record<string, number> = {
 
 /** Waits for the small Latin cuts. The browser fetches a whole font only when it meets other text. */
 export function loadFonts(): Promise<unknown> {
-  const faces = Object.entries(FILES).map(([name, file]) => new FontFace(name, `url(${Asset.fromModule(file).uri})`, { display: 'swap' }));
+  const faces = Object.entries(FILES).map(
+    ([name, file]) => new FontFace(name, `url(${Asset.fromModule(file).uri})`, { display: 'swap' }),
+  );
   faces.forEach((face) => document.fonts.add(face));
   return Promise.all(faces.filter((face) => face.family.includes('Latin')).map((face) => face.load()));
 }

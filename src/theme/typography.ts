@@ -3,7 +3,13 @@ import { StyleSheet } from 'react-native';
 import { font } from './fonts';
 
 export const typography = StyleSheet.create({
-  eyebrow: { fontFamily: font.heavy, fontSize: 12, lineHeight: 16, letterSpacing: 0.6, textTransform: 'uppercase' },
+  eyebrow: {
+    fontFamily: font.heavy,
+    fontSize: 12,
+    lineHeight: 16,
+    letterSpacing: 0.6,
+    textTransform: 'uppercase',
+  },
   title: { fontFamily: font.heavy, fontSize: 27, lineHeight: 34 },
   heading: { fontFamily: font.heavy, fontSize: 19, lineHeight: 26 },
   subtitle: { fontFamily: font.regular, fontSize: 15, lineHeight: 22 },

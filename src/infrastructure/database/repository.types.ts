@@ -92,7 +92,11 @@ export interface Repository {
      * Stores one sync. A null never erases a stored reading and `excluded` is kept, because a refused read
      * looks like an empty one. Stored workouts inside `replaceWorkouts` that are not in `workouts` are removed.
      */
-    merge(sync: { days: HealthDay[]; workouts: ImportedWorkout[]; replaceWorkouts?: DayRange }): Promise<void>;
+    merge(sync: {
+      days: HealthDay[];
+      workouts: ImportedWorkout[];
+      replaceWorkouts?: DayRange;
+    }): Promise<void>;
     setExcluded(workoutId: string, excluded: boolean): Promise<void>;
     pendingExports(): Promise<SessionSummary[]>;
     markExported(sessionId: string): Promise<void>;

@@ -5,7 +5,8 @@ const PREFIX = 'preference.';
 
 const useValues = create<Record<string, unknown>>(() => ({}));
 
-const ownKeys = async (): Promise<string[]> => (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(PREFIX));
+const ownKeys = async (): Promise<string[]> =>
+  (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(PREFIX));
 
 /** Runs once before the first screen, so that every later read is synchronous. */
 export async function loadPreferences(): Promise<void> {

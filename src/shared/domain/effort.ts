@@ -7,4 +7,5 @@ export const effortZone = (rpe: number): Zone => Math.min(5, Math.max(1, Math.ce
 
 export const effortColor = (rpe: number): `zone${Zone}` => `zone${effortZone(rpe)}`;
 
-export const effortKey = (rpe: number): `common.effort.${(typeof RPE_LEVELS)[number]}` => `common.effort.${RPE_LEVELS[rpe]}`;
+export const effortKey = (rpe: number): `common.effort.${(typeof RPE_LEVELS)[number]}` =>
+  `common.effort.${RPE_LEVELS[rpe]}`;

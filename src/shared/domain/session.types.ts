@@ -1,7 +1,14 @@
 import type { Dated } from './day';
 import type { HrSample, HrSource, Physiology, ZoneSeconds } from './heartRate.types';
 
-export const SESSION_TYPES = ['kyorugi', 'poomsae', 'kibon', 'strength', 'run_outdoor', 'run_treadmill'] as const;
+export const SESSION_TYPES = [
+  'kyorugi',
+  'poomsae',
+  'kibon',
+  'strength',
+  'run_outdoor',
+  'run_treadmill',
+] as const;
 export type SessionType = (typeof SESSION_TYPES)[number];
 
 export const LOAD_SOURCES = ['trimp', 'rpe'] as const;

@@ -1,23 +1,31 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useState, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
 import { dayOf, type DayKey } from '@/shared/domain/day';
 
-/** A value of the wall clock, read at each interval and on return to the foreground. It renders only on change. */
-export function useClockValue<T>(read: (now: number) => T, everyMs: number): T {
-  const [value, setValue] = useState(() => read(Date.now()));
-  useEffect(() => {
-    const update = (): void => setValue(read(Date.now()));
-    const timer = setInterval(update, everyMs);
-    const foreground = AppState.addEventListener('change', update);
+function createTicker(everyMs: number): (onTick: () => void) => () => void {
+  return (onTick) => {
+    const timer = setInterval(onTick, everyMs);
+    const foreground = AppState.addEventListener('change', onTick);
     return () => {
       clearInterval(timer);
       foreground.remove();
     };
-  }, [read, everyMs]);
-  return value;
+  };
 }
 
-export const useNow = (everyMs: number): number => useClockValue(Number, everyMs);
+const slowTicker = createTicker(10_000);
 
-export const useToday = (): DayKey => useClockValue(dayOf, 10_000);
+/** Something that the wall clock changes rarely, such as the day. It renders only when the answer changes. */
+export function useClockValue<T extends string | boolean>(read: (now: number) => T): T {
+  return useSyncExternalStore(slowTicker, () => read(Date.now()));
+}
+
+export const useToday = (): DayKey => useClockValue(dayOf);
+
+/** The wall clock, read at each interval and on return to the foreground. */
+export function useNow(everyMs: number): number {
+  const [now, setNow] = useState(Date.now);
+  useEffect(() => createTicker(everyMs)(() => setNow(Date.now())), [everyMs]);
+  return now;
+}

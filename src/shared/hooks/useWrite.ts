@@ -19,7 +19,12 @@ export function useWrite(): Writer {
     if (busy.current) return false;
     busy.current = true;
     setWriting(true);
-    const stored = await Promise.resolve().then(change).then(() => true, () => false);
+    const stored = await Promise.resolve()
+      .then(change)
+      .then(
+        () => true,
+        () => false,
+      );
     if (stored) void refreshStored();
     else showToast(t('common.writeFailed'), 'low');
     busy.current = false;

@@ -11,7 +11,11 @@ interface Props extends TextProps {
   centered?: boolean;
 }
 
-const COLOR_OF: Partial<Record<TextKind, ColorName>> = { eyebrow: 'accent', subtitle: 'secondary', caption: 'secondary' };
+const COLOR_OF: Partial<Record<TextKind, ColorName>> = {
+  eyebrow: 'accent',
+  subtitle: 'secondary',
+  caption: 'secondary',
+};
 // Figures are already large, and would leave their box at the biggest system text sizes.
 const SCALE_CAP: Partial<Record<TextKind, number>> = { display: 1, figure: 1.4, title: 1.5 };
 const HEADING_LEVEL: Partial<Record<TextKind, number>> = { title: 1, heading: 2 };
@@ -24,7 +28,12 @@ export function AppText({ kind = 'body', color, centered, style, ...props }: Pro
       {...(level && { role: 'heading', 'aria-level': level })}
       maxFontSizeMultiplier={SCALE_CAP[kind] ?? 2}
       lineBreakStrategyIOS="hangul-word"
-      style={[typography[kind], { color: palette[color ?? COLOR_OF[kind] ?? 'ink'] }, centered && { textAlign: 'center' }, style]}
+      style={[
+        typography[kind],
+        { color: palette[color ?? COLOR_OF[kind] ?? 'ink'] },
+        centered && { textAlign: 'center' },
+        style,
+      ]}
       {...props}
     />
   );

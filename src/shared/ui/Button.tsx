@@ -29,7 +29,15 @@ interface Props {
   style?: StyleProp<ViewStyle>;
 }
 
-export function Button({ label, onPress, kind = 'primary', icon, busy, disabled, style }: Props): ReactElement {
+export function Button({
+  label,
+  onPress,
+  kind = 'primary',
+  icon,
+  busy,
+  disabled,
+  style,
+}: Props): ReactElement {
   const palette = usePalette();
   const { text, ground, border } = LOOK[kind];
   return (
@@ -38,9 +46,18 @@ export function Button({ label, onPress, kind = 'primary', icon, busy, disabled,
       aria-busy={busy}
       disabled={disabled}
       onPress={() => busy || onPress()}
-      style={[styles.button, ground && border && [styles.boxed, { backgroundColor: palette[ground], borderColor: palette[border] }], style]}
+      style={[
+        styles.button,
+        ground &&
+          border && [styles.boxed, { backgroundColor: palette[ground], borderColor: palette[border] }],
+        style,
+      ]}
     >
-      {busy ? <ActivityIndicator aria-hidden color={palette[text]} /> : icon && <Icon icon={icon} color={text} size={20} />}
+      {busy ? (
+        <ActivityIndicator aria-hidden color={palette[text]} />
+      ) : (
+        icon && <Icon icon={icon} color={text} size={20} />
+      )}
       <AppText kind="button" color={text} centered style={styles.label}>
         {label}
       </AppText>
@@ -48,7 +65,13 @@ export function Button({ label, onPress, kind = 'primary', icon, busy, disabled,
   );
 }
 
-export function IconButton({ icon, label, onPress, color, disabled }: Pick<Props, 'label' | 'onPress' | 'disabled'> & { icon: LucideIcon; color?: ColorName }): ReactElement {
+export function IconButton({
+  icon,
+  label,
+  onPress,
+  color,
+  disabled,
+}: Pick<Props, 'label' | 'onPress' | 'disabled'> & { icon: LucideIcon; color?: ColorName }): ReactElement {
   return (
     <Tappable aria-label={label} disabled={disabled} onPress={() => onPress()} style={styles.iconButton}>
       <Icon icon={icon} color={color} size={24} />
@@ -57,7 +80,14 @@ export function IconButton({ icon, label, onPress, color, disabled }: Pick<Props
 }
 
 const styles = StyleSheet.create({
-  button: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: space.sm, paddingHorizontal: space.md, paddingVertical: space.sm },
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+  },
   boxed: { minHeight: size.button, borderRadius: radius.control, borderWidth: 1 },
   label: { flexShrink: 1 },
   iconButton: { alignItems: 'center', justifyContent: 'center' },

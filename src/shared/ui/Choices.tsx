@@ -18,7 +18,13 @@ export interface ChoicesProps<T> {
 }
 
 /** One of a few short options. */
-export function Choices<T extends string | number>({ label, options, value, onChange, scroll }: ChoicesProps<T>): ReactElement {
+export function Choices<T extends string | number>({
+  label,
+  options,
+  value,
+  onChange,
+  scroll,
+}: ChoicesProps<T>): ReactElement {
   const palette = usePalette();
   const group = (
     <View role="radiogroup" aria-label={label} style={[styles.group, !scroll && styles.wrap]}>
@@ -30,7 +36,14 @@ export function Choices<T extends string | number>({ label, options, value, onCh
             role="radio"
             aria-checked={selected}
             onPress={() => onChange(option.value)}
-            style={[styles.option, { backgroundColor: selected ? palette.selected : palette.surface, borderColor: selected ? palette.accent : palette.inputBorder }, selected && styles.selected]}
+            style={[
+              styles.option,
+              {
+                backgroundColor: selected ? palette.selected : palette.surface,
+                borderColor: selected ? palette.accent : palette.inputBorder,
+              },
+              selected && styles.selected,
+            ]}
           >
             <AppText kind="label" color={selected ? 'accent' : 'ink'} centered>
               {option.label}
@@ -42,7 +55,12 @@ export function Choices<T extends string | number>({ label, options, value, onCh
   );
   if (!scroll) return group;
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled" style={styles.scroller}>
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scroller}
+    >
       {group}
     </ScrollView>
   );
@@ -52,6 +70,13 @@ const styles = StyleSheet.create({
   group: { flexDirection: 'row', gap: space.sm },
   wrap: { flexWrap: 'wrap' },
   scroller: { flexGrow: 0, flexShrink: 0 },
-  option: { flexGrow: 1, maxWidth: '100%', justifyContent: 'center', paddingHorizontal: 13, borderWidth: 1, borderRadius: radius.control },
+  option: {
+    flexGrow: 1,
+    maxWidth: '100%',
+    justifyContent: 'center',
+    paddingHorizontal: 13,
+    borderWidth: 1,
+    borderRadius: radius.control,
+  },
   selected: { borderWidth: 2, paddingHorizontal: 12 },
 });

@@ -9,7 +9,17 @@ import { IconTile } from './Icon';
 import { Card, VStack } from './layout';
 
 /** Says why nothing is here. `children` are the buttons that change that. */
-export function EmptyState({ icon, title, message, children }: { icon: LucideIcon; title: string; message: string; children?: ReactNode }): ReactElement {
+export function EmptyState({
+  icon,
+  title,
+  message,
+  children,
+}: {
+  icon: LucideIcon;
+  title: string;
+  message: string;
+  children?: ReactNode;
+}): ReactElement {
   return (
     <Card style={styles.card}>
       <IconTile icon={icon} />

@@ -6,7 +6,15 @@ import { radius, size as sizes } from '@/theme/metrics';
 import type { ColorName, Tone } from '@/theme/palette';
 import { usePalette } from '@/theme/usePalette';
 
-export function Icon({ icon: Glyph, color = 'ink', size = sizes.icon }: { icon: LucideIcon; color?: ColorName; size?: number }): ReactElement {
+export function Icon({
+  icon: Glyph,
+  color = 'ink',
+  size = sizes.icon,
+}: {
+  icon: LucideIcon;
+  color?: ColorName;
+  size?: number;
+}): ReactElement {
   const palette = usePalette();
   return (
     <View aria-hidden>
@@ -16,7 +24,13 @@ export function Icon({ icon: Glyph, color = 'ink', size = sizes.icon }: { icon: 
 }
 
 /** An icon on a tinted square, as it leads a row or a sheet. */
-export function IconTile({ icon, tone = 'accent' }: { icon: LucideIcon; tone?: Tone | 'accent' }): ReactElement {
+export function IconTile({
+  icon,
+  tone = 'accent',
+}: {
+  icon: LucideIcon;
+  tone?: Tone | 'accent';
+}): ReactElement {
   const palette = usePalette();
   return (
     <View style={[styles.tile, { backgroundColor: palette[`${tone}Tint`] }]}>
@@ -26,5 +40,11 @@ export function IconTile({ icon, tone = 'accent' }: { icon: LucideIcon; tone?: T
 }
 
 const styles = StyleSheet.create({
-  tile: { width: sizes.touch, height: sizes.touch, borderRadius: radius.card, alignItems: 'center', justifyContent: 'center' },
+  tile: {
+    width: sizes.touch,
+    height: sizes.touch,
+    borderRadius: radius.card,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 });

@@ -27,12 +27,18 @@ export function Loaded<T>({ query, children }: Props<T>): ReactNode {
       </Notice>
     );
   }
-  if (query.data === undefined) return <ActivityIndicator aria-label={t('common.loading')} color={palette.accent} style={styles.spinner} />;
+  if (query.data === undefined)
+    return (
+      <ActivityIndicator aria-label={t('common.loading')} color={palette.accent} style={styles.spinner} />
+    );
   return children(query.data);
 }
 
 /** For a screen about one record: `children` draws the whole screen once the record is there. */
-export function LoadedRecord<T>({ query, children }: Pick<Props<T | null>, 'query'> & Pick<Props<T>, 'children'>): ReactNode {
+export function LoadedRecord<T>({
+  query,
+  children,
+}: Pick<Props<T | null>, 'query'> & Pick<Props<T>, 'children'>): ReactNode {
   const { t } = useTranslation();
   if (query.data) return children(query.data);
   if (query.data === null) return <MissingScreen />;

@@ -35,7 +35,12 @@ export function RecordActions({ notes, saveNotes, ...deletion }: NotesProps & De
     <>
       <Card title={t('common.notes')}>
         {notes ? <AppText selectable>{notes}</AppText> : null}
-        <Button kind="secondary" icon={Pencil} label={t(notes ? 'common.editNotes' : 'common.addNotes')} onPress={() => setEditing(true)} />
+        <Button
+          kind="secondary"
+          icon={Pencil}
+          label={t(notes ? 'common.editNotes' : 'common.addNotes')}
+          onPress={() => setEditing(true)}
+        />
       </Card>
       {editing && <NotesSheet notes={notes} saveNotes={saveNotes} onClose={() => setEditing(false)} />}
       <DeleteButton {...deletion} />
@@ -58,7 +63,15 @@ export function DeleteButton({ deleteText: { label, title, message }, remove }: 
   return (
     <>
       <Button kind="quiet" icon={Trash} label={label} onPress={() => setAsking(true)} />
-      <ConfirmSheet visible={asking} title={title} message={message} confirmLabel={t('common.delete')} busy={writing} onConfirm={confirm} onCancel={() => setAsking(false)} />
+      <ConfirmSheet
+        visible={asking}
+        title={title}
+        message={message}
+        confirmLabel={t('common.delete')}
+        busy={writing}
+        onConfirm={confirm}
+        onCancel={() => setAsking(false)}
+      />
     </>
   );
 }
@@ -86,7 +99,15 @@ function NotesSheet({ notes, saveNotes, onClose }: NotesProps & { onClose(): voi
         </>
       }
     >
-      <FormText control={control} name="notes" label={t('common.notes')} max={TEXT_LIMITS.notes} optional multiline autoFocus />
+      <FormText
+        control={control}
+        name="notes"
+        label={t('common.notes')}
+        max={TEXT_LIMITS.notes}
+        optional
+        multiline
+        autoFocus
+      />
       <UnsavedSheet guard={{ asking, stay: () => setAsking(false), leave: onClose }} />
     </Sheet>
   );

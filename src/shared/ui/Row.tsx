@@ -29,9 +29,25 @@ interface Props {
   checkbox?: boolean;
 }
 
-export function Row({ title, detail, icon, tone, trailing, onPress, disabled, selected, checkbox }: Props): ReactElement {
+export function Row({
+  title,
+  detail,
+  icon,
+  tone,
+  trailing,
+  onPress,
+  disabled,
+  selected,
+  checkbox,
+}: Props): ReactElement {
   const palette = usePalette();
-  const box = [styles.row, { backgroundColor: selected ? palette.selected : palette.surface, borderColor: selected ? palette.accent : palette.hairline }];
+  const box = [
+    styles.row,
+    {
+      backgroundColor: selected ? palette.selected : palette.surface,
+      borderColor: selected ? palette.accent : palette.hairline,
+    },
+  ];
   const content = (
     <>
       {icon && <IconTile icon={icon} tone={tone} />}
@@ -47,14 +63,32 @@ export function Row({ title, detail, icon, tone, trailing, onPress, disabled, se
   const isChoice = selected !== undefined;
   const marks = checkbox ? [Square, SquareCheck] : [Circle, CircleCheck];
   return (
-    <Tappable role={isChoice ? (checkbox ? 'checkbox' : 'radio') : 'button'} aria-checked={selected} disabled={disabled} onPress={() => onPress()} style={box}>
+    <Tappable
+      role={isChoice ? (checkbox ? 'checkbox' : 'radio') : 'button'}
+      aria-checked={selected}
+      disabled={disabled}
+      onPress={() => onPress()}
+      style={box}
+    >
       {content}
-      <Icon icon={isChoice ? marks[Number(selected)] : ChevronRight} color={selected ? 'accent' : 'secondary'} size={20} />
+      <Icon
+        icon={isChoice ? marks[Number(selected)] : ChevronRight}
+        color={selected ? 'accent' : 'secondary'}
+        size={20}
+      />
     </Tappable>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: 56, flexDirection: 'row', alignItems: 'center', gap: space.sm + space.xs, padding: space.sm + space.xs, borderWidth: 1, borderRadius: radius.card },
+  row: {
+    minHeight: 56,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm + space.xs,
+    padding: space.sm + space.xs,
+    borderWidth: 1,
+    borderRadius: radius.card,
+  },
   text: { flex: 1, gap: space.hair },
 });

@@ -2,7 +2,7 @@ import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
+import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 
 import { maxWidth, space } from '@/theme/metrics';
 import { usePalette } from '@/theme/usePalette';
@@ -27,7 +27,17 @@ interface Props {
   children?: ReactNode;
 }
 
-export function Screen({ title, eyebrow, subtitle, back, action, footer, width = 'content', scroll = true, children }: Props): ReactElement {
+export function Screen({
+  title,
+  eyebrow,
+  subtitle,
+  back,
+  action,
+  footer,
+  width = 'content',
+  scroll = true,
+  children,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
   const column = [styles.column, { maxWidth: maxWidth[width] + 2 * space.md }];
@@ -46,28 +56,35 @@ export function Screen({ title, eyebrow, subtitle, back, action, footer, width =
     </>
   );
 
+  // With its own provider, a screen above a tab bar or under a banner is not inset a second time.
   return (
-    <SafeAreaView role="main" style={[styles.fill, { backgroundColor: palette.ground }]}>
-      <KeyboardAvoidingView style={styles.fill} behavior={Platform.OS === 'web' ? undefined : 'padding'}>
-        {back && (
-          <View style={[column, styles.bar]}>
-            <IconButton icon={ArrowLeft} label={t('common.back')} onPress={back === true ? goBack : back} />
-          </View>
-        )}
-        {scroll ? (
-          <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={[column, styles.content, styles.scrolled, !back && styles.top]}>
-            {content}
-          </ScrollView>
-        ) : (
-          <View style={[column, styles.content, styles.fill, !back && styles.top]}>{content}</View>
-        )}
-        {footer && (
-          <View style={[styles.footer, { borderColor: palette.hairline }]}>
-            <View style={[styles.column, styles.actions]}>{footer}</View>
-          </View>
-        )}
-      </KeyboardAvoidingView>
-    </SafeAreaView>
+    <SafeAreaProvider>
+      <SafeAreaView role="main" style={[styles.fill, { backgroundColor: palette.ground }]}>
+        <KeyboardAvoidingView style={styles.fill} behavior={Platform.OS === 'web' ? undefined : 'padding'}>
+          {back && (
+            <View style={[column, styles.bar]}>
+              <IconButton icon={ArrowLeft} label={t('common.back')} onPress={back === true ? goBack : back} />
+            </View>
+          )}
+          {scroll ? (
+            <ScrollView
+              tabIndex={0}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={[column, styles.content, styles.scrolled, !back && styles.top]}
+            >
+              {content}
+            </ScrollView>
+          ) : (
+            <View style={[column, styles.content, styles.fill, !back && styles.top]}>{content}</View>
+          )}
+          {footer && (
+            <View style={[styles.footer, { borderColor: palette.hairline }]}>
+              <View style={[styles.column, styles.actions]}>{footer}</View>
+            </View>
+          )}
+        </KeyboardAvoidingView>
+      </SafeAreaView>
+    </SafeAreaProvider>
   );
 }
 

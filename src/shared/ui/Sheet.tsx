@@ -32,7 +32,15 @@ interface Props {
  * At the bottom of a phone and centred on a tablet. iOS cannot show two sibling modals, so a sheet that opens
  * over another must be among that one's children.
  */
-export function Sheet({ visible, title, message, icon, onClose, footer, children }: Props): ReactElement | null {
+export function Sheet({
+  visible,
+  title,
+  message,
+  icon,
+  onClose,
+  footer,
+  children,
+}: Props): ReactElement | null {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const wide = useWide();
@@ -50,11 +58,30 @@ export function Sheet({ visible, title, message, icon, onClose, footer, children
       statusBarTranslucent
       supportedOrientations={['portrait', 'landscape']}
       onBackButtonPress={onClose}
-      customBackdrop={<View onStartShouldSetResponder={() => true} onResponderRelease={onClose} style={[styles.fill, { backgroundColor: palette.backdrop }]} />}
+      customBackdrop={
+        <View
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={onClose}
+          style={[styles.fill, { backgroundColor: palette.backdrop }]}
+        />
+      }
       style={styles.modal}
     >
-      <KeyboardAvoidingView behavior={Platform.OS === 'web' ? undefined : 'padding'} style={[styles.place, wide && styles.centered]}>
-        <View style={[styles.sheet, { backgroundColor: palette.surface, borderColor: palette.hairline, marginTop: insets.top + space.sm, marginBottom: insets.bottom + space.sm }]}>
+      <KeyboardAvoidingView
+        behavior={Platform.OS === 'web' ? undefined : 'padding'}
+        style={[styles.place, wide && styles.centered]}
+      >
+        <View
+          style={[
+            styles.sheet,
+            {
+              backgroundColor: palette.surface,
+              borderColor: palette.hairline,
+              marginTop: insets.top + space.sm,
+              marginBottom: insets.bottom + space.sm,
+            },
+          ]}
+        >
           <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
             {icon && <IconTile icon={icon} />}
             <VStack gap="xs">
@@ -80,7 +107,14 @@ interface ConfirmProps extends Pick<Props, 'visible' | 'title' | 'message'> {
 }
 
 /** Asks before something that cannot be undone. */
-export function ConfirmSheet({ confirmLabel, cancelLabel, onConfirm, onCancel, busy, ...sheet }: ConfirmProps): ReactElement {
+export function ConfirmSheet({
+  confirmLabel,
+  cancelLabel,
+  onConfirm,
+  onCancel,
+  busy,
+  ...sheet
+}: ConfirmProps): ReactElement {
   const { t } = useTranslation();
   return (
     <Sheet
@@ -100,9 +134,21 @@ export function ConfirmSheet({ confirmLabel, cancelLabel, onConfirm, onCancel, b
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   modal: { margin: 0 },
-  place: { flex: 1, justifyContent: 'flex-end', alignItems: 'center', paddingHorizontal: space.sm, pointerEvents: 'box-none' },
+  place: {
+    flex: 1,
+    justifyContent: 'flex-end',
+    alignItems: 'center',
+    paddingHorizontal: space.sm,
+    pointerEvents: 'box-none',
+  },
   centered: { justifyContent: 'center' },
-  sheet: { width: '100%', maxWidth: maxWidth.sheet, flexShrink: 1, borderWidth: 1, borderRadius: radius.card },
+  sheet: {
+    width: '100%',
+    maxWidth: maxWidth.sheet,
+    flexShrink: 1,
+    borderWidth: 1,
+    borderRadius: radius.card,
+  },
   content: { padding: space.md + space.xs, gap: space.md },
   footer: { padding: space.md + space.xs, paddingTop: space.xs, gap: space.sm },
 });

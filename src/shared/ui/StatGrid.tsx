@@ -21,7 +21,13 @@ export function StatGrid({ stats, columns = 2 }: { stats: readonly Stat[]; colum
   return (
     <View style={styles.grid}>
       {stats.map(({ label, value, unit, note, color }) => (
-        <View key={label} accessible role="group" aria-label={`${label}: ${[value ?? t('common.noData'), value && unit, note].filter(Boolean).join(' ')}`} style={[styles.stat, { width: `${100 / columns}%` }]}>
+        <View
+          key={label}
+          accessible
+          role="group"
+          aria-label={`${label}: ${[value ?? t('common.noData'), value && unit, note].filter(Boolean).join(' ')}`}
+          style={[styles.stat, { width: `${100 / columns}%` }]}
+        >
           <AppText kind="caption">{label}</AppText>
           {value === null ? (
             <AppText kind="label" color="secondary" style={styles.missing}>

@@ -4,7 +4,11 @@ import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewSt
 import { size } from '@/theme/metrics';
 
 /** The base of every control: a button by default, 48 px at least, and dimmed while pressed. */
-export function Tappable({ style, disabled, ...props }: Omit<PressableProps, 'style'> & { style?: StyleProp<ViewStyle> }): ReactElement {
+export function Tappable({
+  style,
+  disabled,
+  ...props
+}: Omit<PressableProps, 'style'> & { style?: StyleProp<ViewStyle> }): ReactElement {
   return (
     <Pressable
       role="button"

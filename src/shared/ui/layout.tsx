@@ -17,10 +17,19 @@ export function HStack({ gap = 'sm', wrap, style, ...props }: Spaced & { wrap?: 
   return <View style={[styles.row, wrap && styles.wrap, { gap: space[gap] }, style]} {...props} />;
 }
 
-export function Card({ title, action, style, children, ...props }: ViewProps & { title?: string; action?: ReactNode }): ReactElement {
+export function Card({
+  title,
+  action,
+  style,
+  children,
+  ...props
+}: ViewProps & { title?: string; action?: ReactNode }): ReactElement {
   const palette = usePalette();
   return (
-    <View style={[styles.card, { backgroundColor: palette.surface, borderColor: palette.hairline }, style]} {...props}>
+    <View
+      style={[styles.card, { backgroundColor: palette.surface, borderColor: palette.hairline }, style]}
+      {...props}
+    >
       {title ? <Heading title={title} action={action} /> : null}
       {children}
     </View>
@@ -28,7 +37,15 @@ export function Card({ title, action, style, children, ...props }: ViewProps & {
 }
 
 /** A heading over rows or cards, with no box of its own. */
-export function Section({ title, action, children }: { title: string; action?: ReactNode; children: ReactNode }): ReactElement {
+export function Section({
+  title,
+  action,
+  children,
+}: {
+  title: string;
+  action?: ReactNode;
+  children: ReactNode;
+}): ReactElement {
   return (
     <VStack gap="sm" style={styles.section}>
       <Heading title={title} action={action} />

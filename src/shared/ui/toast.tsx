@@ -9,7 +9,12 @@ import type { Tone } from '@/theme/palette';
 import { Notice } from './Notice';
 
 export function showToast(message: string, tone: Tone = 'good'): void {
-  Toast.show({ type: 'notice', text1: message, props: { tone }, visibilityTime: tone === 'good' ? 2500 : 6000 });
+  Toast.show({
+    type: 'notice',
+    text1: message,
+    props: { tone },
+    visibilityTime: tone === 'good' ? 2500 : 6000,
+  });
   AccessibilityInfo.announceForAccessibility(message);
 }
 
@@ -28,4 +33,6 @@ export function ToastHost(): ReactElement {
   return <Toast config={config} topOffset={insets.top + space.sm} />;
 }
 
-const styles = StyleSheet.create({ toast: { width: '100%', maxWidth: maxWidth.form, paddingHorizontal: space.md } });
+const styles = StyleSheet.create({
+  toast: { width: '100%', maxWidth: maxWidth.form, paddingHorizontal: space.md },
+});

@@ -61,7 +61,11 @@ export default {
     outOfRange: '{{field}} must be from {{min}} to {{max}}.',
     tooLong: '{{field}} can have up to {{max}} characters. This has {{length}}.',
   },
-  unsaved: { title: 'Discard changes?', message: 'What you entered has not been saved.', stay: 'Keep editing' },
+  unsaved: {
+    title: 'Discard changes?',
+    message: 'What you entered has not been saved.',
+    stay: 'Keep editing',
+  },
   writeFailed: 'Could not save. Nothing was lost. Check that the device has free space, then try again.',
   readFailed: 'This could not be read from the device.',
   missing: { title: 'Nothing here', message: 'It was deleted, or the link is wrong.' },

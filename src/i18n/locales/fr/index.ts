@@ -12,4 +12,18 @@ import report from './report';
 import settings from './settings';
 import workout from './workout';
 
-export default { common, profile, premium, history, club, settings, kickTest, workout, report, pdf, readiness, data, devices };
+export default {
+  common,
+  profile,
+  premium,
+  history,
+  club,
+  settings,
+  kickTest,
+  workout,
+  report,
+  pdf,
+  readiness,
+  data,
+  devices,
+};

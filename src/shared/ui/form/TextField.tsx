@@ -16,7 +16,13 @@ export interface FieldText {
 }
 
 /** The label above an input, and its error or hint below. */
-export function Field({ label, hint, optional, error, children }: FieldText & { error?: string; children: ReactNode }): ReactElement {
+export function Field({
+  label,
+  hint,
+  optional,
+  error,
+  children,
+}: FieldText & { error?: string; children: ReactNode }): ReactElement {
   const { t } = useTranslation();
   useEffect(() => {
     if (error) AccessibilityInfo.announceForAccessibility(error);
@@ -45,7 +51,15 @@ export interface TextFieldProps extends FieldText, Omit<TextInputProps, 'style'>
   ref?: Ref<TextInput>;
 }
 
-export function TextField({ label, hint, optional, unit, error, onBlur, ...input }: TextFieldProps): ReactElement {
+export function TextField({
+  label,
+  hint,
+  optional,
+  unit,
+  error,
+  onBlur,
+  ...input
+}: TextFieldProps): ReactElement {
   const palette = usePalette();
   const [focused, setFocused] = useState(false);
   const borderColor = error ? palette.low : focused ? palette.ink : palette.inputBorder;
@@ -78,7 +92,16 @@ export function TextField({ label, hint, optional, unit, error, onBlur, ...input
 
 const styles = StyleSheet.create({
   shell: { flexDirection: 'row', alignItems: 'center', borderWidth: 1, borderRadius: radius.control },
-  input: { flex: 1, minWidth: 0, minHeight: size.button - 2, paddingHorizontal: space.sm + space.xs, fontFamily: font.regular, fontSize: 16, outlineWidth: 0, outlineStyle: 'solid' },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: size.button - 2,
+    paddingHorizontal: space.sm + space.xs,
+    fontFamily: font.regular,
+    fontSize: 16,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
   multiline: { minHeight: 88, paddingVertical: space.sm + space.xs, textAlignVertical: 'top' },
   unit: { paddingRight: space.sm + space.xs },
 });

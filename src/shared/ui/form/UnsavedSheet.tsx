@@ -6,7 +6,11 @@ import type { LeaveGuard } from '@/shared/hooks/useLeaveGuard';
 import { ConfirmSheet } from '../Sheet';
 
 /** The question that a form asks before typed text is lost. */
-export function UnsavedSheet({ guard }: { guard: Pick<LeaveGuard, 'asking' | 'stay' | 'leave'> }): ReactElement {
+export function UnsavedSheet({
+  guard,
+}: {
+  guard: Pick<LeaveGuard, 'asking' | 'stay' | 'leave'>;
+}): ReactElement {
   const { t } = useTranslation();
   return (
     <ConfirmSheet

@@ -21,17 +21,37 @@ interface Bound<Form extends FieldValues> {
 type InputProps<Form extends FieldValues> = Bound<Form> & Omit<TextFieldProps, 'value' | 'error' | 'ref'>;
 
 /** `check` gets text that is not empty, and returns a message or nothing. */
-export function FormInput<Form extends FieldValues>({ control, name, check, ...props }: InputProps<Form> & { check(text: string, form: Form): string | undefined }): ReactElement {
+export function FormInput<Form extends FieldValues>({
+  control,
+  name,
+  check,
+  ...props
+}: InputProps<Form> & { check(text: string, form: Form): string | undefined }): ReactElement {
   const { t } = useTranslation();
   const validate = (text: string, form: Form): string | undefined => {
     if (text.trim()) return check(text, form);
     return props.optional ? undefined : t('common.field.required', { field: props.label });
   };
-  const { field: { ref, value, onChange, onBlur }, fieldState: { error } } = useController({ control, name, rules: { validate } });
-  return <TextField {...props} ref={ref} value={value} onChangeText={onChange} onBlur={onBlur} error={error?.message} />;
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState: { error },
+  } = useController({ control, name, rules: { validate } });
+  return (
+    <TextField
+      {...props}
+      ref={ref}
+      value={value}
+      onChangeText={onChange}
+      onBlur={onBlur}
+      error={error?.message}
+    />
+  );
 }
 
-export function FormText<Form extends FieldValues>({ max, ...props }: InputProps<Form> & { max: number }): ReactElement {
+export function FormText<Form extends FieldValues>({
+  max,
+  ...props
+}: InputProps<Form> & { max: number }): ReactElement {
   const { t } = useTranslation();
   const check = (text: string): string | undefined => {
     const { length } = [...(cleanText(text) ?? '')];
@@ -41,7 +61,14 @@ export function FormText<Form extends FieldValues>({ max, ...props }: InputProps
 }
 
 /** `check` adds a rule of the form's own, for a number that is within the limit. */
-export function FormNumber<Form extends FieldValues>({ limit, check, ...props }: InputProps<Form> & { limit: NumberLimit; check?(value: number, form: Form): string | undefined }): ReactElement {
+export function FormNumber<Form extends FieldValues>({
+  limit,
+  check,
+  ...props
+}: InputProps<Form> & {
+  limit: NumberLimit;
+  check?(value: number, form: Form): string | undefined;
+}): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const checkText = (text: string, form: Form): string | undefined => {
@@ -54,9 +81,21 @@ export function FormNumber<Form extends FieldValues>({ limit, check, ...props }:
   return <FormInput inputMode={limit.whole ? 'numeric' : 'decimal'} {...props} check={checkText} />;
 }
 
-export function FormChoice<Form extends FieldValues>({ control, name, hint, ...choices }: Bound<Form> & Pick<ChoicesProps<string>, 'label' | 'options'> & { hint?: string }): ReactElement {
+export function FormChoice<Form extends FieldValues>({
+  control,
+  name,
+  hint,
+  ...choices
+}: Bound<Form> & Pick<ChoicesProps<string>, 'label' | 'options'> & { hint?: string }): ReactElement {
   const { t } = useTranslation();
-  const { field: { value, onChange }, fieldState: { error } } = useController({ control, name, rules: { required: t('common.field.choose', { field: choices.label }) } });
+  const {
+    field: { value, onChange },
+    fieldState: { error },
+  } = useController({
+    control,
+    name,
+    rules: { required: t('common.field.choose', { field: choices.label }) },
+  });
   return (
     <Field label={choices.label} hint={hint} error={error?.message}>
       <Choices {...choices} value={value} onChange={onChange} />

@@ -1,0 +1,43 @@
+import { defineConfig } from '@playwright/test';
+
+import { chromiumOptions } from './scripts/lib/chromium';
+
+// Off the ports of `npm start` and `npm run demo`, so that tests run while those are open.
+const port = Number(process.env.PORT ?? 8081) + 10_000;
+const demoPort = port + 1000;
+
+const server = (flag: string, onPort: number) => ({
+  command: `npx tsx scripts/start.ts ${flag}`,
+  env: { PORT: String(onPort) },
+  port: onPort,
+  timeout: 900_000,
+});
+
+// The demo is a second build, so a run of named files makes it only if one of them needs it.
+const named = process.argv.filter((argument) => /e2e\/|\.spec/.test(argument));
+const needsDemo = named.length === 0 || named.some((name) => name.includes('demo'));
+
+export default defineConfig({
+  testDir: 'e2e/flows',
+  timeout: 120_000,
+  expect: { timeout: 15_000 },
+  // The camera flows need the whole machine, and nothing may run beside them.
+  workers: 1,
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+  use: {
+    baseURL: `http://localhost:${port}`,
+    viewport: { width: 360, height: 740 },
+    locale: 'en-US',
+    timezoneId: 'Europe/Berlin',
+    actionTimeout: 20_000,
+    launchOptions: chromiumOptions(),
+    screenshot: 'only-on-failure',
+  },
+  projects: [
+    { name: 'app', testIgnore: /\.(demo|realtime)\.spec/ },
+    { name: 'demo', testMatch: /\.demo\.spec/, use: { baseURL: `http://localhost:${demoPort}` } },
+    { name: 'realtime', testMatch: /\.realtime\.spec/ },
+  ],
+  webServer: [server('', port), ...(needsDemo ? [server('--demo', demoPort)] : [])],
+});

@@ -1,0 +1,1 @@
+export { TestHomeScreen as default } from '@/features/kick-test';

@@ -1,0 +1,5 @@
+export {
+  MainStack as default,
+  CrashScreen as ErrorBoundary,
+  mainStackSettings as unstable_settings,
+} from '@/routes';

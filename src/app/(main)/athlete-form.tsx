@@ -1,0 +1,1 @@
+export { AthleteFormScreen as default } from '@/features/club';

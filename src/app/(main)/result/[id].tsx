@@ -1,0 +1,1 @@
+export { SavedTestScreen as default } from '@/features/kick-test';

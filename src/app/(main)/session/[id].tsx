@@ -1,0 +1,1 @@
+export { SessionReportScreen as default } from '@/features/session-report';

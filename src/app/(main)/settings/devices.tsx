@@ -1,0 +1,1 @@
+export { HeartRateDevicesScreen as default } from '@/features/heart-rate';

@@ -1,0 +1,1 @@
+export { HealthAccessScreen as default } from '@/features/health';

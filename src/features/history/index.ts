@@ -1,0 +1,2 @@
+// Placeholders, replaced by the feature.
+export const HistoryScreen = (): null => null;

@@ -1,0 +1,54 @@
+import { router } from 'expo-router';
+import Gauge from 'lucide-react-native/icons/gauge';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Zap from 'lucide-react-native/icons/zap';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Image, StyleSheet } from 'react-native';
+
+import { Button } from '@/shared/ui/Button';
+import { VStack } from '@/shared/ui/layout';
+import { Row } from '@/shared/ui/Row';
+import { Screen } from '@/shared/ui/Screen';
+import { radius } from '@/theme/metrics';
+
+import { chooseLanguage } from '../store/language.store';
+import { LanguageChoice } from './LanguageChoice';
+
+const PROMISES = [
+  { key: 'readiness', icon: Gauge },
+  { key: 'test', icon: Zap },
+  { key: 'privacy', icon: ShieldCheck },
+] as const;
+
+export function WelcomeStep({ onNext }: { onNext(): void }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Screen
+      width="form"
+      eyebrow={t('common.appName')}
+      title={t('profile.welcome.title')}
+      action={<Image aria-hidden alt="" source={require('@/assets/images/mark.png')} style={styles.mark} />}
+      footer={
+        <>
+          <Button label={t('profile.welcome.start')} onPress={onNext} />
+          <Button kind="quiet" label={t('profile.welcome.restore')} onPress={() => router.push('/restore')} />
+        </>
+      }
+    >
+      <VStack gap="sm">
+        {PROMISES.map(({ key, icon }) => (
+          <Row
+            key={key}
+            icon={icon}
+            title={t(`profile.welcome.${key}.title`)}
+            detail={t(`profile.welcome.${key}.detail`)}
+          />
+        ))}
+      </VStack>
+      <LanguageChoice onChange={chooseLanguage} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ mark: { width: 72, height: 72, borderRadius: radius.card } });

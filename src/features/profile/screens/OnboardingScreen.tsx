@@ -1,0 +1,96 @@
+import { randomUUID } from 'expo-crypto';
+import { useFocusEffect } from 'expo-router';
+import HeartPulse from 'lucide-react-native/icons/heart-pulse';
+import { useEffect, type ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { BackHandler, Platform } from 'react-native';
+
+import { useHealthAccess } from '@/features/health';
+import { useLanguage } from '@/i18n';
+import { repository } from '@/infrastructure/database';
+import { usePreference } from '@/infrastructure/preferences';
+import { useWrite } from '@/shared/hooks/useWrite';
+import { Button } from '@/shared/ui/Button';
+import { Notice } from '@/shared/ui/Notice';
+import { Screen } from '@/shared/ui/Screen';
+
+import { BodyFields, HeartRateFields } from '../components/personFields';
+import { WelcomeStep } from '../components/WelcomeStep';
+import { personForm, readDetails } from '../domain/personForm';
+import { onboardingDraft, onboardingStep, STEPS } from '../store/onboarding.store';
+
+export function OnboardingScreen(): ReactElement {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const health = useHealthAccess();
+  const { write, writing } = useWrite();
+  const draft = usePreference(onboardingDraft);
+  const step = usePreference(onboardingStep);
+  const index = STEPS.indexOf(step);
+  const { control, handleSubmit, subscribe, getValues } = useForm({ defaultValues: draft ?? personForm() });
+
+  useEffect(
+    () =>
+      subscribe({
+        formState: { values: true },
+        callback: ({ values }) => onboardingDraft.set({ ...values }),
+      }),
+    [subscribe],
+  );
+
+  const next = (): void => onboardingStep.set(STEPS[index + 1]);
+  const back = (): void => onboardingStep.set(STEPS[index - 1]);
+
+  useFocusEffect(() => {
+    if (Platform.OS !== 'android' || index === 0) return undefined;
+    return BackHandler.addEventListener('hardwareBackPress', () => (back(), true)).remove;
+  });
+
+  async function finish(): Promise<void> {
+    await write(() => repository.profile.save({ id: randomUUID(), language, ...readDetails(getValues()) }));
+  }
+
+  if (step === 'welcome') return <WelcomeStep onNext={next} />;
+
+  const healthActions = (
+    <>
+      {health.available && (
+        <Button label={t('profile.health.connect')} onPress={() => health.connect().then(finish)} />
+      )}
+      <Button
+        kind={health.available ? 'secondary' : 'primary'}
+        label={t('profile.health.skip')}
+        busy={writing}
+        onPress={finish}
+      />
+    </>
+  );
+
+  return (
+    <Screen
+      key={step}
+      width="form"
+      back={back}
+      eyebrow={t('profile.step', { step: index, steps: STEPS.length - 1 })}
+      title={t(`profile.${step}.title`)}
+      subtitle={t(`profile.${step}.subtitle`)}
+      footer={
+        step === 'health' ? (
+          healthActions
+        ) : (
+          <Button label={t('common.continue')} onPress={handleSubmit(next)} />
+        )
+      }
+    >
+      {step === 'body' && <BodyFields control={control} />}
+      {step === 'heartRate' && <HeartRateFields control={control} />}
+      {step === 'health' && (
+        <Notice
+          icon={HeartPulse}
+          message={t(health.available ? 'profile.health.detail' : 'profile.health.unavailable')}
+        />
+      )}
+    </Screen>
+  );
+}

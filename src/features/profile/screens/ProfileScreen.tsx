@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { useFormat } from '@/i18n';
+import { repository } from '@/infrastructure/database';
+import { FormScreen } from '@/shared/ui/form/FormScreen';
+
+import { BodyFields, HeartRateFields } from '../components/personFields';
+import { personForm, readDetails } from '../domain/personForm';
+import { useProfile } from '../hooks/useProfile';
+
+export function ProfileScreen(): ReactElement {
+  const { t } = useTranslation();
+  const profile = useProfile();
+  const form = useForm({ defaultValues: personForm(profile, useFormat().typed) });
+  return (
+    <FormScreen
+      form={form}
+      title={t('profile.title')}
+      subtitle={t('profile.editHint')}
+      save={(values) => repository.profile.save({ ...profile, ...readDetails(values) })}
+    >
+      <BodyFields control={form.control} />
+      <HeartRateFields control={form.control} />
+    </FormScreen>
+  );
+}

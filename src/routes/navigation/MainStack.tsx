@@ -1,0 +1,27 @@
+import { Stack } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { useHealthSync } from '@/features/health';
+import { useBillingSync } from '@/features/premium';
+import { useWatchLink } from '@/features/watch';
+import { useWidgetSync } from '@/features/widget';
+
+/** A screen opened by a link or a reload still has the tabs under it. */
+export const mainStackSettings = { anchor: '(tabs)' };
+
+function BackgroundWork(): null {
+  useBillingSync();
+  useHealthSync();
+  useWidgetSync();
+  useWatchLink();
+  return null;
+}
+
+export function MainStack(): ReactElement {
+  return (
+    <>
+      <Stack screenOptions={{ headerShown: false }} />
+      <BackgroundWork />
+    </>
+  );
+}

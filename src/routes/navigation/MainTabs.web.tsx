@@ -1,0 +1,43 @@
+import { Tabs } from 'expo-router/js-tabs';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Icon } from '@/shared/ui/Icon';
+import { font } from '@/theme/fonts';
+import { usePalette } from '@/theme/usePalette';
+
+import { TABS } from './tabs';
+
+export function MainTabs(): ReactElement {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  return (
+    <Tabs
+      screenOptions={{
+        headerShown: false,
+        tabBarActiveTintColor: palette.accent,
+        tabBarInactiveTintColor: palette.secondary,
+        tabBarLabelPosition: 'below-icon',
+        tabBarLabelStyle: {
+          fontFamily: font.bold,
+          fontWeight: 'normal',
+          fontSize: 11,
+          lineHeight: 16,
+          marginHorizontal: -5,
+        },
+        tabBarStyle: { height: 60, backgroundColor: palette.ground, borderColor: palette.hairline },
+      }}
+    >
+      {TABS.map(({ route, label, icon }) => (
+        <Tabs.Screen
+          key={route}
+          name={route}
+          options={{
+            title: t(label),
+            tabBarIcon: ({ focused }) => <Icon icon={icon} color={focused ? 'accent' : 'secondary'} />,
+          }}
+        />
+      ))}
+    </Tabs>
+  );
+}

@@ -1,0 +1,54 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { DarkTheme, DefaultTheme, ThemeProvider } from 'expo-router';
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useState, type ReactElement } from 'react';
+import { useColorScheme } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+
+import { StorageGate } from '@/features/backup';
+import { DemoBanner } from '@/features/demo';
+import { showPreferredLanguage } from '@/features/profile';
+import { loadPreferences } from '@/infrastructure/preferences';
+import { queryClient } from '@/infrastructure/query';
+import { ToastHost } from '@/shared/ui/toast';
+import { loadFonts } from '@/theme/fonts';
+import { usePalette } from '@/theme/usePalette';
+
+import { RootStack } from '../navigation/RootStack';
+
+void SplashScreen.preventAutoHideAsync();
+
+// The app works with the system font and default settings, so neither failure holds it back.
+const prepared = Promise.allSettled([loadFonts(), loadPreferences()]).then(showPreferredLanguage);
+
+export function RootLayout(): ReactElement | null {
+  const palette = usePalette();
+  const base = useColorScheme() === 'dark' ? DarkTheme : DefaultTheme;
+  const [ready, setReady] = useState(false);
+
+  useEffect(() => {
+    void prepared.then(() => {
+      setReady(true);
+      SplashScreen.hide();
+    });
+  }, []);
+
+  if (!ready) return null;
+  return (
+    <GestureHandlerRootView style={{ flex: 1, backgroundColor: palette.ground }}>
+      <ThemeProvider
+        value={{ ...base, colors: { ...base.colors, primary: palette.accent, background: palette.ground } }}
+      >
+        <QueryClientProvider client={queryClient}>
+          <StatusBar style="auto" />
+          <DemoBanner />
+          <StorageGate>
+            <RootStack />
+          </StorageGate>
+          <ToastHost />
+        </QueryClientProvider>
+      </ThemeProvider>
+    </GestureHandlerRootView>
+  );
+}
