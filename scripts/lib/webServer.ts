@@ -1,0 +1,27 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import sirv from 'sirv';
+
+export interface WebServer {
+  url: string;
+  close(): void;
+}
+
+/** Serves a built app on loopback. Port 0 takes a free one. `isolated` sends the headers that pose threads need. */
+export async function serveWeb(folder: string, { port = 0, isolated = true } = {}): Promise<WebServer> {
+  // `dev` looks each file up when it is asked for, so a rebuild does not break a running server.
+  const files = sirv(folder, { single: true, etag: true, dev: true });
+  const server = createServer((request, response) => {
+    if (isolated) {
+      response.setHeader('Cross-Origin-Opener-Policy', 'same-origin');
+      response.setHeader('Cross-Origin-Embedder-Policy', 'require-corp');
+    }
+    files(request, response);
+  }).listen(port, '127.0.0.1');
+  await once(server, 'listening');
+  return {
+    url: `http://localhost:${(server.address() as AddressInfo).port}`,
+    close: () => server.close().closeAllConnections(),
+  };
+}
