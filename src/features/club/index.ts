@@ -1,4 +1,3 @@
-// Placeholders, replaced by the feature.
-export const ClubScreen = (): null => null;
-export const AthleteScreen = (): null => null;
-export const AthleteFormScreen = (): null => null;
+export { AthleteFormScreen } from './screens/AthleteFormScreen';
+export { AthleteScreen } from './screens/AthleteScreen';
+export { ClubScreen } from './screens/ClubScreen';

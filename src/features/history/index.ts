@@ -1,2 +1,1 @@
-// Placeholders, replaced by the feature.
-export const HistoryScreen = (): null => null;
+export { HistoryScreen } from './screens/HistoryScreen';

@@ -1,2 +1,1 @@
-// Placeholders, replaced by the feature.
-export const SettingsScreen = (): null => null;
+export { SettingsScreen } from './screens/SettingsScreen';

@@ -1,1 +1,23 @@
-export default {} as const;
+export default {
+  eyebrow: 'Your athletes',
+  add: 'Add athlete',
+  new: 'New athlete',
+  edit: 'Edit athlete',
+  alias: 'Name or alias',
+  aliasHint: 'It is printed on their PDF. For a child, initials are enough.',
+  startTest: 'Start test',
+  tests: 'Tests',
+  tested_one: '{{count}} test, on {{date}}',
+  tested_other: '{{count}} tests, last on {{date}}',
+  untested: 'No test yet',
+  firstTest: 'The first well-tracked test becomes this athlete’s baseline.',
+  empty: {
+    title: 'No athletes yet',
+    message: 'Each athlete has their own tests, baseline and PDF. None of it touches your own training.',
+  },
+  delete: {
+    label: 'Delete athlete',
+    title: 'Delete {{alias}}?',
+    message: 'All of their tests are deleted too. This cannot be undone.',
+  },
+} as const;

@@ -1,0 +1,76 @@
+import { router } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
+import User from 'lucide-react-native/icons/user';
+import Users from 'lucide-react-native/icons/users';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { PremiumOffer, usePremium } from '@/features/premium';
+import { useFormat, useLanguage } from '@/i18n';
+import { repository, type AthleteOverview } from '@/infrastructure/database';
+import { useStored } from '@/shared/hooks/useStored';
+import { Button } from '@/shared/ui/Button';
+import { EmptyState } from '@/shared/ui/EmptyState';
+import { List } from '@/shared/ui/List';
+import { Loaded } from '@/shared/ui/Loaded';
+import { Row } from '@/shared/ui/Row';
+import { Screen } from '@/shared/ui/Screen';
+
+function AthleteRow({
+  athlete: { id, alias, birthYear, testCount, lastTestDay },
+}: {
+  athlete: AthleteOverview;
+}): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const tests = lastTestDay
+    ? t('club.tested', { count: testCount, date: format.day(lastTestDay, 'full') })
+    : t('club.untested');
+  return (
+    <Row
+      icon={User}
+      title={alias}
+      detail={`${birthYear} · ${tests}`}
+      onPress={() => router.push(`/athlete/${id}`)}
+    />
+  );
+}
+
+function Athletes(): ReactElement {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const athletes = useStored(['athletes', language], async () => {
+    const { compare } = new Intl.Collator(language, { numeric: true });
+    return (await repository.athletes.list()).sort((a, b) => compare(a.alias, b.alias));
+  });
+  return (
+    <Loaded query={athletes}>
+      {(list) => (
+        <List
+          data={list}
+          renderItem={({ item }) => <AthleteRow athlete={item} />}
+          ListEmptyComponent={
+            <EmptyState icon={Users} title={t('club.empty.title')} message={t('club.empty.message')} />
+          }
+        />
+      )}
+    </Loaded>
+  );
+}
+
+export function ClubScreen(): ReactElement {
+  const { t } = useTranslation();
+  const premium = usePremium();
+  return (
+    <Screen
+      scroll={!premium}
+      eyebrow={t('club.eyebrow')}
+      title={t('common.tabs.club')}
+      footer={
+        premium && <Button icon={Plus} label={t('club.add')} onPress={() => router.push('/athlete-form')} />
+      }
+    >
+      {premium ? <Athletes /> : <PremiumOffer locked="club" />}
+    </Screen>
+  );
+}
