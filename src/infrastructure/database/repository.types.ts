@@ -10,6 +10,7 @@ import type {
   RestingBaseline,
   Schedule,
 } from '@/shared/domain/wellness.types';
+import type { PackedSession, PackedTest } from './records/packing';
 
 /** Both ends are included. */
 export interface DayRange {
@@ -41,6 +42,45 @@ export interface DerivedReadiness {
   days: DailyMetric[];
   baseline: RestingBaseline;
   schedule: Schedule | null;
+}
+
+/** The kinds of record that a backup holds. Premium and whatever can be recalculated are not among them. */
+export interface ArchiveRecords {
+  profile: Profile;
+  athletes: Athlete;
+  sessions: PackedSession;
+  tests: PackedTest;
+  /** The tests that were chosen as their subject's baseline. */
+  baselines: { testId: string };
+  checkIns: CheckIn;
+  healthDays: HealthDay;
+  importedWorkouts: ImportedWorkout;
+}
+
+export type RecordKind = keyof ArchiveRecords;
+export type Archive = { [Kind in RecordKind]: ArchiveRecords[Kind][] };
+export type RecordCounts = Record<RecordKind, number>;
+
+/** A record comes after those that it refers to. */
+export const RECORD_KINDS = [
+  'profile',
+  'athletes',
+  'sessions',
+  'tests',
+  'baselines',
+  'checkIns',
+  'healthDays',
+  'importedWorkouts',
+] as const satisfies RecordKind[];
+
+export interface Usage {
+  counts: RecordCounts;
+  bytes: number;
+}
+
+export interface BackupState {
+  lastBackupAt: number | null;
+  reminderDismissedAt: number | null;
 }
 
 /** Each write is atomic, and saving the same id twice leaves one record. Lists are newest first. */
@@ -103,8 +143,27 @@ export interface Repository {
   };
   readiness: {
     inputs(): Promise<ReadinessInputs>;
-    stored(): Promise<DerivedReadiness>;
+    /** Days are oldest first. */
+    stored(range?: DayRange): Promise<DerivedReadiness>;
     /** Makes what is stored equal to this, writing only the days that differ. */
     store(derived: DerivedReadiness): Promise<void>;
+  };
+  archive: {
+    usage(): Promise<Usage>;
+    /** Hands over every record in small batches, in the order of `RECORD_KINDS`, with no write in between. */
+    read(
+      take: (kind: RecordKind, batch: ArchiveRecords[RecordKind][]) => void | Promise<void>,
+    ): Promise<void>;
+    /**
+     * Adds the records that are not here yet, all or none, and counts them. Nothing stored is changed.
+     * The records must have passed `RECORD_SCHEMAS`.
+     */
+    merge(archive: Archive, onBatch?: (kind: RecordKind, records: number) => void): Promise<RecordCounts>;
+    backupState(): Promise<BackupState>;
+    setBackupState(change: Partial<BackupState>): Promise<void>;
+    /** Sessions and tests, Club's too, that started after an instant: how many, and when the first did. */
+    activitySince(instant: number): Promise<{ count: number; firstAt: number | null }>;
+    /** Leaves an empty database. */
+    wipe(): Promise<void>;
   };
 }

@@ -1,0 +1,4 @@
+import { createDatabase } from '../sql/database';
+import { expoFiles } from './expoFiles';
+
+export const deviceDatabase = createDatabase(expoFiles);

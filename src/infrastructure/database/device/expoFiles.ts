@@ -1,0 +1,42 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { deleteDatabaseAsync, openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
+import type { Connection, DatabaseFiles, SqlValue } from '../sql/sql.types';
+import { DATABASE_NAME } from './databaseName';
+import { storageHost } from './host';
+
+// A browser cannot rename a database, so one is set aside by moving on to the next number.
+const SET_ASIDE_KEY = `${DATABASE_NAME}.setAside`;
+const fileName = (setAside: number) => `${DATABASE_NAME}${setAside ? `-${setAside + 1}` : ''}.db`;
+const countSetAside = async () => Number(await AsyncStorage.getItem(SET_ASIDE_KEY));
+
+const connectionTo = (database: SQLiteDatabase): Connection => ({
+  exec: (script) => database.execAsync(script),
+  async query<Result>(source: string, params: SqlValue[] = []) {
+    const statement = await database.prepareAsync(source);
+    try {
+      return await (await statement.executeAsync<Result>(params)).getAllAsync();
+    } finally {
+      // Finalising repeats a failure without its cause, which is all that the library's shorthands report.
+      await statement.finalizeAsync().catch(() => {});
+    }
+  },
+  close: () => database.closeAsync(),
+});
+
+export const expoFiles: DatabaseFiles = {
+  async open() {
+    const setAside = await countSetAside();
+    // Room for this one, and for the next in case this one turns out to be damaged.
+    await storageHost.claim(setAside + 2);
+    return connectionTo(await openDatabaseAsync(fileName(setAside), { useNewConnection: true }));
+  },
+  async setAside() {
+    await AsyncStorage.setItem(SET_ASIDE_KEY, String((await countSetAside()) + 1));
+  },
+  async erase() {
+    for (let file = await countSetAside(); file >= 0; file--) {
+      await deleteDatabaseAsync(fileName(file));
+      await AsyncStorage.setItem(SET_ASIDE_KEY, String(Math.max(0, file - 1)));
+    }
+  },
+};

@@ -1,0 +1,100 @@
+import { isDamage, StorageFault } from '../storageFault';
+import { dropTables, migrate, MIGRATIONS } from './migrations';
+import type { Connection, DatabaseFiles, Sql } from './sql.types';
+
+/**
+ * `secure_delete` overwrites what is deleted, so a removed athlete does not linger in free pages.
+ * Temporary tables stay in memory because the browser's file pool is small.
+ */
+const SETTINGS = `PRAGMA foreign_keys = ON; PRAGMA synchronous = FULL; PRAGMA secure_delete = ON;
+  PRAGMA temp_store = MEMORY`;
+
+type Job<Result> = (sql: Sql) => Promise<Result>;
+export type Database = ReturnType<typeof createDatabase>;
+
+const ignore = () => {};
+
+/** One connection, opened on first use, and one queue: expo-sqlite lets overlapping transactions mix. */
+export function createDatabase(files: DatabaseFiles, migrations = MIGRATIONS) {
+  let connection: Connection | null = null;
+  let queue: Promise<unknown> = Promise.resolve();
+  const damageListeners = new Set<() => void>();
+
+  function enqueue<Result>(task: () => Promise<Result>): Promise<Result> {
+    const result = queue.then(task);
+    queue = result.catch(ignore);
+    return result;
+  }
+
+  async function disconnect() {
+    const closing = connection;
+    connection = null;
+    await closing?.close().catch(ignore);
+  }
+
+  async function connect(): Promise<Connection> {
+    if (connection) return connection;
+    try {
+      connection = await files.open();
+      await connection.exec(SETTINGS);
+      await migrate(connection, migrations);
+      return connection;
+    } catch (error) {
+      await disconnect();
+      if (error instanceof StorageFault) throw error;
+      throw new StorageFault(isDamage(error) ? 'damaged' : 'unavailable', error);
+    }
+  }
+
+  const read = <Result>(job: Job<Result>): Promise<Result> =>
+    enqueue(async () => {
+      const sql = await connect();
+      try {
+        return await job(sql);
+      } catch (error) {
+        // Checking every page at each start would cost seconds, so damage deep in the file shows when it is met.
+        if (isDamage(error)) damageListeners.forEach((listener) => listener());
+        throw error;
+      }
+    });
+
+  const write = <Result>(job: Job<Result>): Promise<Result> =>
+    read(async (sql) => {
+      try {
+        await sql.exec('BEGIN IMMEDIATE');
+        const result = await job(sql);
+        await sql.exec('COMMIT');
+        return result;
+      } catch (error) {
+        // After a disk error the connection's state is unknown. A new one starts from the last commit.
+        await sql.exec('ROLLBACK').catch(ignore);
+        await disconnect();
+        throw error;
+      }
+    });
+
+  return {
+    read,
+    /** Runs a job as one transaction. */
+    write,
+    /** Rejects with a `StorageFault`. */
+    open: (): Promise<void> => read(async () => {}),
+    onDamage(listener: () => void): () => void {
+      damageListeners.add(listener);
+      return () => damageListeners.delete(listener);
+    },
+    /** Keeps an unusable file untouched, and goes on with an empty database. */
+    setAside: (): Promise<void> =>
+      enqueue(async () => {
+        await disconnect();
+        await files.setAside();
+      }),
+    wipe: (): Promise<void> =>
+      enqueue(async () => {
+        // A full disk can refuse the drop. Removing the file needs no room, and takes the tables with it.
+        await connect().then(dropTables).catch(ignore);
+        await disconnect();
+        await files.erase();
+      }),
+  };
+}

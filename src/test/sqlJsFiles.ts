@@ -1,0 +1,51 @@
+import initSqlJs, { type Database } from 'sql.js';
+import type { DatabaseFiles } from '@/infrastructure/database/sql/sql.types';
+
+const engine = initSqlJs();
+
+/** The app's own SQL on sql.js. `before` sees each statement, and can throw to make it fail. */
+export function sqlJsFiles(image?: Uint8Array) {
+  let live: Database | null = null;
+  const files = {
+    /** The file as it was when last closed. */
+    image,
+    setAsideImages: [] as (Uint8Array | undefined)[],
+    before(_statement: string) {},
+    /** The file as it is now. sql.js reopens it for this, which resets the connection's settings. */
+    bytes: () => live?.export() ?? files.image,
+    async open() {
+      const database = (live = new (await engine).Database(files.image?.slice()));
+      return {
+        async exec(script: string) {
+          files.before(script);
+          database.exec(script);
+        },
+        async query<Result>(source: string, params: (string | number | null)[] = []) {
+          files.before(source);
+          const statement = database.prepare(source, params);
+          try {
+            const rows = [];
+            while (statement.step()) rows.push(statement.getAsObject() as Result);
+            return rows;
+          } finally {
+            statement.free();
+          }
+        },
+        async close() {
+          files.image = database.export();
+          database.close();
+          live = null;
+        },
+      };
+    },
+    async setAside() {
+      files.setAsideImages.push(files.image);
+      files.image = undefined;
+    },
+    async erase() {
+      files.setAsideImages = [];
+      files.image = undefined;
+    },
+  };
+  return files satisfies DatabaseFiles;
+}
