@@ -1,1 +1,11 @@
-export { default } from '../en/settings';
+import type { Translation } from '../../translation.types';
+import type en from '../en/settings';
+
+export default {
+  devices: { title: 'Capteurs cardio', detail: 'Ceinture cardio et montre' },
+  health: { title: 'Accès santé', detail: 'Sommeil, VFC et séances d’autres apps' },
+  subscription: 'Abonnement',
+  free: 'Offre gratuite',
+  data: { title: 'Tes données', detail: 'Sauvegarder, restaurer, exporter ou tout supprimer' },
+  notMedical: 'Une aide à l’entraînement, pas un dispositif médical.',
+} satisfies Translation<typeof en>;

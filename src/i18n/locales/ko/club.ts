@@ -1,1 +1,25 @@
-export { default } from '../en/club';
+import type { Translation } from '../../translation.types';
+import type en from '../en/club';
+
+export default {
+  eyebrow: '내 선수',
+  add: '선수 추가',
+  new: '새 선수',
+  edit: '선수 수정',
+  alias: '이름 또는 별칭',
+  aliasHint: '선수의 PDF에 표시돼요. 어린이는 이니셜만 써도 돼요.',
+  startTest: '테스트 시작',
+  tests: '테스트',
+  tested_other: '테스트 {{count}}회, 최근 {{date}}',
+  untested: '아직 테스트 없음',
+  firstTest: '추적이 잘된 첫 테스트가 이 선수의 기준이 돼요.',
+  empty: {
+    title: '아직 선수가 없어요',
+    message: '선수마다 테스트, 기준, PDF가 따로 있어요. 내 훈련에는 영향을 주지 않아요.',
+  },
+  delete: {
+    label: '선수 삭제',
+    title: '{{alias}} 선수를 삭제할까요?',
+    message: '이 선수의 테스트도 모두 삭제돼요. 되돌릴 수 없어요.',
+  },
+} satisfies Translation<typeof en>;

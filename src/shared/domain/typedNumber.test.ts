@@ -1,0 +1,23 @@
+import { LIMITS } from './limits';
+import { numberProblem, parseDecimal } from './typedNumber';
+
+it.each(['72,5', '72.5', ' 72.5 ', '72,50', '７２．５', '72.5\u00a0'])(
+  'field case 17: reads %j as 72.5',
+  (text) => {
+    expect(parseDecimal(text)).toBe(72.5);
+  },
+);
+
+it('reads a number that stops at its decimal mark', () => {
+  expect(parseDecimal('72,')).toBe(72);
+});
+
+it.each(['7,2,5', '', 'abc', '1e2', '0x10', '7 2', '.', 'Infinity'])('field case 17: refuses %j', (text) => {
+  expect(numberProblem(parseDecimal(text), LIMITS.weightKg)).toBe('notNumber');
+});
+
+it('names the problem with a number', () => {
+  expect(numberProblem(1.75, LIMITS.heightCm)).toBe('outOfRange');
+  expect(numberProblem(190.5, LIMITS.hrMax)).toBe('notWhole');
+  expect(numberProblem(LIMITS.hrMax.max, LIMITS.hrMax)).toBeNull();
+});
