@@ -1,4 +1,5 @@
 import { copyFileSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { buildSync } from 'esbuild';
 import { pruneModel } from './pruneModel.mjs';
 
 const models = 'node_modules/@mediapipe/pose';
@@ -30,3 +31,12 @@ for (const build of [
 ]) {
   for (const file of [`${build}.js`, `${build}.wasm`]) copyFileSync(`${runtime}/${file}`, `${web}/${file}`);
 }
+
+// A classic script of its own, so that it can load LiteRT's threads and none of it is in the app's bundle.
+buildSync({
+  entryPoints: ['src/features/kick-test/native/browser/pose.worker.ts'],
+  outfile: `${web}/worker.js`,
+  bundle: true,
+  minify: true,
+  target: 'es2020',
+});

@@ -1,4 +1,4 @@
-import type { LiteRt } from '@litertjs/core';
+import type { CompileOptions, LiteRt } from '@litertjs/core';
 import type { Network } from './tracking.types';
 
 export type LiteRtWasm = LiteRt['liteRtWasm'];
@@ -23,10 +23,8 @@ export async function compileNetwork(
   const address = wasm._malloc(file.byteLength);
   wasm.HEAPU8.set(file, address);
   const model = wasm.loadModel(environment, address, file.byteLength);
-  const compiled = await wasm.compileModel(environment, model, {
-    accelerator: 'wasm',
-    cpuOptions: { numThreads },
-  });
+  const options: CompileOptions = { accelerator: 'wasm', cpuOptions: { numThreads } };
+  const compiled = await wasm.compileModel(environment, model, options);
 
   const inputType = model.getInputTensorType(0, 0);
   const { HOST_MEMORY } = wasm.LiteRtTensorBufferType;

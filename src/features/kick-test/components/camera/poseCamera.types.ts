@@ -1,5 +1,6 @@
 import type { StyleProp, ViewStyle } from 'react-native';
 import type { CameraFacing, CameraPhase, CameraStatus, PoseFrame } from '../../domain/pose.types';
+import type { Spot } from '../../pose/tracking.types';
 
 export interface PoseCameraProps {
   facing: CameraFacing;
@@ -11,4 +12,10 @@ export interface PoseCameraProps {
   /** What a screen reader calls the picture. */
   label: string;
   style?: StyleProp<ViewStyle>;
+}
+
+/** The platform's part of `PoseCamera`: the preview, and the frames. It is remounted when `facing` changes. */
+export interface CameraFeedProps extends Omit<PoseCameraProps, 'label' | 'style'> {
+  /** The latest tap on a person. */
+  tap: (Spot & { id: number }) | null;
 }

@@ -1,0 +1,16 @@
+import { Linking } from 'react-native';
+import { VisionCamera } from 'react-native-vision-camera';
+import type { CameraPermission } from '../domain/pose.types';
+
+export async function getCameraPermission(): Promise<CameraPermission> {
+  const status = VisionCamera.cameraPermissionStatus;
+  return status === 'authorized' ? 'granted' : status === 'not-determined' ? 'undetermined' : 'denied';
+}
+
+export async function requestCameraPermission(): Promise<CameraPermission> {
+  const permission = await getCameraPermission();
+  if (permission !== 'undetermined') return permission;
+  return (await VisionCamera.requestCameraPermission()) ? 'granted' : 'denied';
+}
+
+export const openCameraSettings: (() => void) | null = () => void Linking.openSettings();
