@@ -3,7 +3,6 @@ import { DarkTheme, DefaultTheme, ThemeProvider } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactElement } from 'react';
-import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { StorageGate } from '@/features/backup';
@@ -11,20 +10,22 @@ import { DemoBanner } from '@/features/demo';
 import { showPreferredLanguage } from '@/features/profile';
 import { loadPreferences } from '@/infrastructure/preferences';
 import { queryClient } from '@/infrastructure/query';
+import { listenBeforeRouter } from '@/shared/hooks/useBrowserBack';
 import { ToastHost } from '@/shared/ui/toast';
 import { loadFonts } from '@/theme/fonts';
-import { usePalette } from '@/theme/usePalette';
+import { useIsDark, usePalette } from '@/theme/usePalette';
 
 import { RootStack } from '../navigation/RootStack';
 
 void SplashScreen.preventAutoHideAsync();
+listenBeforeRouter();
 
 // The app works with the system font and default settings, so neither failure holds it back.
 const prepared = Promise.allSettled([loadFonts(), loadPreferences()]).then(showPreferredLanguage);
 
 export function RootLayout(): ReactElement | null {
   const palette = usePalette();
-  const base = useColorScheme() === 'dark' ? DarkTheme : DefaultTheme;
+  const base = useIsDark() ? DarkTheme : DefaultTheme;
   const [ready, setReady] = useState(false);
 
   useEffect(() => {

@@ -1,6 +1,13 @@
 import { useNavigation, usePathname } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 
+const guards = new Set<(event: PopStateEvent) => void>();
+
+/** Call at start-up. Listeners on `window` run in the order they were added, and the router's must come later. */
+export function listenBeforeRouter(): void {
+  window.addEventListener('popstate', (event) => guards.forEach((guard) => guard(event)));
+}
+
 /** Holds the page against the browser's Back, which resets the navigator without asking, and against a reload. */
 export function useBrowserBack(guarded: boolean, onBack: () => void): void {
   const navigation = useNavigation();
@@ -23,10 +30,10 @@ export function useBrowserBack(guarded: boolean, onBack: () => void): void {
     };
     const confirmUnload = (event: BeforeUnloadEvent): void => event.preventDefault();
 
-    window.addEventListener('popstate', holdPage, { capture: true });
+    guards.add(holdPage);
     window.addEventListener('beforeunload', confirmUnload);
     return () => {
-      window.removeEventListener('popstate', holdPage, { capture: true });
+      guards.delete(holdPage);
       window.removeEventListener('beforeunload', confirmUnload);
     };
   }, [guarded, navigation, pathname]);

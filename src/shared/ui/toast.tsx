@@ -34,5 +34,5 @@ export function ToastHost(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  toast: { width: '100%', maxWidth: maxWidth.form, paddingHorizontal: space.md },
+  toast: { width: '100%', maxWidth: maxWidth.form, paddingHorizontal: space.md, pointerEvents: 'none' },
 });
