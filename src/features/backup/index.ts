@@ -1,6 +1,4 @@
-// Placeholders, replaced by the feature.
-export const YourDataScreen = (): null => null;
-export const RestoreScreen = (): null => null;
-export const BackupReminder = (): null => null;
-export const StorageGate = ({ children }: import('react').PropsWithChildren): import('react').ReactNode =>
-  children;
+export { BackupReminder } from './components/BackupReminder';
+export { StorageGate } from './components/StorageGate';
+export { RestoreScreen } from './screens/RestoreScreen';
+export { YourDataScreen } from './screens/YourDataScreen';

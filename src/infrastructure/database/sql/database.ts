@@ -18,6 +18,8 @@ const ignore = () => {};
 export function createDatabase(files: DatabaseFiles, migrations = MIGRATIONS) {
   let connection: Connection | null = null;
   let queue: Promise<unknown> = Promise.resolve();
+  /** Only a file that was found damaged or newer may be set aside. */
+  let unusable = false;
   const damageListeners = new Set<() => void>();
 
   function enqueue<Result>(task: () => Promise<Result>): Promise<Result> {
@@ -41,8 +43,12 @@ export function createDatabase(files: DatabaseFiles, migrations = MIGRATIONS) {
       return connection;
     } catch (error) {
       await disconnect();
-      if (error instanceof StorageFault) throw error;
-      throw new StorageFault(isDamage(error) ? 'damaged' : 'unavailable', error);
+      const fault =
+        error instanceof StorageFault
+          ? error
+          : new StorageFault(isDamage(error) ? 'damaged' : 'unavailable', error);
+      unusable = fault.kind === 'damaged' || fault.kind === 'newer';
+      throw fault;
     }
   }
 
@@ -53,7 +59,10 @@ export function createDatabase(files: DatabaseFiles, migrations = MIGRATIONS) {
         return await job(sql);
       } catch (error) {
         // Checking every page at each start would cost seconds, so damage deep in the file shows when it is met.
-        if (isDamage(error)) damageListeners.forEach((listener) => listener());
+        if (isDamage(error)) {
+          unusable = true;
+          damageListeners.forEach((listener) => listener());
+        }
         throw error;
       }
     });
@@ -86,8 +95,10 @@ export function createDatabase(files: DatabaseFiles, migrations = MIGRATIONS) {
     /** Keeps an unusable file untouched, and goes on with an empty database. */
     setAside: (): Promise<void> =>
       enqueue(async () => {
+        if (!unusable) return;
         await disconnect();
         await files.setAside();
+        unusable = false;
       }),
     wipe: (): Promise<void> =>
       enqueue(async () => {
@@ -95,6 +106,7 @@ export function createDatabase(files: DatabaseFiles, migrations = MIGRATIONS) {
         await connect().then(dropTables).catch(ignore);
         await disconnect();
         await files.erase();
+        unusable = false;
       }),
   };
 }

@@ -1,0 +1,35 @@
+import Trash from 'lucide-react-native/icons/trash';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/shared/ui/Button';
+import { ConfirmSheet } from '@/shared/ui/Sheet';
+
+import { useExposure } from '../hooks/useExposure';
+import { useTask } from '../hooks/useTask';
+import { deleteAllData } from '../services/deleteAllData';
+import { FailureNotice } from './FailureNotice';
+
+export function DeleteAll(): ReactElement {
+  const { t } = useTranslation();
+  const [asking, setAsking] = useState(false);
+  const { run, progress, failure } = useTask();
+  const count = useExposure().data?.count;
+  const exposed = count ? `\n\n${t('data.backup.exposed', { count })}` : '';
+
+  return (
+    <>
+      <FailureNotice title={t('data.deleteAll.failed')} failure={failure} />
+      <Button kind="danger" icon={Trash} label={t('data.deleteAll.start')} onPress={() => setAsking(true)} />
+      <ConfirmSheet
+        visible={asking}
+        title={t('data.deleteAll.title')}
+        message={t('data.deleteAll.message') + exposed}
+        confirmLabel={t('data.deleteAll.confirm')}
+        busy={progress !== null}
+        onConfirm={() => run(() => deleteAllData().finally(() => setAsking(false)))}
+        onCancel={() => setAsking(false)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,98 @@
+import Papa from 'papaparse';
+
+import { MINUTE_MS, type Dated } from '@/shared/domain/day';
+import type { KickTestSummary } from '@/shared/domain/kickTest.types';
+import { roundTo } from '@/shared/domain/numbers';
+import type { SessionSummary } from '@/shared/domain/session.types';
+import type { DailyMetric } from '@/shared/domain/wellness.types';
+
+type Cell = string | number | null;
+/** Headers stay the same in every language, so that a formula or script built on one export fits the next. */
+type Columns<Item> = Record<string, (item: Item) => Cell>;
+
+/** Text that a spreadsheet would run as a formula. A negative number with a decimal comma is not. */
+const FORMULA = /^(?!-\d+(,\d+)?$)\s*[=+\-@]|^[\t\r]/;
+/** Without it, Excel reads the file in the system's code page. */
+const BYTE_ORDER_MARK = '\uFEFF';
+
+/** Where decimals take a comma, spreadsheets expect semicolons between the cells. */
+export function toCsv<Item>(columns: Columns<Item>, items: readonly Item[], decimalComma: boolean): string {
+  const written = (cell: Cell) =>
+    typeof cell === 'number' ? String(roundTo(cell, 2)).replace('.', decimalComma ? ',' : '.') : cell;
+  const readers = Object.values(columns);
+  const rows = items.map((item) => readers.map((read) => written(read(item))));
+  const options = { delimiter: decimalComma ? ';' : ',', escapeFormulae: FORMULA };
+  return `${BYTE_ORDER_MARK}${Papa.unparse([Object.keys(columns), ...rows], options)}\r\n`;
+}
+
+const WHEN: Columns<Dated> = {
+  date: ({ day }) => day,
+  start: ({ startedAt, utcOffsetMin }) =>
+    new Date(startedAt + utcOffsetMin * MINUTE_MS).toISOString().slice(11, 16),
+};
+
+const repeated = <Item>(times: number, columnsOf: (index: number) => Columns<Item>): Columns<Item> =>
+  Object.assign({}, ...Array.from({ length: times }, (_, index) => columnsOf(index)));
+
+export const SESSION_COLUMNS: Columns<SessionSummary> = {
+  ...WHEN,
+  type: (session) => session.type,
+  duration_min: (session) => (session.endedAt - session.startedAt) / MINUTE_MS,
+  active_min: (session) => session.activeSec / 60,
+  rpe: (session) => session.rpe,
+  load: (session) => session.load,
+  load_source: (session) => session.loadSource,
+  trimp: (session) => session.trimp,
+  kcal: (session) => session.kcal,
+  avg_bpm: (session) => session.avgBpm,
+  peak_bpm: (session) => session.peakBpm,
+  ...repeated<SessionSummary>(5, (zone) => ({
+    [`z${zone + 1}_min`]: (session) => (session.trimp === null ? null : session.zoneSec[zone] / 60),
+  })),
+  rounds: (session) => session.rounds,
+  distance_m: (session) => session.distanceM,
+  volume_kg: (session) => session.volumeKg,
+  notes: (session) => session.notes,
+};
+
+export const DAY_COLUMNS: Columns<DailyMetric> = {
+  date: (metric) => metric.day,
+  recovery: (metric) => metric.recovery,
+  sleep_min: (metric) => metric.sleepMin,
+  hrv_ms: (metric) => metric.hrvMs,
+  resting_bpm: (metric) => metric.restingHr,
+  vo2max: (metric) => metric.vo2,
+  load: (metric) => metric.load,
+  other_apps_load: (metric) => metric.externalLoad,
+  atl: (metric) => metric.atl,
+  ctl: (metric) => metric.ctl,
+  tsb: (metric) => metric.tsb,
+};
+
+/** `alias` is null for the owner's own test. */
+export type NamedTest = KickTestSummary & { alias: string | null };
+
+export const TEST_COLUMNS: Columns<NamedTest> = {
+  ...WHEN,
+  subject: (test) => (test.athleteId === null ? 'owner' : 'athlete'),
+  athlete: (test) => test.alias,
+  total_kicks: (test) => test.totalKicks,
+  fatigue_index_pct: (test) => test.fatigueIndexPct,
+  asymmetry_pct: (test) => test.asymmetryPct,
+  ...repeated<NamedTest>(3, (set) => ({
+    [`set${set + 1}_kicks`]: ({ sets }) => sets[set].kicks,
+    [`set${set + 1}_left`]: ({ sets }) => sets[set].leftKicks,
+    [`set${set + 1}_right`]: ({ sets }) => sets[set].rightKicks,
+    [`set${set + 1}_velocity_m_s`]: ({ sets }) => sets[set].avgVelocityMs,
+    [`set${set + 1}_power_w`]: ({ sets }) => sets[set].avgPowerW,
+    [`set${set + 1}_height_cm`]: ({ sets }) => sets[set].impactHeightCm,
+  })),
+  end_set3_bpm: (test) => test.hrEndSet3,
+  end_rest3_bpm: (test) => test.hrEndRest3,
+  hr_recovery_bpm: (test) => test.hrRecovery,
+  vo2_estimate: (test) => test.vo2Est,
+  kcal: (test) => test.kcal,
+  load: (test) => test.load,
+  poor_tracking: (test) => Number(test.flagged),
+  notes: (test) => test.notes,
+};

@@ -1,0 +1,43 @@
+import { useState } from 'react';
+
+import { repository, type RecordCounts } from '@/infrastructure/database';
+import { files } from '@/infrastructure/files';
+import { refreshStored } from '@/infrastructure/query';
+
+import { readBackup, type Backup } from '../services/readBackup';
+import { restoreBackup } from '../services/transfer';
+import { useTask } from './useTask';
+
+type Step =
+  | { name: 'choose' }
+  | { name: 'review'; fileName: string; backup: Backup }
+  | { name: 'done'; added: RecordCounts };
+
+/** Choose a file, see what it holds, restore it. `makeRoom` runs just before anything is written. */
+export function useRestore(makeRoom?: () => Promise<void>) {
+  const [step, setStep] = useState<Step>({ name: 'choose' });
+  const { run, progress, failure } = useTask();
+
+  async function choose() {
+    // Outside the task: some browsers never say that their file dialog was closed.
+    const picking = files.pickJson();
+    if ((await picking.catch(() => undefined)) === null) return;
+    await run(async (onProgress) => {
+      setStep({ name: 'choose' });
+      const file = await picking;
+      if (!file) return;
+      const backup = await readBackup(file, onProgress).finally(file.release);
+      setStep({ name: 'review', fileName: file.name, backup });
+    });
+  }
+
+  const restore = (backup: Backup) =>
+    run(async (onProgress) => {
+      await makeRoom?.();
+      const added = await restoreBackup(repository, backup, onProgress);
+      await refreshStored();
+      setStep({ name: 'done', added });
+    });
+
+  return { step, progress, failure, choose, restore };
+}

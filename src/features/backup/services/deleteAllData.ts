@@ -1,0 +1,15 @@
+import { showPreferredLanguage } from '@/features/profile';
+import { repository } from '@/infrastructure/database';
+import { files } from '@/infrastructure/files';
+import { clearPreferences } from '@/infrastructure/preferences';
+import { refreshStored } from '@/infrastructure/query';
+
+/** With the profile gone, the routes return to onboarding and the widget is cleared. */
+export async function deleteAllData(): Promise<void> {
+  // The database goes last: until then a failure leaves the user on the screen where they can try again.
+  files.clearCache();
+  await clearPreferences();
+  await repository.archive.wipe();
+  await refreshStored();
+  showPreferredLanguage();
+}

@@ -1,0 +1,117 @@
+import { z } from 'zod';
+
+import { instantSchema, RECORD_SCHEMAS } from '@/infrastructure/database/records/schemas';
+import {
+  RECORD_KINDS,
+  type Archive,
+  type ArchiveRecords,
+  type RecordCounts,
+  type RecordKind,
+} from '@/infrastructure/database/repository.types';
+import type { PickedFile } from '@/infrastructure/files/files.types';
+
+import { BACKUP_APP, BACKUP_FORMAT, BACKUP_LIMIT_BYTES } from './backupFormat';
+import { trackProgress, type OnProgress } from './progress';
+
+export type RefusalReason =
+  'tooLarge' | 'empty' | 'notBackup' | 'cutOff' | 'brokenText' | 'newer' | 'badRecord';
+
+export class BackupRefusal extends Error {
+  /** `place` is a path into the file, such as `sessions[12].rpe`. */
+  constructor(
+    readonly reason: RefusalReason,
+    readonly place = '',
+  ) {
+    super(`${reason} ${place}`.trim());
+  }
+}
+
+export interface Backup {
+  createdAt: number;
+  archive: Archive;
+  counts: RecordCounts;
+}
+
+/** How long checking may hold the thread before the screen gets a turn. */
+const SLICE_MS = 40;
+const RECORDS_A_GLANCE = 100;
+/** How much of each end of a file that is not JSON is searched for what it was meant to be. */
+const EDGE = 500;
+
+const contents = z.object({
+  format: z.literal(BACKUP_FORMAT),
+  createdAt: instantSchema,
+  ...(Object.fromEntries(RECORD_KINDS.map((kind) => [kind, z.array(z.unknown())])) as Record<
+    RecordKind,
+    z.ZodArray<z.ZodUnknown>
+  >),
+});
+
+function checked<Value>(schema: z.ZodType<Value>, value: unknown, path: PropertyKey[] = []): Value {
+  const { data, error } = schema.safeParse(value);
+  if (error) throw new BackupRefusal('badRecord', z.core.toDotPath([...path, ...error.issues[0].path]));
+  return data;
+}
+
+function parse(text: string): z.infer<typeof contents> {
+  // Trimming also drops the byte-order mark that some editors add.
+  const json = text.trim();
+  if (!json) throw new BackupRefusal('empty');
+  let file: { app?: unknown; format?: unknown } | null;
+  try {
+    file = JSON.parse(json);
+  } catch {
+    if (!json.slice(0, EDGE).includes(BACKUP_APP)) throw new BackupRefusal('notBackup');
+    throw new BackupRefusal(/\]\s*\}$/.test(json.slice(-EDGE)) ? 'brokenText' : 'cutOff');
+  }
+  if (file?.app !== BACKUP_APP) throw new BackupRefusal('notBackup');
+  if (Number(file.format) > BACKUP_FORMAT) throw new BackupRefusal('newer');
+  return checked(contents, file);
+}
+
+const keyOf = (record: ArchiveRecords[RecordKind]) =>
+  'id' in record ? record.id : 'day' in record ? record.day : record.testId;
+
+/** Finds a record that appears twice, or that refers to one that the file lacks. */
+function checkLinks(archive: Archive) {
+  const keys = {} as Record<RecordKind, Set<string>>;
+  for (const kind of RECORD_KINDS) {
+    const seen = (keys[kind] = new Set());
+    archive[kind].forEach((record, index) => {
+      const isOrphan =
+        ('athleteId' in record && record.athleteId !== null && !keys.athletes.has(record.athleteId)) ||
+        ('testId' in record && !keys.tests.has(record.testId));
+      if (isOrphan || seen.has(keyOf(record)) || (kind === 'profile' && index > 0)) {
+        throw new BackupRefusal('badRecord', `${kind}[${index}]`);
+      }
+      seen.add(keyOf(record));
+    });
+  }
+}
+
+/** Checks the whole file and stores nothing. Rejects with a `BackupRefusal` that names the first fault. */
+export async function readBackup(
+  file: Pick<PickedFile, 'bytes' | 'text'>,
+  onProgress?: OnProgress,
+): Promise<Backup> {
+  if (file.bytes > BACKUP_LIMIT_BYTES) throw new BackupRefusal('tooLarge');
+  const { createdAt, format: _format, ...lists } = parse(await file.text());
+  const counts = Object.fromEntries(RECORD_KINDS.map((kind) => [kind, lists[kind].length])) as RecordCounts;
+
+  let fraction = 0;
+  const advance = trackProgress(counts, (done) => (fraction = done));
+  let sliceStart = performance.now();
+  for (const kind of RECORD_KINDS) {
+    for (let index = 0; index < counts[kind]; index++) {
+      lists[kind][index] = checked<unknown>(RECORD_SCHEMAS[kind], lists[kind][index], [kind, index]);
+      advance(kind, 1);
+      if ((index + 1) % RECORDS_A_GLANCE || performance.now() - sliceStart < SLICE_MS) continue;
+      onProgress?.(fraction);
+      await new Promise((resume) => setTimeout(resume));
+      sliceStart = performance.now();
+    }
+  }
+  const archive = lists as Archive;
+  checkLinks(archive);
+  return { createdAt, archive, counts };
+}

@@ -1,0 +1,20 @@
+export interface PickedFile {
+  name: string;
+  bytes: number;
+  text(): Promise<string>;
+  /** Lets go of the app's copy. */
+  release(): void;
+}
+
+export interface Files {
+  /** Writes a UTF-8 file piece by piece, then hands it to the user: the share sheet, or a download. */
+  exportText(
+    name: string,
+    mimeType: string,
+    produce: (append: (text: string) => void) => void | Promise<void>,
+  ): Promise<void>;
+  /** Null when the user picks nothing. */
+  pickJson(): Promise<PickedFile | null>;
+  /** Removes every PDF, backup and spreadsheet that the app still has a copy of. */
+  clearCache(): void;
+}

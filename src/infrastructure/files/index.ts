@@ -1,0 +1,39 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { Directory, File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+
+import { EXPORT_FOLDER, exportFile } from './exportCache';
+import type { Files } from './files.types';
+
+/** expo-print and expo-document-picker leave their copies in folders of their own. */
+const CACHE_FOLDERS = [EXPORT_FOLDER, 'Print', 'DocumentPicker'];
+
+export const files: Files = {
+  async exportText(name, mimeType, produce) {
+    const file = exportFile(name);
+    try {
+      await produce((text) => file.write(text, { append: true }));
+    } catch (error) {
+      if (file.exists) file.delete();
+      throw error;
+    }
+    await shareAsync(file.uri, { mimeType });
+  },
+
+  async pickJson() {
+    // Mail and chat apps often pass JSON on under one of the other two types.
+    const { assets } = await getDocumentAsync({
+      type: ['application/json', 'text/plain', 'application/octet-stream'],
+    });
+    if (!assets) return null;
+    const copy = new File(assets[0].uri);
+    return { name: assets[0].name, bytes: copy.size, text: () => copy.text(), release: () => copy.delete() };
+  },
+
+  clearCache() {
+    for (const name of CACHE_FOLDERS) {
+      const folder = new Directory(Paths.cache, name);
+      if (folder.exists) folder.delete();
+    }
+  },
+};
