@@ -1,3 +1,5 @@
+export { isTestInProgress } from './store/testInProgress';
+
 // Placeholders, replaced by the feature.
 export const TestHomeScreen = (): null => null;
 export const TestRunScreen = (): null => null;
