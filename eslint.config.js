@@ -27,6 +27,11 @@ module.exports = defineConfig([
     languageOptions: { globals: { __dirname: 'readonly', Buffer: 'readonly' } },
   },
   { files: ['**/*.ts', '**/*.tsx'], rules: { '@typescript-eslint/no-explicit-any': 'error' } },
+  // Metro takes assets, and Jest takes mocks, through require().
+  {
+    files: ['src/theme/fonts*', 'src/test/**', '**/*.test.*'],
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
   {
     files: ['src/**'],
     ignores: ['**/*.test.*', 'src/test/**'],

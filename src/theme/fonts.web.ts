@@ -17,10 +17,12 @@ const FILES: Record<string, number> = {
   'Pretendard-ExtraBold-Latin': require('@/assets/generated/fonts/Pretendard-ExtraBold-Latin.woff2'),
 };
 
+export const fontUrl = (name: string): string => Asset.fromModule(FILES[name]).uri;
+
 /** Waits for the small Latin cuts. The browser fetches a whole font only when it meets other text. */
 export function loadFonts(): Promise<unknown> {
-  const faces = Object.entries(FILES).map(
-    ([name, file]) => new FontFace(name, `url(${Asset.fromModule(file).uri})`, { display: 'swap' }),
+  const faces = Object.keys(FILES).map(
+    (name) => new FontFace(name, `url(${fontUrl(name)})`, { display: 'swap' }),
   );
   faces.forEach((face) => document.fonts.add(face));
   return Promise.all(faces.filter((face) => face.family.includes('Latin')).map((face) => face.load()));

@@ -2,19 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import type { Stat } from '@/shared/domain/report.types';
 import { space } from '@/theme/metrics';
-import type { ColorName } from '@/theme/palette';
 
 import { AppText } from './AppText';
 
-export interface Stat {
-  label: string;
-  /** Null shows "No data". */
-  value: string | null;
-  unit?: string;
-  note?: string;
-  color?: ColorName;
-}
+export type { Stat };
 
 export function StatGrid({ stats, columns = 2 }: { stats: readonly Stat[]; columns?: number }): ReactElement {
   const { t } = useTranslation();

@@ -1,0 +1,44 @@
+import FileDown from 'lucide-react-native/icons/file-down';
+import Lock from 'lucide-react-native/icons/lock';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { usePremiumAction } from '@/features/premium';
+import { useLanguage } from '@/i18n';
+import type { Report } from '@/shared/domain/report.types';
+import { Button } from '@/shared/ui/Button';
+import { showToast } from '@/shared/ui/toast';
+
+import { reportHtml, reportName } from '../domain/reportHtml';
+import { PRINT_FONT_CSS, printReport } from '../native/printer';
+
+/** `notes` end the PDF. On screen they have their own editable card. */
+export function ExportPdfButton({ report, notes }: { report: Report; notes?: string | null }): ReactElement {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const { premium, run } = usePremiumAction();
+  const [busy, setBusy] = useState(false);
+
+  async function exportPdf(): Promise<void> {
+    setBusy(true);
+    const sections = notes
+      ? [...report.sections, { title: t('common.notes'), blocks: [{ kind: 'text' as const, text: notes }] }]
+      : report.sections;
+    const html = reportHtml(
+      { ...report, sections },
+      { language, fontCss: PRINT_FONT_CSS, noData: t('common.noData'), footer: t('pdf.madeWith') },
+    );
+    await printReport(html, reportName(report)).catch(() => showToast(t('pdf.failed'), 'low'));
+    setBusy(false);
+  }
+
+  return (
+    <Button
+      kind="secondary"
+      icon={premium ? FileDown : Lock}
+      label={t('pdf.export')}
+      busy={busy}
+      onPress={() => run(exportPdf)}
+    />
+  );
+}

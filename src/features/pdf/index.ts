@@ -1,0 +1,1 @@
+export { ExportPdfButton } from './components/ExportPdfButton';
