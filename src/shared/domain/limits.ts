@@ -15,6 +15,7 @@ export const LIMITS = {
   rpe: { min: 0, max: 10, whole: true },
   sessionMin: { min: 1, max: 720, whole: true },
   reps: { min: 1, max: 999, whole: true },
+  setsAtOnce: { min: 1, max: 20, whole: true },
   liftKg: { min: 0, max: 1000 },
   treadmillKmh: { min: 0, max: 40 },
   distanceKm: { min: 0.01, max: 300 },
