@@ -2,7 +2,7 @@ import { LANDMARK_COUNT, LANDMARK_STRIDE } from '../domain/pose.types';
 import { decodeLandmarks, LANDMARKS_INPUT_SIZE } from './decodeLandmarks';
 import { decodePeople, PEOPLE_INPUT_SIZE } from './decodePeople';
 import { createIdentity, sampleColours } from './identity';
-import { createInputTensor, fillInput } from './picture';
+import { createInputTensor, fillInput } from './inputTensor';
 import type { Crop, Networks, Picture, Sighting } from './tracking.types';
 
 const MAX_PEOPLE = 4;

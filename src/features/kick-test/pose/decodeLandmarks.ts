@@ -1,5 +1,5 @@
 import { LANDMARK_COUNT, LANDMARK_STRIDE } from '../domain/pose.types';
-import { pictureX, pictureY, setBodyCrop } from './picture';
+import { pictureX, pictureY, setBodyCrop } from './crop';
 import type { Crop, Sighting } from './tracking.types';
 
 export const LANDMARKS_INPUT_SIZE = 256;
@@ -14,6 +14,8 @@ const HEATMAP_SIZE = 64;
 const HEATMAP_REACH = 3;
 const MIN_BODY_PROBABILITY = 0.5;
 const MIN_HEAT = 0.5;
+/** Heat under a thousandth is not worth its exponential. */
+const COLD_LOGIT = -7;
 /** In pixels. A smaller body is a collapsed crop, or too few pixels to follow. */
 const MIN_REACH = 16;
 
@@ -32,7 +34,9 @@ function refine(raw: Float32Array, heatmap: Float32Array, point: number): void {
   let sumY = 0;
   for (let y = Math.max(0, row - HEATMAP_REACH); y <= bottom; y++) {
     for (let x = left; x <= right; x++) {
-      const heat = 1 / (1 + Math.exp(-heatmap[(y * HEATMAP_SIZE + x) * MODEL_POINTS + point]));
+      const logit = heatmap[(y * HEATMAP_SIZE + x) * MODEL_POINTS + point];
+      if (logit < COLD_LOGIT) continue;
+      const heat = 1 / (1 + Math.exp(-logit));
       total += heat;
       sumX += heat * x;
       sumY += heat * y;

@@ -1,4 +1,4 @@
-import { setBodyCrop } from './picture';
+import { setBodyCrop } from './crop';
 import type { Crop } from './tracking.types';
 
 export const PEOPLE_INPUT_SIZE = 224;

@@ -1,4 +1,5 @@
 import { LANDMARK_STRIDE } from '../domain/pose.types';
+import { pixelAt } from './picture';
 import type { Identity, Picture, Sighting } from './tracking.types';
 
 /** Pairs of landmarks between which clothes are sampled: across the trunk, down the thighs, down the shins. */
@@ -34,9 +35,7 @@ export function sampleColours(body: Sighting, picture: Picture): void {
         const along = sample / (SAMPLES_A_LINE + 1);
         const x = points[from] + along * (points[to] - points[from]);
         const y = points[from + 1] + along * (points[to + 1] - points[from + 1]);
-        const column = Math.max(0, Math.min(picture.width - 1, x)) | 0;
-        const row = Math.max(0, Math.min(picture.height - 1, y)) | 0;
-        const pixel = picture.pixels[picture.origin + column * picture.stepX + row * picture.stepY];
+        const pixel = pixelAt(picture, x, y);
         colours[swatch * 3] += (pixel & 255) * share;
         colours[swatch * 3 + 1] += ((pixel >> 8) & 255) * share;
         colours[swatch * 3 + 2] += ((pixel >> 16) & 255) * share;

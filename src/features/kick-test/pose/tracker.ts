@@ -12,12 +12,14 @@ import {
 } from './athleteLock';
 import { createCrop, createSighting, type BodyFinder } from './bodyFinder';
 import { distance, mismatch } from './identity';
-import { setUprightCrop } from './picture';
+import { setUprightCrop } from './crop';
 import type { Crop, Picture, PoseDetector, Spot } from './tracking.types';
 
 /** How often to look at who else is there. A set spends nothing on it until the tracked body is in doubt. */
 const SURVEY_MS = { framing: 600, rest: 1000, set: Infinity };
-const DOUBT_MS = 250;
+/** Doubt must last this long to be looked into, and the looks are this far apart. */
+const DOUBT_MS = 100;
+const RECHECK_MS = 250;
 /** Another body takes over only when it suits this much better. */
 const SWITCH_MARGIN = 0.3;
 /** In reaches. Hips closer than this belong to one person, and hips move no faster than this. */
@@ -108,7 +110,7 @@ export function createTracker(finder: BodyFinder): PoseDetector {
   function lookAround(picture: Picture, phase: CameraPhase) {
     const { t } = frame;
     if (!found || open || mismatch(lock.athlete, body) < DOUBTFUL_MISMATCH) trustedAt = t;
-    const inDoubt = t - Math.max(trustedAt, lookedAt) >= DOUBT_MS;
+    const inDoubt = t - trustedAt >= DOUBT_MS && t - lookedAt >= RECHECK_MS;
     if (found && !inDoubt && t - lookedAt < SURVEY_MS[phase]) return;
     lookedAt = t;
     if (!found || inDoubt) checkAthletesPlace(picture);

@@ -1,14 +1,22 @@
 import type { CameraPhase, PoseFrame } from '../domain/pose.types';
 
-/** Four-byte pixels as the camera delivered them, with the strides that read them upright and unmirrored. */
+/** One axis of the stored pixels. Upright (x, y) lies at `at + x * perX + y * perY` along it. */
+export interface Axis {
+  at: number;
+  perX: number;
+  perY: number;
+  length: number;
+}
+
+/** Four-byte pixels as the camera delivered them, with the axes that read them upright and unmirrored. */
 export interface Picture {
   pixels: Int32Array;
+  /** Pixels from one stored row to the next. */
+  stride: number;
+  column: Axis;
+  row: Axis;
   width: number;
   height: number;
-  /** Upright (x, y) is `pixels[origin + x * stepX + y * stepY]`. */
-  origin: number;
-  stepX: number;
-  stepY: number;
   blueFirst: boolean;
 }
 
