@@ -4,10 +4,9 @@ export type { Advice, FormBand, Readiness, ReadinessDay, RecoveryBand } from './
 export { ADVICE_TONES, FORM_TONES } from './domain/tones';
 export { adviceSentence } from './domain/wording';
 export { useReadiness } from './hooks/useReadiness';
-
-// Placeholders, replaced by the feature.
-export const TodayScreen = (): null => null;
-export const StatusScreen = (): null => null;
-export const DayDetailScreen = (): null => null;
-export const CheckInScreen = (): null => null;
-export const RecoveryScreen = (): null => null;
+export { useOwnerPhysiology } from './hooks/useOwnerPhysiology';
+export { CheckInScreen } from './screens/CheckInScreen';
+export { DayDetailScreen } from './screens/DayDetailScreen';
+export { RecoveryScreen } from './screens/RecoveryScreen';
+export { StatusScreen } from './screens/StatusScreen';
+export { TodayScreen } from './screens/TodayScreen';

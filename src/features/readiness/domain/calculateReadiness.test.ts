@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { shiftDay } from '@/shared/domain/day';
 import { aCheckIn, aHealthDay, aKickTest, anImportedWorkout, aSession } from '@/test/records';

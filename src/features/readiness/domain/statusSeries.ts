@@ -8,8 +8,9 @@ import { isRaised, RAISED_BPM } from './restingHr';
 import { formBand } from './trainingLoad';
 import { BASELINE_DAYS, usualBefore } from './usualRange';
 
-export const PERIOD_DAYS = { week: 7, month: 30, quarter: 91 } as const;
-export type Period = keyof typeof PERIOD_DAYS;
+export const PERIODS = ['week', 'month', 'quarter'] as const;
+export type Period = (typeof PERIODS)[number];
+export const PERIOD_DAYS: Record<Period, number> = { week: 7, month: 30, quarter: 90 };
 
 export type Metric = 'recovery' | 'sleep' | 'hrv' | 'restingHr' | 'vo2' | 'load' | 'form';
 

@@ -142,6 +142,8 @@ export default {
     average: 'Average {{value}}',
     usual: 'Your usual range',
     dayLoad: 'Day’s load',
+    fatigueDots: 'Fatigue (dots)',
+    fitnessLine: 'Fitness (line)',
     openDay: 'Open {{day}}',
     chartHint: 'Adjust to move between days. Activate to open the day.',
     emptyTitle: 'No data yet',

@@ -1,0 +1,158 @@
+import type { Page } from '@playwright/test';
+
+import { shiftDay } from '../../src/shared/domain/day';
+import { aHealthDay, aKickTest, anImportedWorkout, aSession } from '../../src/test/records';
+import { button, expect, field, onboard, openTab, shown, test } from '../support/app';
+import { seed } from '../support/seed';
+import { expectSoundScreen } from '../support/soundScreen';
+
+const TODAY = '2026-03-12';
+const ago = (days: number) => shiftDay(TODAY, -days);
+const lastDays = (count: number) => Array.from({ length: count }, (_, index) => ago(count - index));
+
+/** Four weeks of the same night and the same hour of kibon, up to yesterday. */
+const steadyMonth = () => ({
+  sessions: lastDays(28).map((day) => aSession({ day })),
+  healthDays: lastDays(28).map((day) => aHealthDay({ day, sleepMin: 450, restingHr: 52, hrvMs: 70 })),
+});
+
+const expectAdvice = (page: Page, name: string) =>
+  expect(page.getByRole('heading', { name, exact: true })).toBeVisible();
+
+async function checkIn(page: Page, { sleep = '', pulse = '' }) {
+  await button(page, /^Morning check-in/).click();
+  await field(page, 'Sleep').fill(sleep);
+  await field(page, 'Resting heart rate').fill(pulse);
+  await button(page, 'Save').click();
+}
+
+test.beforeEach(({ page }) => page.clock.install({ time: new Date(`${TODAY}T20:00+01:00`) }));
+
+test('check 1: a fresh install without health access suits light technical, and Status is empty', async ({
+  page,
+}) => {
+  await onboard(page);
+  await expectAdvice(page, 'Light technical');
+  await expect(button(page, 'Recovery: No data')).toBeVisible();
+  await expect(button(page, /Take your first 3×45 test/)).toBeVisible();
+  await expectSoundScreen(page);
+
+  await openTab(page, 'Status');
+  await expect(page.getByRole('heading', { name: 'No data yet' })).toBeVisible();
+  await expect(page.getByRole('slider')).toHaveCount(0);
+  await expectSoundScreen(page);
+});
+
+test('check 9: three days of resting heart rate 8 bpm above baseline show the warning', async ({ page }) => {
+  const healthDays = [...lastDays(14), TODAY].map((day) =>
+    aHealthDay({ day, restingHr: day >= ago(2) ? 60 : 52 }),
+  );
+  await seed(page, { healthDays });
+  const banner = page.getByRole('alert').filter({ hasText: 'Resting heart rate is high' });
+  await expect(banner).toContainText('baseline of 52 bpm on 3 mornings');
+  await expect(banner).toContainText('Do only the main session and skip extra load.');
+  await expectSoundScreen(page);
+
+  await checkIn(page, { pulse: '53' });
+  await expect(button(page, /Morning check-in.*53 bpm/)).toBeVisible();
+  await expect(banner).toHaveCount(0);
+});
+
+test('a good night suits kyorugi, and corrected to a bad one, light technical', async ({ page }) => {
+  await onboard(page);
+  await button(page, /^Morning check-in/).click();
+  await field(page, 'Sleep').fill('7:75');
+  await button(page, 'Save').click();
+  await expect(shown(page, /Type sleep in hours/)).toBeVisible();
+  await expectSoundScreen(page);
+  await field(page, 'Sleep').fill('7,5');
+  await field(page, 'Resting heart rate').fill('58');
+  await button(page, 'Save').click();
+  await expectAdvice(page, 'Kyorugi');
+
+  await button(page, 'Recovery: 92, Good').click();
+  await expect(page.getByRole('group', { name: 'Sleep' })).toContainText('47 of 50 points');
+  await expect(page.getByRole('group', { name: 'Resting heart rate' })).toContainText(
+    'Baseline 60 bpm, from your profile',
+  );
+  await expect(page.getByRole('group', { name: 'HRV' })).toContainText('Not counted');
+  await expectSoundScreen(page);
+  await button(page, 'Back').click();
+
+  await checkIn(page, { sleep: '3h30', pulse: '60' });
+  await expectAdvice(page, 'Light technical');
+  await expect(shown(page, 'Recovery is 59, mostly because you slept too little.')).toBeVisible();
+
+  await checkIn(page, {});
+  await expect(button(page, 'Recovery: No data')).toBeVisible();
+});
+
+test('the retest falls due at midnight, and an injury holds it back', async ({ page }) => {
+  await seed(page, { ...steadyMonth(), tests: [aKickTest({ day: ago(20) })] });
+  await expectAdvice(page, 'Kyorugi');
+  await expect(button(page, /Next test: Fri, Mar 13.*Tomorrow/)).toBeVisible();
+  await expect(button(page, /^Recovery: .*From load only/)).toBeVisible();
+  await button(page, /^Form \(TSB\)/).click();
+  await expect(shown(page, /^Fitness minus fatigue/)).toBeVisible();
+  await expectSoundScreen(page);
+  await button(page, 'Close').click();
+
+  await page.clock.fastForward('11:00:00');
+  await expectAdvice(page, 'Test day');
+  await expectSoundScreen(page);
+
+  await button(page, /^Morning check-in/).click();
+  await page.getByRole('checkbox', { name: /Ill or injured/ }).click();
+  await button(page, 'Save').click();
+  await expectAdvice(page, 'Light technical');
+  await expect(button(page, /It waits until you are well again/)).toBeVisible();
+});
+
+test('a day opens from Status by tap, drag or keyboard', async ({ page }) => {
+  await seed(page, steadyMonth());
+  await openTab(page, 'Status');
+  await expectSoundScreen(page);
+  await page.getByRole('radio', { name: 'Week' }).click();
+  const chart = page.getByRole('slider', { name: /^Recovery/ });
+  const { x, y, width } = (await chart.boundingBox())!;
+
+  await page.mouse.move(x + width - 20, y + 40);
+  await page.mouse.down();
+  await page.mouse.move(x + 5, y + 44, { steps: 6 });
+  await page.mouse.up();
+  await expect(page.getByRole('slider', { name: /^Sleep/ })).toHaveAttribute(
+    'aria-valuetext',
+    'Fri, Mar 6: 7 h 30 min, Enough',
+  );
+
+  await chart.press('ArrowRight');
+  await chart.press('Enter');
+  await expect(page.getByRole('heading', { name: 'Sat, Mar 7' })).toBeVisible();
+  await button(page, 'Back').click();
+
+  await button(page, 'Earlier').click();
+  await chart.click({ position: { x: width - 15, y: 40 } });
+  await expect(page.getByRole('heading', { name: 'Thu, Mar 5' })).toBeVisible();
+});
+
+test("a past day shows each load's source, and can be corrected", async ({ page }) => {
+  const walk = anImportedWorkout({ startedAt: Date.parse(`${ago(1)}T06:00Z`), sourceName: 'Walking app' });
+  await seed(page, { ...steadyMonth(), importedWorkouts: [walk] });
+  await page.goto(`/day/${ago(1)}`);
+  await expect(shown(page, 'Load 156')).toBeVisible();
+  await expect(shown(page, 'Effort 6 × 60 min ÷ 10')).toBeVisible();
+  await expect(shown(page, 'Another app: 30 min × 4')).toBeVisible();
+  await expectSoundScreen(page);
+
+  await page.getByRole('checkbox', { name: /Walking app/ }).click();
+  await expect(shown(page, 'Load 36')).toBeVisible();
+
+  await button(page, 'Add a check-in').click();
+  await page.getByRole('radio', { name: '6', exact: true }).click();
+  await button(page, 'Save').click();
+  await expect(shown(page, 'From your check-in')).toBeVisible();
+  await expect(shown(page, /^6 h$/)).toBeVisible();
+
+  await page.goto('/day/2026-02-30');
+  await expect(page.getByRole('heading', { name: 'Nothing here' })).toBeVisible();
+});

@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { LegendItem } from '@/shared/domain/charts/marker';
+import { Legend } from '@/shared/ui/charts/Legend';
+
+import { CHART_COLORS, TONE_MARKERS } from '../domain/dayChart';
+import type { DayPoint, Level, Metric } from '../domain/statusSeries';
+import { LEVEL_TONES } from '../domain/tones';
+import { levelText } from '../domain/wording';
+
+const LEVELS = Object.keys(LEVEL_TONES) as Level[];
+
+/** Names only what the chart shows. */
+export function ChartLegend({
+  metric,
+  points,
+}: {
+  metric: Metric;
+  points: readonly DayPoint[];
+}): ReactElement {
+  const { t } = useTranslation();
+  if (metric === 'load') {
+    return (
+      <Legend
+        items={[
+          { label: t('readiness.status.dayLoad'), color: CHART_COLORS.dayLoad, marker: 'square' },
+          { label: t('readiness.status.fatigueDots'), color: CHART_COLORS.fatigue },
+          { label: t('readiness.status.fitnessLine'), color: CHART_COLORS.fitness, marker: 'square' },
+        ]}
+      />
+    );
+  }
+  const items = LEVELS.filter((level) => points.some((point) => point.level === level)).map(
+    (level): LegendItem => ({
+      label: levelText(level, t),
+      color: LEVEL_TONES[level],
+      ...TONE_MARKERS[LEVEL_TONES[level]],
+    }),
+  );
+  if (points.some((point) => point.usual))
+    items.push({ label: t('readiness.status.usual'), color: CHART_COLORS.usual, marker: 'square' });
+  return <Legend items={items} />;
+}

@@ -1,0 +1,127 @@
+import { router } from 'expo-router';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useFormat } from '@/i18n';
+import type { DayKey } from '@/shared/domain/day';
+import { mean } from '@/shared/domain/numbers';
+import { AppText } from '@/shared/ui/AppText';
+import { Badge } from '@/shared/ui/Badge';
+import { Icon } from '@/shared/ui/Icon';
+import { Card, HStack } from '@/shared/ui/layout';
+import { Tappable } from '@/shared/ui/Tappable';
+import { space } from '@/theme/metrics';
+
+import type { ReadinessDay } from '../domain/readiness.types';
+import { seriesOf, type DayPoint, type Metric } from '../domain/statusSeries';
+import { LEVEL_TONES } from '../domain/tones';
+import { levelText, metricText } from '../domain/wording';
+import { ChartLegend } from './ChartLegend';
+import { DayChart } from './DayChart';
+
+const HOW_TO_GET = {
+  recovery: 'recovery',
+  sleep: 'morning',
+  hrv: 'morning',
+  restingHr: 'morning',
+  vo2: 'vo2',
+  load: 'load',
+  form: 'load',
+} as const satisfies Record<Metric, string>;
+
+interface Props {
+  metric: Metric;
+  days: readonly ReadinessDay[];
+  shown: readonly DayKey[];
+  chosen: DayKey | null;
+  onChoose(day: DayKey): void;
+}
+
+const openDay = (day: DayKey): void => router.push(`/day/${day}`);
+
+export function MetricCard({ metric, days, shown, chosen, onChoose }: Props): ReactElement {
+  return (
+    <SeriesCard metric={metric} points={seriesOf(metric, days, shown)} chosen={chosen} onChoose={onChoose} />
+  );
+}
+
+/** One chart, under the figure of the chosen day, or else of the latest day that has one. */
+function SeriesCard({
+  metric,
+  points,
+  chosen,
+  onChoose,
+}: Omit<Props, 'days' | 'shown'> & { points: readonly DayPoint[] }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const name = t(`readiness.metric.${metric}`);
+  const known = points.filter((point) => point.value !== null);
+  const average = mean(points.flatMap((point) => point.value ?? []));
+
+  if (average === null) {
+    return (
+      <Card title={name} action={<Badge label={t('common.noData')} />}>
+        <AppText kind="subtitle">{t(`readiness.status.missing.${HOW_TO_GET[metric]}`)}</AppText>
+      </Card>
+    );
+  }
+
+  const point = points.find(({ day }) => day === chosen) ?? known[known.length - 1];
+  const day = format.day(point.day);
+  const value = point.value === null ? t('common.noData') : metricText(metric, point.value, format);
+  // The load chart's colours belong to its fatigue dots, not to the day's load.
+  const level = metric === 'load' ? null : point.level;
+  const word = level && levelText(level, t);
+  const reading = `${day}: ${[value, word].filter(Boolean).join(', ')}`;
+
+  return (
+    <Card
+      title={name}
+      action={
+        <AppText kind="caption">
+          {t('readiness.status.average', { value: metricText(metric, average, format) })}
+        </AppText>
+      }
+      style={styles.card}
+    >
+      <Tappable
+        aria-label={t('readiness.status.openDay', { day: reading })}
+        onPress={() => openDay(point.day)}
+        style={styles.readout}
+      >
+        <View style={styles.grow}>
+          <AppText kind="caption">{day}</AppText>
+          <HStack wrap>
+            <AppText kind="figure" color={point.value === null ? 'secondary' : 'ink'}>
+              {value}
+            </AppText>
+            {level && word ? (
+              <View>
+                <Badge label={word} tone={LEVEL_TONES[level]} />
+              </View>
+            ) : null}
+          </HStack>
+        </View>
+        <Icon icon={ChevronRight} color="secondary" size={20} />
+      </Tappable>
+      <DayChart
+        metric={metric}
+        points={points}
+        label={name}
+        valueText={reading}
+        index={points.indexOf(point)}
+        onChoose={onChoose}
+        onOpen={openDay}
+      />
+      <ChartLegend metric={metric} points={points} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: space.xs, flexGrow: 1 },
+  readout: { flexDirection: 'row', alignItems: 'center' },
+  grow: { flex: 1 },
+});

@@ -1,0 +1,105 @@
+import Thermometer from 'lucide-react-native/icons/thermometer';
+import type { ReactElement } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { useFormat } from '@/i18n';
+import { repository } from '@/infrastructure/database';
+import { LIMITS } from '@/shared/domain/limits';
+import { HRV_KINDS, type HrvKind } from '@/shared/domain/wellness.types';
+import { FormChoice, FormNumber } from '@/shared/ui/form/controls';
+import { FormScreen } from '@/shared/ui/form/FormScreen';
+import { Row } from '@/shared/ui/Row';
+
+import { SleepField } from '../components/SleepField';
+import { StrapMeasurement } from '../components/StrapMeasurement';
+import { WithDay } from '../components/WithDay';
+import { checkInForm, readCheckIn, type CheckInForm } from '../domain/checkInForm';
+import type { Readiness, ReadinessDay, ReadingSource } from '../domain/readiness.types';
+import { readMetric, type Metric } from '../domain/statusSeries';
+import { metricText } from '../domain/wording';
+
+const AS_TYPED = { shouldDirty: true, shouldValidate: true };
+
+const lastHrvKind = ({ days }: Readiness): HrvKind =>
+  days.reduce<HrvKind>((kind, day) => day.hrvKind ?? kind, 'rmssd');
+
+export function CheckInScreen(): ReactElement {
+  return <WithDay>{(day, readiness) => <CheckIn day={day} readiness={readiness} />}</WithDay>;
+}
+
+function CheckIn({ day, readiness }: { day: ReadinessDay; readiness: Readiness }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const form = useForm<CheckInForm>({
+    defaultValues: checkInForm(day, lastHrvKind(readiness), format.typed),
+  });
+  const { control, setValue } = form;
+  const [hrv, unwell] = useWatch({ control, name: ['hrv', 'unwell'] });
+
+  function healthHint(metric: Metric, source: ReadingSource): string | undefined {
+    const { value } = readMetric(metric, day);
+    if (value === null || source !== 'health') return undefined;
+    return t('readiness.checkIn.fromHealth', { value: metricText(metric, value, format) });
+  }
+
+  function takeMeasured(restingHr: number, hrvMs: number | null): void {
+    setValue('restingHr', format.typed(restingHr), AS_TYPED);
+    if (hrvMs === null) return;
+    setValue('hrv', format.typed(hrvMs), AS_TYPED);
+    setValue('hrvKind', 'rmssd', AS_TYPED);
+  }
+
+  function save(values: CheckInForm): Promise<void> {
+    const checkIn = readCheckIn(day.day, values);
+    return checkIn ? repository.checkIns.save(checkIn) : repository.checkIns.remove(day.day);
+  }
+
+  return (
+    <FormScreen
+      form={form}
+      save={save}
+      eyebrow={format.day(day.day, 'heading')}
+      title={t('readiness.today.checkIn')}
+    >
+      <SleepField form={form} healthHint={healthHint('sleep', day.sleepFrom)} />
+      <FormNumber
+        control={control}
+        name="restingHr"
+        label={t('readiness.metric.restingHr')}
+        unit="bpm"
+        optional
+        limit={LIMITS.restingHr}
+        hint={healthHint('restingHr', day.restingHrFrom) ?? t('readiness.checkIn.restingHint')}
+      />
+      <FormNumber
+        control={control}
+        name="hrv"
+        label={t('readiness.metric.hrv')}
+        unit="ms"
+        optional
+        limit={LIMITS.hrvMs}
+        hint={healthHint('hrv', day.hrvFrom) ?? t('readiness.checkIn.hrvHint')}
+      />
+      {hrv.trim() !== '' && (
+        <FormChoice
+          control={control}
+          name="hrvKind"
+          label={t('readiness.checkIn.hrvKind')}
+          hint={t('readiness.checkIn.hrvKindHint')}
+          options={HRV_KINDS.map((kind) => ({ value: kind, label: kind.toUpperCase() }))}
+        />
+      )}
+      {day.day === readiness.today.day && <StrapMeasurement onMeasured={takeMeasured} />}
+      <Row
+        icon={Thermometer}
+        tone="fair"
+        title={t('readiness.checkIn.unwell')}
+        detail={t('readiness.checkIn.unwellDetail')}
+        checkbox
+        selected={unwell}
+        onPress={() => setValue('unwell', !unwell, AS_TYPED)}
+      />
+    </FormScreen>
+  );
+}
