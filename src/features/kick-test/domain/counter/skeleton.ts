@@ -13,7 +13,7 @@ export interface Joint {
 
 /** BlazePose's landmark on the left side. The right one follows it. */
 const LEFT_LANDMARK = { ear: 7, shoulder: 11, hip: 23, knee: 25, ankle: 27, heel: 29, toe: 31 };
-const PARTS = Object.keys(LEFT_LANDMARK) as (keyof typeof LEFT_LANDMARK)[];
+export const PARTS = Object.keys(LEFT_LANDMARK) as (keyof typeof LEFT_LANDMARK)[];
 
 export type Side = Record<(typeof PARTS)[number], Joint>;
 export type Skeleton = Record<Leg, Side> & { nose: Joint };

@@ -1,0 +1,95 @@
+import type { Doubt, Leg } from '@/shared/domain/kickTest.types';
+import { median } from '@/shared/domain/numbers';
+
+import { STANDING } from './anatomy';
+import { footPath } from './footPath';
+import { peakSpeed } from './peakSpeed';
+import type { Pose } from './poseHistory';
+import { FOOT_SPEED, footOffTime, type RiseFrame, traceRise } from './rise';
+import { legPixels } from './skeleton';
+import { createView, type Point, scaled, type View } from './view';
+
+/** One kick in leg lengths and seconds, at the scale that its own frames gave. A null figure has a `doubt`. */
+export interface Measurement {
+  speed: number | null;
+  height: number | null;
+  riseMs: number;
+  doubt: Doubt | null;
+  legPx: number;
+  /** The standing ankle's row in the picture. */
+  standingY: number;
+}
+
+/** With frames farther apart the whip of the knee falls between two of them. */
+const SLOWEST_FRAME_MS = 105;
+/** The longest that a raised foot may go unseen. */
+const LONGEST_GAP_MS = 170;
+/** A foot this far behind the athlete, in leg lengths, is hidden by them. */
+const BEHIND_THE_BODY = 0.6;
+/** The toe's landmark above the floor, in leg lengths. */
+const TOE_HEIGHT = 0.02;
+
+const middleOf = (frames: RiseFrame[], valueOf: (frame: RiseFrame) => number) =>
+  median(frames.map(valueOf)) ?? 0;
+const stepsMs = (frames: { t: number }[]) => frames.slice(1).map(({ t }, i) => t - frames[i].t);
+
+/** The floor is under the standing toes. The ankle will not do, because kickers pivot with the heel raised. */
+function floorUnder({ standing: { ankle, toe } }: RiseFrame, view: View) {
+  return scaled(view.place(toe), 1 + view.guessDepth(ankle, toe) / view.range).y + TOE_HEIGHT;
+}
+
+/** The highest point of a parabola through three evenly spaced heights, if the middle one is the highest. */
+function vertex([before, at, after]: number[]) {
+  const bend = 2 * at - before - after;
+  return at >= Math.max(before, after) && bend > 0 ? at + (before - after) ** 2 / (8 * bend) : at;
+}
+
+function topHeight(frames: RiseFrame[], path: Point[], topAt: number, view: View) {
+  const aroundTop = frames.slice(Math.max(0, topAt - 2));
+  const floor = middleOf(aroundTop, (frame) => floorUnder(frame, view));
+  // The row is the unsmoothed one, since smoothing rounds off the top.
+  const heights = frames.map(
+    ({ kicking }, i) => floor - (view.place(kicking.ankle).y * path[i].z) / view.range,
+  );
+  return topAt + 1 < heights.length ? vertex(heights.slice(topAt - 1)) : heights[topAt];
+}
+
+/** `poses` run from before foot-off to just past the top, which is at `topT`. Null if that frame is not among them. */
+export function measureKick(poses: Pose[], topT: number, leg: Leg): Measurement | null {
+  const topPose = poses.findIndex((pose) => pose.t === topT);
+  if (topPose < 0) return null;
+  const rise = traceRise(poses, topPose);
+  const topAt = rise.frames.length - 1;
+  const frames = rise.after ? [...rise.frames, rise.after] : rise.frames;
+
+  // Late in the kick the standing leg is at its straightest, and shows its whole length.
+  const late = frames.slice(Math.ceil(topAt / 2));
+  const legPx = middleOf(late, ({ standing }) => legPixels(standing));
+  const standingY = middleOf(late, ({ standing }) => standing.ankle.y);
+  const riseMs = topT - footOffTime(rise.frames);
+  const withheld = (doubt: Doubt, height: number | null) => ({
+    speed: null,
+    height,
+    riseMs,
+    doubt,
+    legPx,
+    standingY,
+  });
+
+  const slowCamera = (median(stepsMs(poses)) ?? Infinity) > SLOWEST_FRAME_MS;
+  if (topAt < 1) return withheld(slowCamera ? 'fewFrames' : 'lostFoot', null);
+
+  const view = createView(poses[topPose], legPx);
+  const path = footPath(frames, view, leg);
+  const height = topHeight(frames, path, topAt, view);
+  if (slowCamera) return withheld('fewFrames', height);
+  if (path[topAt].z - view.range > BEHIND_THE_BODY) return withheld('badAngle', null);
+
+  const seconds = frames.map(({ t }) => t / 1000);
+  const speed = peakSpeed(seconds, path, topT / 1000);
+  const unseen = stepsMs(rise.frames).some(
+    (ms, i) => ms > LONGEST_GAP_MS && frames[i + 1].lift > STANDING.knee,
+  );
+  const sound = !unseen && frames[0].lift < STANDING.knee && speed < FOOT_SPEED.fastest && riseMs > 0;
+  return sound ? { speed, height, riseMs, doubt: null, legPx, standingY } : withheld('lostFoot', height);
+}
