@@ -156,3 +156,28 @@ test("a past day shows each load's source, and can be corrected", async ({ page 
   await page.goto('/day/2026-02-30');
   await expect(page.getByRole('heading', { name: 'Nothing here' })).toBeVisible();
 });
+
+test.describe('by touch', () => {
+  test.use({ hasTouch: true });
+
+  test('a sideways swipe on a chart scrubs, and an upward one scrolls', async ({ page, context }) => {
+    await seed(page, steadyMonth());
+    await openTab(page, 'Status');
+    const chart = page.getByRole('slider', { name: 'Recovery' });
+    const { y: top } = (await chart.boundingBox())!;
+    const screen = await context.newCDPSession(page);
+    async function swipe(right: number, down: number) {
+      const at = (share: number) => [{ x: 250 + right * share, y: top + 60 + down * share }];
+      await screen.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: at(0) });
+      for (const share of [0.1, 0.3, 0.6, 1])
+        await screen.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: at(share) });
+      await screen.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+    }
+
+    await swipe(-230, 0);
+    await expect(chart).toHaveAttribute('aria-valuenow', '1');
+    await swipe(0, -200);
+    await expect.poll(async () => (await chart.boundingBox())!.y).toBeLessThan(top - 50);
+    await expect(chart).toHaveAttribute('aria-valuenow', '1');
+  });
+});

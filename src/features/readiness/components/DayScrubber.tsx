@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, View, type AccessibilityActionEvent, type ViewProps } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { Gesture, GestureDetector, PointerType } from 'react-native-gesture-handler';
 
 import { clamp } from '@/shared/domain/numbers';
 
@@ -54,7 +54,8 @@ export function DayScrubber({
   const tap = Gesture.Tap()
     .runOnJS(true)
     .maxDistance(SLOP)
-    .onEnd(({ x }, tapped) => tapped && onOpen(indexAt(x)));
+    // In a browser Enter also arrives here, as a tap on the middle of the chart.
+    .onEnd(({ x, pointerType }, tapped) => tapped && pointerType !== PointerType.KEY && onOpen(indexAt(x)));
 
   function obey(command: string): boolean {
     const step = STEPS[command];

@@ -17,7 +17,7 @@ import { space } from '@/theme/metrics';
 import type { ReadinessDay } from '../domain/readiness.types';
 import { seriesOf, type DayPoint, type Metric } from '../domain/statusSeries';
 import { LEVEL_TONES } from '../domain/tones';
-import { levelText, metricText } from '../domain/wording';
+import { levelText, LOAD_DIGITS, metricText } from '../domain/wording';
 import { ChartLegend } from './ChartLegend';
 import { DayChart } from './DayChart';
 
@@ -74,7 +74,14 @@ function SeriesCard({
   // The load chart's colours belong to its fatigue dots, not to the day's load.
   const level = metric === 'load' ? null : point.level;
   const word = level && levelText(level, t);
-  const reading = `${day}: ${[value, word].filter(Boolean).join(', ')}`;
+  const averages =
+    metric === 'load' && point.value !== null && point.source
+      ? t('readiness.status.averages', {
+          fatigue: format.number(point.source.atl, LOAD_DIGITS),
+          fitness: format.number(point.source.ctl, LOAD_DIGITS),
+        })
+      : null;
+  const reading = `${day}: ${[value, word, averages].filter(Boolean).join(', ')}`;
 
   return (
     <Card
@@ -102,6 +109,7 @@ function SeriesCard({
                 <Badge label={word} tone={LEVEL_TONES[level]} />
               </View>
             ) : null}
+            {averages && <AppText kind="caption">{averages}</AppText>}
           </HStack>
         </View>
         <Icon icon={ChevronRight} color="secondary" size={20} />

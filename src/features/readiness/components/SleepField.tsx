@@ -58,7 +58,7 @@ export function SleepField({
       />
       <Choices
         label={t('readiness.checkIn.sleepChoices')}
-        options={COMMON_HOURS.map((hours) => ({ value: hours, label: format.number(hours) }))}
+        options={COMMON_HOURS.map((hours) => ({ value: hours, label: format.duration(hours * 3600) }))}
         value={minutes && minutes / 60}
         onChange={(hours) =>
           form.setValue('sleep', format.typed(hours), { shouldDirty: true, shouldValidate: true })

@@ -171,6 +171,7 @@ export default {
     average: '평균 {{value}}',
     usual: '평소 범위',
     dayLoad: '하루 부하',
+    averages: '피로도 {{fatigue}} · 체력 {{fitness}}',
     fatigueDots: '피로도(점)',
     fitnessLine: '체력(선)',
     openDay: '{{day}} 열기',

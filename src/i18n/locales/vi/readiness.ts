@@ -172,6 +172,7 @@ export default {
     average: 'Trung bình {{value}}',
     usual: 'Mức thường ngày',
     dayLoad: 'Tải trong ngày',
+    averages: 'Mệt mỏi {{fatigue}} · Thể lực {{fitness}}',
     fatigueDots: 'Mệt mỏi (chấm)',
     fitnessLine: 'Thể lực (đường)',
     openDay: 'Mở {{day}}',

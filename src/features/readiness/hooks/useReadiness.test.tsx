@@ -1,0 +1,107 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { act, renderHook } from '@testing-library/react-native';
+import * as fc from 'fast-check';
+
+import { ProfileProvider } from '@/features/profile';
+import { repository } from '@/infrastructure/database';
+import { queryClient, refreshStored } from '@/infrastructure/query';
+import { DAY_MS, dayOf, shiftDay } from '@/shared/domain/day';
+import { aHealthDay, aKickTest, anAthlete, anImportedWorkout, aProfile, aSession } from '@/test/records';
+
+import { calculateReadiness } from '../domain/calculateReadiness';
+import { derivedFrom } from '../domain/derived';
+import { useOwnerPhysiology } from './useOwnerPhysiology';
+import { useReadiness } from './useReadiness';
+
+jest.mock('@/infrastructure/database', () => ({
+  repository: jest.requireActual('@/test/memoryRepository').createMemoryRepository(),
+}));
+
+const ago = (days) => shiftDay('2026-03-12', -days);
+const profile = aProfile({ hrRest: null });
+const wrapper = ({ children }) => (
+  <QueryClientProvider client={queryClient}>
+    <ProfileProvider profile={profile}>{children}</ProfileProvider>
+  </QueryClientProvider>
+);
+
+async function pass(seconds) {
+  for (let second = 0; second < seconds; second++) await act(() => jest.advanceTimersByTimeAsync(1000));
+}
+
+async function change(write) {
+  await write();
+  void refreshStored();
+  await pass(3);
+}
+
+async function expectStoredIsCurrent(dayCount) {
+  const stored = await repository.readiness.stored();
+  expect(stored.days).toHaveLength(dayCount);
+  expect(stored).toEqual(
+    derivedFrom(calculateReadiness(await repository.readiness.inputs(), null, dayOf(Date.now()))),
+  );
+}
+
+beforeEach(async () => {
+  jest.useFakeTimers({ now: Date.parse('2026-03-12T23:58') });
+  queryClient.clear();
+  await repository.archive.wipe();
+  await repository.profile.save(profile);
+  await repository.tests.save(aKickTest({ day: ago(2) }));
+});
+
+afterEach(() => jest.useRealTimers());
+
+it('keeps the stored metrics equal to a recalculation', async () => {
+  await renderHook(useReadiness, { wrapper });
+  await pass(3);
+  await expectStoredIsCurrent(3);
+
+  const past = aSession({ day: ago(9) });
+  await change(() => repository.sessions.save(past));
+  await expectStoredIsCurrent(10);
+
+  await change(() =>
+    repository.health.merge({
+      days: [aHealthDay({ day: ago(4), sleepMin: 400 })],
+      workouts: [anImportedWorkout({ day: ago(3) })],
+    }),
+  );
+  await expectStoredIsCurrent(10);
+
+  await change(() => repository.sessions.remove(past.id));
+  await expectStoredIsCurrent(5);
+
+  await pass(130);
+  await expectStoredIsCurrent(6);
+
+  jest.setSystemTime(Date.now() + 30 * DAY_MS);
+  await pass(13);
+  await expectStoredIsCurrent(36);
+});
+
+it('is not moved by Club tests, whatever their day or load', async () => {
+  const { result } = await renderHook(useReadiness, { wrapper });
+  await pass(3);
+  const before = result.current.data;
+  const athlete = anAthlete();
+  await repository.athletes.save(athlete);
+
+  const clubTests = fc.sample(fc.record({ days: fc.nat(60), load: fc.nat(500) }), { seed: 45, numRuns: 25 });
+  for (const { days, load } of clubTests) {
+    await change(() => repository.tests.save(aKickTest({ athleteId: athlete.id, day: ago(days), load })));
+    expect(result.current.data).not.toBe(before);
+    expect(result.current.data).toEqual(before);
+  }
+});
+
+it("fills the owner's physiology from the baseline and the latest VO₂max", async () => {
+  const days = [8, 7, 6, 5, 4, 3, 2].map((back) =>
+    aHealthDay({ day: ago(back), restingHr: 47, vo2: back > 3 ? 60 - back : null }),
+  );
+  await repository.health.merge({ days, workouts: [] });
+  const { result } = await renderHook(useOwnerPhysiology, { wrapper });
+  await pass(1);
+  expect(result.current).toMatchObject({ hrRest: 47, hrRestAssumed: false, vo2Max: 56 });
+});
