@@ -1,4 +1,4 @@
-// Placeholders, replaced by the feature.
-export const WorkoutPickerScreen = (): null => null;
-export const LiveSessionScreen = (): null => null;
-export const PastSessionScreen = (): null => null;
+export { LiveSessionScreen } from './screens/LiveSessionScreen';
+export { PastSessionScreen } from './screens/PastSessionScreen';
+export { WorkoutPickerScreen } from './screens/WorkoutPickerScreen';
+export { isWorkoutLive, startWorkout } from './services/liveWorkout';

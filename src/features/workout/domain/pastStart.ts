@@ -1,0 +1,44 @@
+import { isDayKey, MINUTE_MS, type DayKey } from '@/shared/domain/day';
+
+export type StartProblem = 'notTime' | 'skippedTime' | 'future' | 'endsInFuture';
+
+/** A session may be logged in its last minute, by a clock that shows no seconds. */
+const GRACE_MS = MINUTE_MS;
+const EARLIEST_DAY = '1971';
+
+const plain = (text: string): string => text.normalize('NFKC').trim().toLowerCase();
+
+/** Reads 18:30, 1830, 18.30, 18h30, 18 and 6:30 pm. A phone's number pad has no colon. */
+export function parseTime(text: string): { hour: number; minute: number } | null {
+  const match = /^(\d{1,2}?)\s*[:.,h]?\s*(\d\d)?\s*(?:([ap])\.?\s*(?:m\.?)?)?$/.exec(plain(text));
+  if (!match) return null;
+  const [hour, minute, half] = [Number(match[1]), Number(match[2] ?? 0), match[3]];
+  if (minute > 59 || hour > (half ? 12 : 23)) return null;
+  return { hour: half ? (hour % 12) + (half === 'p' ? 12 : 0) : hour, minute };
+}
+
+/** Year first, with any separator or none. Other orders mean different days in different countries. */
+export function parseDay(text: string): DayKey | null {
+  const match =
+    /^(\d{4})(\d\d)(\d\d)$/.exec(plain(text)) ?? /^(\d{4})\D+(\d\d?)\D+(\d\d?)\D?$/.exec(plain(text));
+  const day = match && [match[1], match[2].padStart(2, '0'), match[3].padStart(2, '0')].join('-');
+  return day && day >= EARLIEST_DAY && isDayKey(day) ? day : null;
+}
+
+/** When a past session began, on the device's clock. With no time typed, it has just ended. */
+export function pastStart(
+  day: DayKey,
+  timeText: string,
+  minutes: number,
+  now: number,
+): number | StartProblem {
+  if (!timeText.trim()) return now - minutes * MINUTE_MS;
+  const time = parseTime(timeText);
+  if (!time) return 'notTime';
+
+  const [year, month, date] = day.split('-').map(Number);
+  const start = new Date(year, month - 1, date, time.hour, time.minute);
+  if (start.getHours() !== time.hour || start.getMinutes() !== time.minute) return 'skippedTime';
+  if (start.getTime() > now) return 'future';
+  return start.getTime() + minutes * MINUTE_MS > now + GRACE_MS ? 'endsInFuture' : start.getTime();
+}

@@ -1,0 +1,50 @@
+import { router, useNavigation } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { SESSION_TYPES, type SessionType } from '@/shared/domain/session.types';
+import { Columns, VStack } from '@/shared/ui/layout';
+import { Row } from '@/shared/ui/Row';
+import { Screen } from '@/shared/ui/Screen';
+import { SESSION_ICONS } from '@/shared/ui/sessionIcons';
+
+import { LocationNotice } from '../components/LocationNotice';
+import { useLocationAccess } from '../hooks/useLocationAccess';
+import { openWorkout } from '../services/liveWorkout';
+
+export function WorkoutPickerScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { refusal, request } = useLocationAccess();
+
+  async function start(type: SessionType): Promise<void> {
+    if (type === 'run_outdoor' && !(await request())) return;
+    // A browser's prompt can be answered long after the athlete has moved on.
+    if (!navigation.isFocused()) return;
+    openWorkout(type, 'none');
+    // The picker leaves the history, so that Back from the session or its report leads to Today.
+    router.replace('/live');
+  }
+
+  const types = SESSION_TYPES.map((type) => {
+    const blockedBy = type === 'run_outdoor' ? refusal : null;
+    return (
+      <VStack key={type} gap="sm">
+        <Row
+          icon={SESSION_ICONS[type]}
+          title={t(`common.sessionType.${type}`)}
+          detail={t(blockedBy ? 'workout.picker.needsLocation' : `workout.picker.detail.${type}`)}
+          disabled={blockedBy !== null}
+          onPress={() => start(type)}
+        />
+        {blockedBy && <LocationNotice refusal={blockedBy} onRetry={request} />}
+      </VStack>
+    );
+  });
+
+  return (
+    <Screen back title={t('workout.picker.title')} subtitle={t('workout.picker.subtitle')}>
+      <Columns first={null} second={<VStack gap="sm">{types}</VStack>} />
+    </Screen>
+  );
+}
