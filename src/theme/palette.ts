@@ -19,6 +19,8 @@ const light = {
   good: '#12753F',
   goodTint: '#E5F5EB',
   fair: '#8F6200',
+  /** Amber for shapes, where the darker text colour would look brown. */
+  fairMark: '#C98500',
   fairTint: '#FDF3D7',
   low: '#C43D0B',
   lowTint: '#FFF0E8',
@@ -63,6 +65,7 @@ const dark: Palette = {
   good: '#56D48C',
   goodTint: '#12301F',
   fair: '#F2C14E',
+  fairMark: '#F2C14E',
   fairTint: '#352A0C',
   low: '#FF9059',
   lowTint: '#3C1F10',

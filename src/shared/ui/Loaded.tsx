@@ -11,8 +11,10 @@ import { Button } from './Button';
 import { Notice } from './Notice';
 import { Screen } from './Screen';
 
+export type Reading<T> = Pick<UseQueryResult<T>, 'data' | 'isError'> & { refetch(): unknown };
+
 interface Props<T> {
-  query: Pick<UseQueryResult<T>, 'data' | 'isError'> & { refetch(): unknown };
+  query: Reading<T>;
   children(data: T): ReactNode;
 }
 

@@ -82,5 +82,5 @@ const styles = StyleSheet.create({
   grow: { flex: 1 },
   card: { borderWidth: 1, borderRadius: radius.card, padding: space.md, gap: space.sm + space.xs },
   section: { marginTop: space.sm },
-  columns: { flexDirection: 'row', alignItems: 'flex-start' },
+  columns: { flexDirection: 'row' },
 });
