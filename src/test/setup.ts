@@ -6,3 +6,4 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
+jest.mock('@/shared/ui/bundledTiles', () => ({ bundledTile: () => undefined }));

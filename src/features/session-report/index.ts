@@ -1,2 +1,1 @@
-// Placeholders, replaced by the feature.
-export const SessionReportScreen = (): null => null;
+export { SessionReportScreen } from './screens/SessionReportScreen';

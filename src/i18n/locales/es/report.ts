@@ -1,1 +1,106 @@
-export { default } from '../en/report';
+import type { Translation } from '../../translation.types';
+import type en from '../en/report';
+
+export default {
+  eyebrow: 'Informe de la sesión',
+  saved: 'Sesión guardada',
+  intensityFelt: 'Intensidad, según el esfuerzo que indicaste.',
+  intensityMeasured: 'Intensidad: tu pulso medio como parte de tu reserva cardíaca.',
+  duration: 'Duración',
+  effort: 'Esfuerzo',
+  rounds: 'Asaltos',
+  workTime: 'Tiempo de trabajo',
+  distance: 'Distancia',
+  pace: 'Ritmo',
+  sets: 'Series',
+  reps: 'Reps.',
+  volume: 'Volumen',
+  setNumber: 'Serie {{number}}',
+  loadFromTrimp: 'La carga es el TRIMP calculado con tu pulso.',
+  loadFromEffort: 'La carga sale de tu esfuerzo: RPE {{rpe}} × {{minutes}} min ÷ 10.',
+  patchyPulse:
+    'Solo hubo pulso en el {{share}} de la sesión, así que cuenta el mayor entre el TRIMP y la carga por esfuerzo.',
+  heartRate: 'Frecuencia cardíaca',
+  avgPulse: 'Pulso medio',
+  peakPulse: 'Pulso pico',
+  pulseTime: 'Tiempo con pulso',
+  calories: 'Calorías (estimadas)',
+  curveLabel: 'Pulso durante la sesión: media de {{average}} y pico de {{peak}} latidos por minuto.',
+  shadedRounds: 'Los asaltos están sombreados.',
+  zoneBasis: 'Las zonas usan un pulso en reposo de {{rest}} y un máximo de {{max}}.',
+  assumed: '{{bpm}} (supuesto)',
+  round: 'Asalto',
+  work: 'Trabajo',
+  rest: 'Pausa',
+  peak: 'Pico',
+  change: 'Bajada',
+  roundsKey:
+    'El pico está en bpm. La bajada es el cambio del pulso en los primeros {{seconds}} s de descanso.',
+  route: 'Recorrido',
+  splits: 'Parciales',
+  insights: 'Lo más destacado',
+  nextSteps: 'Próximos pasos',
+  nextDay: 'Al día siguiente',
+  nextTime: 'La próxima vez',
+  insight: {
+    first:
+      'Tu primera sesión de este tipo, con una carga de {{load}}. Será la marca con la que se comparen las siguientes.',
+    noComparison:
+      'Una carga de {{load}}. Tus sesiones anteriores de este tipo se midieron de otra forma y no son comparables.',
+    againstLast: 'Una carga de {{load}}, frente a {{last}} la última vez.',
+    usual: 'Una carga de {{load}} está en tu nivel habitual de {{usual}} para este entrenamiento.',
+    heavier: 'Sesión fuerte: una carga de {{load}} supera en un {{change}} tu nivel habitual de {{usual}}.',
+    lighter:
+      'Sesión ligera: una carga de {{load}} queda un {{change}} por debajo de tu nivel habitual de {{usual}}.',
+    feltHarder:
+      'Te costó más de lo que indica tu pulso: RPE {{rpe}}, cuando {{bpm}} bpm suelen ir con un {{expected}}.',
+    feltEasier:
+      'Te costó menos de lo que indica tu pulso: RPE {{rpe}}, cuando {{bpm}} bpm suelen ir con un {{expected}}.',
+    hardTime: 'Pasaste {{time}} en las zonas 4 y 5, el {{share}} del tiempo con pulso.',
+    weekSoFar: 'Tu carga de siete días es de {{week}}, y esta sesión supone el {{share}}.',
+    weekUp:
+      'Tu carga de siete días es de {{week}}, un {{change}} más que los {{previous}} de la semana anterior.',
+    weekDown:
+      'Tu carga de siete días es de {{week}}, un {{change}} menos que los {{previous}} de la semana anterior.',
+    weekSteady: 'Semana estable: carga de {{week}} en siete días, tras {{previous}} la semana anterior.',
+    longRests:
+      'Trabajo y descanso de {{ratio}} a 1: asaltos de {{work}} y pausas de {{rest}}. En combate es de 2 a 1.',
+    matchRests:
+      'Trabajo y descanso de {{ratio}} a 1: asaltos de {{work}} y pausas de {{rest}}. Así te preparas para el 2 a 1 del combate.',
+    recoveryHeld:
+      'Tu pulso bajó {{drop}} bpm en los primeros {{seconds}} s entre asaltos, y así hasta el final.',
+    recoveryFaded:
+      'La recuperación se frenó: en {{seconds}} s de descanso el pulso bajó {{early}} bpm tras los primeros asaltos y {{late}} tras los últimos.',
+    paceEven: 'Ritmo regular: {{first}} /km en la primera mitad y {{second}} en la segunda.',
+    paceRose: 'Terminaste un {{change}} más rápido que al empezar: de {{first}} /km a {{second}}.',
+    paceFaded: 'Tu ritmo cayó un {{change}}: {{first}} /km en la primera mitad y {{second}} en la segunda.',
+    longestRun: 'Tu carrera más larga de este tipo: {{km}} km, por encima de {{previous}} km.',
+    fastestRun: 'Tu carrera más rápida de esta distancia o más: {{pace}} /km, antes {{previous}}.',
+    mostRounds: 'Tu récord de asaltos en una sesión: {{rounds}}, antes {{previous}}.',
+    mostVolume: 'Tu sesión de fuerza con más volumen: {{kg}} kg, antes {{previous}} kg.',
+    heaviestLift: 'Nueva marca en {{exercise}}: {{kg}} kg, antes {{previous}} kg.',
+  },
+  step: {
+    restUnwell: 'Indicaste enfermedad o lesión. Descansa hasta que se te pase.',
+    mainSessionOnly: 'Tu pulso en reposo sigue alto. Haz solo la sesión principal y evita la carga extra.',
+    restDay: 'Tu forma ha bajado a {{tsb}}. Tómate el día libre o limítate a estirar.',
+    lightTired: 'Tu forma está en {{tsb}}. Haz solo técnica suave.',
+    lightAfterHard: 'Tras un RPE de {{rpe}}, haz solo técnica suave.',
+    testNext: 'Te toca el test 3×45. Duerme bien y hazlo si Hoy lo recomienda.',
+    roomToTrain:
+      'Tu forma está en {{tsb}}: hay margen para una sesión dura si amaneces con buena recuperación.',
+    trainAsPlanned:
+      'Un RPE de {{rpe}} te deja reservas. Entrena según lo previsto y haz tu registro al despertar.',
+    sleepAndFuel: 'Llega habiendo dormido y comido bien, y comprueba si el mismo pulso te cuesta menos.',
+    holdWeek: 'Mantén la semana en torno a {{week}} antes de subir más.',
+    shortenRests: 'Para entrenar a ritmo de combate, acorta las pausas a {{rest}}.',
+    breatheInRests: 'Quédate de pie y espira largo entre asaltos. Termina cuando la recuperación se frene.',
+    startSlower: 'Sal a {{pace}} /km y mantén ese ritmo.',
+    repeatLift: 'Repite {{kg}} kg en {{exercise}} con buena técnica antes de subir.',
+  },
+  delete: {
+    label: 'Eliminar sesión',
+    title: '¿Eliminar esta sesión?',
+    message: 'Tu carga y tu recuperación se recalculan sin ella. No se puede deshacer.',
+  },
+} satisfies Translation<typeof en>;

@@ -1,1 +1,106 @@
-export { default } from '../en/report';
+import type { Translation } from '../../translation.types';
+import type en from '../en/report';
+
+export default {
+  eyebrow: 'Bilan de séance',
+  saved: 'Séance enregistrée',
+  intensityFelt: 'Intensité, d’après l’effort que tu as indiqué.',
+  intensityMeasured: 'Intensité : ta FC moyenne, en part de ta réserve cardiaque.',
+  duration: 'Durée',
+  effort: 'Effort',
+  rounds: 'Rounds',
+  workTime: 'Temps de travail',
+  distance: 'Distance',
+  pace: 'Allure',
+  sets: 'Séries',
+  reps: 'Rép.',
+  volume: 'Volume',
+  setNumber: 'Série {{number}}',
+  loadFromTrimp: 'La charge est le TRIMP tiré de ta fréquence cardiaque.',
+  loadFromEffort: 'La charge vient de ton effort : RPE {{rpe}} × {{minutes}} min ÷ 10.',
+  patchyPulse:
+    'La FC ne couvre que {{share}} de la séance : on retient le plus élevé du TRIMP et de la charge d’effort.',
+  heartRate: 'Fréquence cardiaque',
+  avgPulse: 'FC moyenne',
+  peakPulse: 'Pic de FC',
+  pulseTime: 'Temps avec FC',
+  calories: 'Calories (estimées)',
+  curveLabel: 'Fréquence cardiaque de la séance : moyenne {{average}}, pic {{peak}} battements par minute.',
+  shadedRounds: 'Les rounds sont grisés.',
+  zoneBasis: 'Les zones reposent sur une FC de repos de {{rest}} et une FC maximale de {{max}}.',
+  assumed: '{{bpm}} (supposée)',
+  round: 'Round',
+  work: 'Travail',
+  rest: 'Repos',
+  peak: 'Pic',
+  change: 'Baisse',
+  roundsKey:
+    'Le pic est en bpm. La baisse est l’évolution de la FC sur les {{seconds}} premières secondes de repos.',
+  route: 'Parcours',
+  splits: 'Temps au kilomètre',
+  insights: 'À retenir',
+  nextSteps: 'La suite',
+  nextDay: 'Le lendemain',
+  nextTime: 'La prochaine fois',
+  insight: {
+    first:
+      'Ta première séance de ce type, avec une charge de {{load}}. Elle servira de repère aux suivantes.',
+    noComparison:
+      'Une charge de {{load}}. Tes séances précédentes de ce type étaient mesurées autrement et ne sont pas comparables.',
+    againstLast: 'Une charge de {{load}}, contre {{last}} la dernière fois.',
+    usual: 'Une charge de {{load}}, proche de tes {{usual}} habituels pour cet entraînement.',
+    heavier: 'Grosse séance : une charge de {{load}}, soit {{change}} de plus que tes {{usual}} habituels.',
+    lighter: 'Séance légère : une charge de {{load}}, soit {{change}} de moins que tes {{usual}} habituels.',
+    feltHarder:
+      'Le ressenti dépasse ce que montre ta FC : RPE {{rpe}}, alors que {{bpm}} bpm donnent d’habitude environ {{expected}}.',
+    feltEasier:
+      'Le ressenti est plus facile que ne le montre ta FC : RPE {{rpe}}, alors que {{bpm}} bpm donnent d’habitude environ {{expected}}.',
+    hardTime: 'Tu as passé {{time}} en zones 4 et 5, soit {{share}} du temps mesuré.',
+    weekSoFar: 'Ta charge sur sept jours est de {{week}}, dont {{share}} pour cette séance.',
+    weekUp:
+      'Ta charge sur sept jours est de {{week}}, soit {{change}} de plus que les {{previous}} de la semaine précédente.',
+    weekDown:
+      'Ta charge sur sept jours est de {{week}}, soit {{change}} de moins que les {{previous}} de la semaine précédente.',
+    weekSteady:
+      'Semaine régulière : une charge de {{week}} sur sept jours, après {{previous}} la semaine précédente.',
+    longRests:
+      'Rapport travail-repos de {{ratio}} pour 1 : rounds de {{work}}, repos de {{rest}}. En combat, c’est 2 pour 1.',
+    matchRests:
+      'Rapport travail-repos de {{ratio}} pour 1 : rounds de {{work}}, repos de {{rest}}. De quoi te préparer au 2 pour 1 du combat.',
+    recoveryHeld: 'Ta FC a baissé de {{drop}} bpm en {{seconds}} s entre les rounds, et ce jusqu’à la fin.',
+    recoveryFaded:
+      'La récupération a ralenti : en {{seconds}} s de repos, ta FC baissait de {{early}} bpm au début et de {{late}} à la fin.',
+    paceEven: 'Allure régulière : {{first}} /km sur la première moitié, {{second}} sur la seconde.',
+    paceRose: 'Tu as fini {{change}} plus vite qu’au départ : {{first}} /km, puis {{second}}.',
+    paceFaded:
+      'Ton allure a baissé de {{change}} : {{first}} /km sur la première moitié, {{second}} sur la seconde.',
+    longestRun: 'Ta plus longue course de ce type : {{km}} km, contre {{previous}} km.',
+    fastestRun: 'Ta course la plus rapide sur cette distance ou plus : {{pace}} /km, contre {{previous}}.',
+    mostRounds: 'Ton record de rounds en une séance : {{rounds}}, contre {{previous}}.',
+    mostVolume: 'Ton plus gros volume en musculation : {{kg}} kg, contre {{previous}} kg.',
+    heaviestLift: 'Nouveau record ({{exercise}}) : {{kg}} kg, contre {{previous}} kg.',
+  },
+  step: {
+    restUnwell: 'Tu as signalé une maladie ou une blessure. Repose-toi jusqu’à ce que ça passe.',
+    mainSessionOnly: 'Ta FC de repos reste élevée. Fais seulement la séance principale, sans charge en plus.',
+    restDay: 'Ta forme est tombée à {{tsb}}. Prends un jour de repos, ou étire-toi seulement.',
+    lightTired: 'Ta forme est à {{tsb}}. Reste sur de la technique légère.',
+    lightAfterHard: 'Après un RPE de {{rpe}}, reste sur de la technique légère.',
+    testNext: 'Ton test 3×45 est à faire. Dors bien, et passe-le si Aujourd’hui le conseille.',
+    roomToTrain: 'Ta forme est à {{tsb}} : une séance dure est possible si tu as bien récupéré au réveil.',
+    trainAsPlanned:
+      'Un RPE de {{rpe}} te laisse de la marge. Entraîne-toi comme prévu, et fais ton bilan au réveil.',
+    sleepAndFuel: 'Arrive après avoir bien dormi et bien mangé, et vois si la même FC te paraît plus facile.',
+    holdWeek: 'Garde la semaine autour de {{week}} avant d’en ajouter.',
+    shortenRests: 'Pour travailler au rythme du combat, ramène les repos à {{rest}}.',
+    breatheInRests:
+      'Reste debout et expire longuement entre les rounds. Arrête quand la récupération ralentit.',
+    startSlower: 'Pars à {{pace}} /km et tiens cette allure.',
+    repeatLift: 'Refais {{kg}} kg ({{exercise}}) proprement avant de charger davantage.',
+  },
+  delete: {
+    label: 'Supprimer la séance',
+    title: 'Supprimer cette séance ?',
+    message: 'Ta charge et ta récupération sont recalculées sans elle. C’est définitif.',
+  },
+} satisfies Translation<typeof en>;

@@ -1,0 +1,78 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ExportPdfButton } from '@/features/pdf';
+import { HistoryGate } from '@/features/premium';
+import { useFormat } from '@/i18n';
+import { repository } from '@/infrastructure/database';
+import type { ReportSection } from '@/shared/domain/report.types';
+import { Button } from '@/shared/ui/Button';
+import { Card, Columns } from '@/shared/ui/layout';
+import { LoadedRecord } from '@/shared/ui/Loaded';
+import { RecordActions } from '@/shared/ui/RecordActions';
+import { ReportCard } from '@/shared/ui/report/ReportCard';
+import { RouteMap } from '@/shared/ui/RouteMap';
+import { Screen } from '@/shared/ui/Screen';
+
+import type { SessionContext } from '../domain/context.types';
+import { describeSession, ROUTE_HEIGHT } from '../domain/describeSession';
+import { useSessionContext } from '../hooks/useSessionContext';
+
+const cards = (sections: ReportSection[]): ReactElement[] =>
+  sections.map((section) => <ReportCard key={section.title ?? ''} section={section} />);
+
+function SessionReport({ context, fresh }: { context: SessionContext; fresh: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const report = describeSession(context, { t, format });
+  const { id, route, notes } = context.session;
+
+  return (
+    <Screen
+      back
+      eyebrow={fresh ? t('report.saved') : report.eyebrow}
+      title={report.title}
+      subtitle={report.subtitle}
+      footer={fresh && <Button label={t('common.done')} onPress={() => router.dismissTo('/')} />}
+    >
+      <Columns
+        first={cards(report.overview)}
+        second={
+          <>
+            {route.length > 1 && (
+              <Card title={t('report.route')}>
+                <RouteMap route={route} label={t('report.route')} height={ROUTE_HEIGHT} />
+              </Card>
+            )}
+            {cards(report.details)}
+            <ExportPdfButton report={report} notes={notes} />
+            <RecordActions
+              notes={notes}
+              saveNotes={(text) => repository.sessions.setNotes(id, text)}
+              deleteText={{
+                label: t('report.delete.label'),
+                title: t('report.delete.title'),
+                message: t('report.delete.message'),
+              }}
+              remove={() => repository.sessions.remove(id)}
+            />
+          </>
+        }
+      />
+    </Screen>
+  );
+}
+
+export function SessionReportScreen(): ReactElement {
+  const { id, fresh } = useLocalSearchParams<{ id: string; fresh?: string }>();
+  return (
+    <LoadedRecord query={useSessionContext(id)}>
+      {(context) => {
+        const report = <SessionReport context={context} fresh={Boolean(fresh)} />;
+        // A session that was just logged shows its report, however long ago it took place.
+        return fresh ? report : <HistoryGate day={context.session.day}>{report}</HistoryGate>;
+      }}
+    </LoadedRecord>
+  );
+}
