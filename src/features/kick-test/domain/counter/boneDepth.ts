@@ -1,6 +1,6 @@
 import { sum } from '@/shared/domain/numbers';
 
-import { smooth } from './smooth';
+import { smooth } from './curves';
 import { dot, type Point, scaled } from './view';
 
 /** One bone in one frame. Lengths are in leg lengths. */

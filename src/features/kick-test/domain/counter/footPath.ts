@@ -4,7 +4,7 @@ import { STANDING } from './anatomy';
 import { placeBone } from './boneDepth';
 import type { RiseFrame } from './rise';
 import { distance, SEEN, type Side } from './skeleton';
-import { smooth } from './smooth';
+import { smooth } from './curves';
 import type { Point, View } from './view';
 
 type Part = 'hip' | 'knee' | 'ankle';

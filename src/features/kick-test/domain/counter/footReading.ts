@@ -1,7 +1,7 @@
 import type { Leg } from '@/shared/domain/kickTest.types';
 
 import { STANDING } from './anatomy';
-import { distance, legPixels, lowerLeg, otherLeg, SEEN, type Skeleton } from './skeleton';
+import { distance, legPixels, legsMerge, lowerLeg, otherLeg, SEEN, type Skeleton } from './skeleton';
 
 /**
  * The higher foot of one frame, in leg lengths above the sole of the lower one. Reading higher against
@@ -20,8 +20,6 @@ export interface FootReading {
 }
 
 const SCALE_MEMORY_MS = 1000;
-/** Legs whose knees and ankles are this near each other cannot be told apart. */
-const MERGED_WITHIN = 0.12;
 /** With the hips lower than this the athlete is sitting or lying, not kicking. */
 const LOWEST_HIP = 0.5;
 /** No one's leg is shorter than their trunk, so the trunk bounds the scale while the legs are foreshortened. */
@@ -61,9 +59,8 @@ export function createFootReader() {
     reading.knee = (soleY - free.knee.y) / legPx;
     reading.supportY = support.ankle.y;
 
-    const apart = Math.max(distance(free.ankle, support.ankle), distance(free.knee, support.knee)) / legPx;
     if (free.ankle.seen < SEEN || (soleY - support.hip.y) / legPx < LOWEST_HIP) reading.state = 'hidden';
-    else reading.state = apart < MERGED_WITHIN ? 'merged' : 'clear';
+    else reading.state = legsMerge(free, support, legPx) ? 'merged' : 'clear';
     return reading;
   };
 }

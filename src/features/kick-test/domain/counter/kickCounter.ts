@@ -42,6 +42,7 @@ export function createKickCounter(body: KickerBody): KickCounter {
   const news: Kick[] = [];
   const kicks: MeasuredKick[] = [];
   let lastT = -Infinity;
+  let lastKickEnd = -Infinity;
 
   const finder = createSwingFinder({
     onCounted: (swing) => news.push(unmeasured(swing)),
@@ -49,8 +50,11 @@ export function createKickCounter(body: KickerBody): KickCounter {
       const kick = unmeasured(swing);
       if (isLowAttempt(swing)) news.push(kick);
       else if (kick.tooLow) return;
-      const from = Math.max(swing.start - LEAD_IN_MS, kicks[kicks.length - 1]?.kick.t ?? -Infinity);
-      const poses = history.between(from, kick.t + FOLLOW_THROUGH_MS);
+      const poses = history.between(
+        Math.max(swing.start - LEAD_IN_MS, lastKickEnd),
+        kick.t + FOLLOW_THROUGH_MS,
+      );
+      lastKickEnd = swing.end;
       kicks.push({ kick, measurement: measureKick(poses, kick.t, kick.leg) });
     },
   });

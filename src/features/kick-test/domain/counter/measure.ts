@@ -2,6 +2,7 @@ import type { Doubt, Leg } from '@/shared/domain/kickTest.types';
 import { median } from '@/shared/domain/numbers';
 
 import { STANDING } from './anatomy';
+import { vertex } from './curves';
 import { footPath } from './footPath';
 import { peakSpeed } from './peakSpeed';
 import type { Pose } from './poseHistory';
@@ -38,12 +39,6 @@ function floorUnder({ standing: { ankle, toe } }: RiseFrame, view: View) {
   return scaled(view.place(toe), 1 + view.guessDepth(ankle, toe) / view.range).y + TOE_HEIGHT;
 }
 
-/** The highest point of a parabola through three evenly spaced heights, if the middle one is the highest. */
-function vertex([before, at, after]: number[]) {
-  const bend = 2 * at - before - after;
-  return at >= Math.max(before, after) && bend > 0 ? at + (before - after) ** 2 / (8 * bend) : at;
-}
-
 function topHeight(frames: RiseFrame[], path: Point[], topAt: number, view: View) {
   const aroundTop = frames.slice(Math.max(0, topAt - 2));
   const floor = middleOf(aroundTop, (frame) => floorUnder(frame, view));
@@ -51,7 +46,9 @@ function topHeight(frames: RiseFrame[], path: Point[], topAt: number, view: View
   const heights = frames.map(
     ({ kicking }, i) => floor - (view.place(kicking.ankle).y * path[i].z) / view.range,
   );
-  return topAt + 1 < heights.length ? vertex(heights.slice(topAt - 1)) : heights[topAt];
+  return topAt + 1 < heights.length
+    ? vertex(heights[topAt - 1], heights[topAt], heights[topAt + 1])
+    : heights[topAt];
 }
 
 /** `poses` run from before foot-off to just past the top, which is at `topT`. Null if that frame is not among them. */

@@ -1,6 +1,6 @@
 import { STANDING } from './anatomy';
 import type { Pose } from './poseHistory';
-import { distance, legPixels, lowerLeg, otherLeg, SEEN, type Side } from './skeleton';
+import { distance, legPixels, legsMerge, lowerLeg, otherLeg, SEEN, type Side } from './skeleton';
 
 /** One frame of a kick, with the legs named by what they do and not by the model's labels. */
 export interface RiseFrame {
@@ -54,7 +54,10 @@ export function traceRise(poses: Pose[], topAt: number): Rise {
       distance(kicking.ankle, neighbour.kicking.ankle) + distance(standing.ankle, neighbour.standing.ankle);
     const frame =
       travel(left, right) <= travel(right, left) ? frameOf(t, left, right) : frameOf(t, right, left);
-    return frame.kicking.ankle.seen >= SEEN && speedBetween(frame, neighbour, legPx) < FOOT_SPEED.fastest
+    const collapsed = neighbour.lift > STANDING.knee && legsMerge(left, right, legPx);
+    return !collapsed &&
+      frame.kicking.ankle.seen >= SEEN &&
+      speedBetween(frame, neighbour, legPx) < FOOT_SPEED.fastest
       ? frame
       : null;
   }
@@ -66,7 +69,8 @@ export function traceRise(poses: Pose[], topAt: number): Rise {
     const frame = beside(later, poses[i]);
     if (!frame) continue;
     const resting = speedBetween(frame, later, legPx) < FOOT_SPEED.resting || frame.lift > later.lift;
-    if (resting && Math.max(frame.lift, later.lift) < STANDING.knee / 2) break;
+    const landing = frame.lift > later.lift + HEEL_LIFT;
+    if ((resting && later.lift < STANDING.knee / 2) || (landing && later.lift < STANDING.knee)) break;
     frames.unshift(frame);
   }
 

@@ -31,6 +31,12 @@ export const legPixels = ({ hip, knee, ankle }: Side): number =>
 
 export const lowerLeg = ({ left, right }: Skeleton): Leg => (left.ankle.y > right.ankle.y ? 'left' : 'right');
 
+/** Legs whose knees and ankles are this near each other, in leg lengths, cannot be told apart. */
+const MERGED_WITHIN = 0.12;
+
+export const legsMerge = (a: Side, b: Side, legPx: number): boolean =>
+  Math.max(distance(a.ankle, b.ankle), distance(a.knee, b.knee)) < MERGED_WITHIN * legPx;
+
 const newJoint = (): Joint => ({ x: 0, y: 0, z: 0, seen: 0 });
 const newSide = () => Object.fromEntries(PARTS.map((part) => [part, newJoint()])) as Side;
 export const newSkeleton = (): Skeleton => ({ left: newSide(), right: newSide(), nose: newJoint() });

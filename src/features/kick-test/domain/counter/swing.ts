@@ -25,8 +25,6 @@ export interface Swing {
   before: Pause;
 }
 
-/** A foot this near hip height has reached it, within the model's noise. */
-const HIP_HIGH = 0.96;
 /** Midway between the height that must count (the hip) and the one that must not (three quarters of it). */
 const COUNTING_HEIGHT = 0.875;
 /** In a kick the thigh is raised, which a heel flick lacks, and the shin does not hang, as in a knee raise. */
@@ -47,10 +45,13 @@ export const legOf = (swing: Swing): Leg => (swing.leftVotes > 0 ? 'left' : 'rig
 const isKickShaped = ({ top, kneeAtTop }: Swing) => kneeAtTop > RAISED_KNEE && kneeAtTop - top < HANGING_SHIN;
 
 export const counts = (swing: Swing): boolean =>
-  swing.frames > 1 && swing.top >= (isKickShaped(swing) ? COUNTING_HEIGHT : HIP_HIGH);
+  swing.frames > 1 && swing.top >= (isKickShaped(swing) ? COUNTING_HEIGHT : STANDING.hip);
 
 export const isLowAttempt = (swing: Swing): boolean =>
   swing.frames > 1 && !counts(swing) && isKickShaped(swing) && !swing.before.leapt;
+
+/** A glimpse of a foot, with less than one clear frame's worth of evidence for either leg. */
+const isFragment = (swing: Swing) => swing.frames <= 2 && Math.abs(swing.leftVotes) < 1 && !counts(swing);
 
 /** Whether `next` is the rest of `swing`, cut off from it by a fault of the model. */
 export function continues(swing: Swing, next: Swing): boolean {
@@ -58,6 +59,7 @@ export function continues(swing: Swing, next: Swing): boolean {
   const { downMs, broken, leapt } = next.before;
   if (next.topT - swing.topT < SHORTEST_CYCLE_MS) return true;
   if (downMs >= LANDED_MS || apartMs > LONGEST_DROPOUT_MS) return false;
+  if (broken && (isFragment(swing) || isFragment(next))) return true;
   if (legOf(swing) === legOf(next)) return broken || apartMs < SHORTEST_RETURN_MS;
   return leapt && apartMs < SHORTEST_CYCLE_MS / 2;
 }

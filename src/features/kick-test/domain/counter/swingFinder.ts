@@ -1,5 +1,6 @@
 import { STANDING } from './anatomy';
 import type { FootReading } from './footReading';
+import { vertex } from './curves';
 import { continues, counts, joined, LANDED_MS, LONGEST_DROPOUT_MS, type Swing } from './swing';
 
 /** In leg lengths a second. No foot rises or falls faster: such a step is the model's. */
@@ -14,6 +15,9 @@ const LONGEST_BLINK_MS = 140;
 const SCISSOR_HEIGHT = 0.8;
 /** How far the standing foot may hop or jump and still have its floor remembered. */
 const HIGHEST_HOP = 0.3;
+
+/** Under this visibility, a foot that seems to be down may as well be lost. */
+const SURE = 0.5;
 
 interface SwingListener {
   /** Once for each kick that counts, as soon as it is past its top. */
@@ -49,10 +53,9 @@ export function createSwingFinder({ onCounted, onEnded }: SwingListener) {
   /** Judges the previous frame as a top, now that the frames on both sides of it are known. */
   function weighTop(swing: Swing, footAfter: number, stepMs: number) {
     const reach = (foot: number, ms: number) => foot + (SHARPEST_TOP * ms) / 1000;
-    const height = Math.min(
-      last.foot,
-      Math.max(reach(last.footBefore, last.stepMs), reach(footAfter, stepMs)),
-    );
+    const plausible = Math.max(reach(last.footBefore, last.stepMs), reach(footAfter, stepMs));
+    const inAir = Math.min(last.footBefore, footAfter) > STANDING.knee / 2;
+    const height = Math.min(plausible, inAir ? vertex(last.footBefore, last.foot, footAfter) : last.foot);
     if (height <= swing.top) return;
     swing.top = height;
     swing.topT = last.t;
@@ -102,10 +105,12 @@ export function createSwingFinder({ onCounted, onEnded }: SwingListener) {
     if (!raised || scissored) closeCurrent(foot, stepMs);
     else if (current) weighTop(current, foot, stepMs);
 
-    pause.broken ||= leapt || reading.state === 'merged';
+    // Legs that merge straight out of the air are the model's collapse. After a seen descent they only overlap.
+    const collapsed = reading.state === 'merged' && (pause.broken || pause.downMs === 0);
+    pause.broken ||= leapt || collapsed || reading.seen < SURE;
     pause.leapt = leapt;
     if (raised) rise(t, reading, foot);
-    else if (reading.state === 'clear') pause.downMs += Math.min(t - lastFrameT, LANDED_MS / 2);
+    else if (!collapsed) pause.downMs += reading.seen * Math.min(t - lastFrameT, LANDED_MS / 2);
 
     last.footBefore = last.foot;
     last.stepMs = Math.min(stepMs, LONGEST_BLINK_MS);
