@@ -44,7 +44,10 @@ function LiveCamera({ camera, mirrored, phase, tap }: LiveCameraProps) {
       resizeMode="contain"
       style={StyleSheet.absoluteFill}
       onError={camera.onCameraError}
-      onInterruptionStarted={camera.onCameraError}
+      onInterruptionStarted={(reason) => {
+        // iOS resumes by itself on coming back from the background.
+        if (reason !== 'video-device-not-available-in-background') camera.onCameraError();
+      }}
     />
   );
 }

@@ -7,8 +7,8 @@ const LIMBS = [
   [23, 25, 27, 31],
   [24, 26, 28, 32],
 ];
-/** The nose, shoulders, hips, knees and ankles. */
-const JOINTS = [0, 11, 12, 23, 24, 25, 26, 27, 28];
+/** The shoulders, hips, knees and ankles. */
+const JOINTS = [11, 12, 23, 24, 25, 26, 27, 28];
 
 const place = (points: Float32Array, landmark: number) =>
   `${points[landmark * LANDMARK_STRIDE].toFixed(1)} ${points[landmark * LANDMARK_STRIDE + 1].toFixed(1)}`;
