@@ -1,6 +1,5 @@
+export { buildKickTest } from './domain/buildKickTest';
+export { SavedTestScreen } from './screens/SavedTestScreen';
+export { TestHomeScreen } from './screens/TestHomeScreen';
+export { TestRunScreen } from './screens/TestRunScreen';
 export { isTestInProgress } from './store/testInProgress';
-
-// Placeholders, replaced by the feature.
-export const TestHomeScreen = (): null => null;
-export const TestRunScreen = (): null => null;
-export const SavedTestScreen = (): null => null;

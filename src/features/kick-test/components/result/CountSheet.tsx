@@ -1,0 +1,62 @@
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import type { KickTest } from '@/shared/domain/kickTest.types';
+import { LIMITS } from '@/shared/domain/limits';
+import { parseDecimal } from '@/shared/domain/typedNumber';
+import { Button } from '@/shared/ui/Button';
+import { FormNumber } from '@/shared/ui/form/controls';
+import { Sheet } from '@/shared/ui/Sheet';
+
+import { withCounts } from '../../domain/buildKickTest';
+import { cameraCount } from '../../domain/metrics';
+import { perSet, SETS } from '../../domain/protocol';
+
+interface Props {
+  test: KickTest;
+  onCorrected(test: KickTest): void;
+  onClose(): void;
+}
+
+export function CountSheet({ test, onCorrected, onClose }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { control, handleSubmit } = useForm({
+    defaultValues: { counts: perSet((set) => String(test.sets[set].kicks)) },
+  });
+  const apply = handleSubmit(({ counts }) => {
+    onCorrected(
+      withCounts(
+        test,
+        perSet((set) => parseDecimal(counts[set]) ?? test.sets[set].kicks),
+      ),
+    );
+    onClose();
+  });
+  return (
+    <Sheet
+      visible
+      title={t('kickTest.result.correct')}
+      message={t('kickTest.result.correctMessage')}
+      onClose={onClose}
+      footer={
+        <>
+          <Button label={t('kickTest.result.apply')} onPress={apply} />
+          <Button kind="secondary" label={t('common.cancel')} onPress={onClose} />
+        </>
+      }
+    >
+      {SETS.map((set) => (
+        <FormNumber
+          key={set}
+          control={control}
+          name={`counts.${set}`}
+          label={t('kickTest.set', { n: set + 1 })}
+          hint={t('kickTest.result.cameraCounted', { n: cameraCount(test.sets[set]) })}
+          limit={LIMITS.setKicks}
+          selectTextOnFocus
+        />
+      ))}
+    </Sheet>
+  );
+}

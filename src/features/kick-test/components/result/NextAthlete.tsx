@@ -1,0 +1,47 @@
+import { router } from 'expo-router';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { repository } from '@/infrastructure/database';
+import { useToday } from '@/shared/hooks/useNow';
+import { useStored } from '@/shared/hooks/useStored';
+import { Button } from '@/shared/ui/Button';
+import { VStack } from '@/shared/ui/layout';
+import { Row } from '@/shared/ui/Row';
+import { Sheet } from '@/shared/ui/Sheet';
+
+/** From one athlete's result straight into another's checklist, with those still to be tested today first. */
+export function NextAthlete({ afterId }: { afterId: string }): ReactElement | null {
+  const { t } = useTranslation();
+  const today = useToday();
+  const [choosing, setChoosing] = useState(false);
+  const athletes = useStored(['athletesToTest'], () => repository.athletes.list()).data ?? [];
+  const others = athletes
+    .filter(({ id }) => id !== afterId)
+    .sort((a, b) => Number(a.lastTestDay === today) - Number(b.lastTestDay === today));
+  if (others.length === 0) return null;
+
+  const close = () => setChoosing(false);
+  return (
+    <>
+      <Button label={t('kickTest.result.nextAthlete')} onPress={() => setChoosing(true)} />
+      <Sheet
+        visible={choosing}
+        title={t('kickTest.result.nextAthlete')}
+        onClose={close}
+        footer={<Button kind="secondary" label={t('common.cancel')} onPress={close} />}
+      >
+        <VStack gap="sm">
+          {others.map(({ id, alias, lastTestDay }) => (
+            <Row
+              key={id}
+              title={alias}
+              detail={lastTestDay === today ? t('kickTest.result.testedToday') : undefined}
+              onPress={() => router.replace({ pathname: '/test-run', params: { athleteId: id } })}
+            />
+          ))}
+        </VStack>
+      </Sheet>
+    </>
+  );
+}

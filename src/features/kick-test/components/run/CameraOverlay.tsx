@@ -1,0 +1,65 @@
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+
+import { AppText } from '@/shared/ui/AppText';
+import { IconButton } from '@/shared/ui/Button';
+import { goBack } from '@/shared/ui/goBack';
+import { radius, space } from '@/theme/metrics';
+import { usePalette } from '@/theme/usePalette';
+
+import type { TestRunner } from '../../services/testRunner';
+import { StageText } from './StageText';
+
+interface Props {
+  runner: TestRunner;
+  /** Whose test this is, for a Club athlete. */
+  alias?: string;
+  /** A notice along the top. */
+  children?: ReactNode;
+}
+
+/** Lies over the picture and lets taps through to it. */
+export function CameraOverlay({ runner, alias, children }: Props): ReactElement {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const { top, left } = useSafeAreaInsets();
+  const inChecklist = useStore(runner.store, ({ stage }) => stage.name === 'checklist');
+  const warning = useStore(runner.store, ({ live }) => live?.warning);
+  const scrim = { backgroundColor: palette.stageScrim };
+  return (
+    <View style={[StyleSheet.absoluteFill, styles.overlay, { top, left }]}>
+      {inChecklist ? (
+        <View style={[styles.corner, scrim]}>
+          <IconButton icon={ArrowLeft} color="onStage" label={t('common.back')} onPress={goBack} />
+        </View>
+      ) : (
+        <>
+          {alias !== undefined && (
+            <AppText kind="heading" color="onStage" style={[styles.corner, styles.alias, scrim]}>
+              {alias}
+            </AppText>
+          )}
+          {children}
+        </>
+      )}
+      {warning && (
+        <View role="alert" style={[styles.warning, { backgroundColor: palette.stageWarn }]}>
+          <StageText size={44} color="stage">
+            {t(`kickTest.live.${warning}`)}
+          </StageText>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  overlay: { padding: space.sm, gap: space.sm, pointerEvents: 'box-none' },
+  corner: { alignSelf: 'flex-start', borderRadius: radius.control, overflow: 'hidden' },
+  alias: { paddingHorizontal: space.sm, paddingVertical: space.xs },
+  warning: { marginTop: 'auto', padding: space.sm, borderRadius: radius.card },
+});

@@ -1,0 +1,104 @@
+import { StatusBar } from 'expo-status-bar';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { definePreference, usePreference } from '@/infrastructure/preferences';
+import { useStayAwake } from '@/native/cues';
+import { useLeaveGuard } from '@/shared/hooks/useLeaveGuard';
+import { ConfirmSheet } from '@/shared/ui/Sheet';
+import { usePalette } from '@/theme/usePalette';
+
+import type { Subject } from '../../domain/buildKickTest';
+import type { CameraFacing, CameraPhase } from '../../domain/pose.types';
+import type { TestRunner } from '../../services/testRunner';
+import type { RunState } from '../../store/testRun.store';
+import { PoseCamera } from '../camera/PoseCamera';
+import { CameraOverlay } from './CameraOverlay';
+import { Checklist } from './Checklist';
+import { StagePanel } from './StagePanel';
+
+// Alone, the athlete needs to see the screen. A coach stands behind it.
+const OWN_FACING = definePreference<CameraFacing>('ownTestCamera', 'front');
+const CLUB_FACING = definePreference<CameraFacing>('clubTestCamera', 'back');
+
+export interface CameraStageProps {
+  runner: TestRunner;
+  /** Names a Club athlete. */
+  alias?: string;
+  /** Null while the subject's figures are being read. */
+  subjectAt: ((now: number) => Subject) | null;
+}
+
+const phaseOf = ({ live }: RunState): CameraPhase =>
+  !live ? 'framing' : live.step.kind === 'set' ? 'set' : 'rest';
+
+/** From the checklist to the end of the last rest. The camera keeps its place in the tree, and with it the athlete. */
+export function CameraStage({ runner, alias, subjectAt }: CameraStageProps): ReactElement {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const { width, height } = useWindowDimensions();
+  const stage = useStore(runner.store, (state) => state.stage.name);
+  const phase = useStore(runner.store, phaseOf);
+  const facingChoice = alias === undefined ? OWN_FACING : CLUB_FACING;
+  const facing = usePreference(facingChoice);
+  const [warmedUp, setWarmedUp] = useState(false);
+  const [attempt, setAttempt] = useState(0);
+  const guard = useLeaveGuard(stage === 'protocol');
+  useStayAwake();
+
+  const landscape = width > height;
+  const restartCamera = () => setAttempt(attempt + 1);
+  return (
+    <View style={[styles.fill, landscape && styles.row, { backgroundColor: palette.stage }]}>
+      <StatusBar style="light" hidden={landscape} />
+      <View style={landscape ? styles.fill : stage === 'checklist' ? styles.preview : styles.picture}>
+        <PoseCamera
+          key={attempt}
+          facing={facing}
+          phase={phase}
+          onPose={runner.onPose}
+          onStatus={runner.onStatus}
+          label={t('kickTest.camera.picture')}
+          style={StyleSheet.absoluteFill}
+        />
+        <CameraOverlay runner={runner} alias={alias} />
+      </View>
+      <View style={styles.fill}>
+        {stage === 'checklist' ? (
+          <Checklist
+            runner={runner}
+            alias={alias}
+            facing={facing}
+            onFacing={facingChoice.set}
+            warmedUp={warmedUp}
+            onWarmedUp={setWarmedUp}
+            onRetry={restartCamera}
+            onStart={subjectAt && (() => runner.arm(subjectAt(Date.now())))}
+          >
+            {null}
+          </Checklist>
+        ) : (
+          <StagePanel runner={runner} pulse={null} onAbort={guard.ask} />
+        )}
+      </View>
+      <ConfirmSheet
+        visible={guard.asking}
+        title={t('kickTest.abort.title')}
+        message={t('kickTest.abort.message')}
+        confirmLabel={t('kickTest.abort.action')}
+        cancelLabel={t('kickTest.abort.stay')}
+        onConfirm={guard.leave}
+        onCancel={guard.stay}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  row: { flexDirection: 'row' },
+  preview: { height: '33%' },
+  picture: { height: '37%' },
+});

@@ -1,0 +1,101 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Flame from 'lucide-react-native/icons/flame';
+import ScanLine from 'lucide-react-native/icons/scan-line';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+
+import { AppText } from '@/shared/ui/AppText';
+import { Button } from '@/shared/ui/Button';
+import { Choices } from '@/shared/ui/Choices';
+import { VStack } from '@/shared/ui/layout';
+import { Row } from '@/shared/ui/Row';
+import { Screen } from '@/shared/ui/Screen';
+
+import type { CameraFacing } from '../../domain/pose.types';
+import type { TestRunner } from '../../services/testRunner';
+import { CameraFaultNotice } from '../CameraFaultNotice';
+
+const FACINGS = ['front', 'back'] as const;
+
+interface Props {
+  runner: TestRunner;
+  alias?: string;
+  facing: CameraFacing;
+  onFacing(facing: CameraFacing): void;
+  warmedUp: boolean;
+  onWarmedUp(warmedUp: boolean): void;
+  onRetry(): void;
+  /** Null until the subject's figures are read. */
+  onStart: (() => void) | null;
+  /** The choice of heart-rate source. */
+  children: ReactNode;
+}
+
+export function Checklist(props: Props): ReactElement {
+  const { runner, alias, facing, onFacing, warmedUp, onWarmedUp, onRetry, onStart, children } = props;
+  const { t } = useTranslation();
+  const camera = useStore(runner.store, (state) => state.camera);
+  const fault = camera === 'starting' || camera === 'running' ? null : camera;
+  return (
+    <Screen
+      width="form"
+      eyebrow={t(alias === undefined ? 'common.kickTest' : 'kickTest.checklist.club')}
+      title={alias ?? t('kickTest.checklist.title')}
+      footer={
+        !fault && (
+          <>
+            <Button
+              label={t('kickTest.checklist.start')}
+              disabled={!warmedUp || camera !== 'running' || !onStart}
+              onPress={() => onStart?.()}
+            />
+            <AppText kind="caption" centered>
+              {t(warmedUp ? 'kickTest.checklist.handsFree' : 'kickTest.checklist.needsWarmUp')}
+            </AppText>
+          </>
+        )
+      }
+    >
+      <VStack gap="sm">
+        {fault ? <CameraFaultNotice fault={fault} onRetry={onRetry} /> : <FramingRow runner={runner} />}
+        <Row
+          checkbox
+          icon={Flame}
+          title={t('kickTest.checklist.warmUp')}
+          detail={t('kickTest.checklist.warmUpDetail')}
+          selected={warmedUp}
+          onPress={() => onWarmedUp(!warmedUp)}
+        />
+        <Choices
+          label={t('kickTest.camera.facing')}
+          options={FACINGS.map((value) => ({ value, label: t(`kickTest.camera.${value}`) }))}
+          value={facing}
+          onChange={onFacing}
+        />
+      </VStack>
+      {children}
+      <AppText kind="caption">{t('kickTest.checklist.pulse')}</AppText>
+      <AppText kind="caption">{t('kickTest.checklist.otherPerson')}</AppText>
+    </Screen>
+  );
+}
+
+function FramingRow({ runner }: { runner: TestRunner }): ReactElement {
+  const { t } = useTranslation();
+  const starting = useStore(runner.store, ({ camera }) => camera === 'starting');
+  // Moving about matters only once the test is about to start.
+  const guidance = useStore(runner.store, (state) =>
+    state.guidance === 'notSteady' ? 'holdStill' : state.guidance,
+  );
+  const framed = !starting && guidance === 'holdStill';
+  const advice = starting ? t('kickTest.camera.starting') : t(`kickTest.guidance.${guidance}`);
+  return (
+    <Row
+      icon={framed ? CircleCheck : ScanLine}
+      tone={framed ? 'good' : 'fair'}
+      title={t('kickTest.checklist.framing')}
+      detail={framed ? t('kickTest.checklist.framed') : advice}
+    />
+  );
+}

@@ -1,0 +1,59 @@
+import type { HrSample } from '@/shared/domain/heartRate.types';
+import type { KickTestSummary, TestSet } from '@/shared/domain/kickTest.types';
+import { clamp, median, sum } from '@/shared/domain/numbers';
+import type { Sex } from '@/shared/domain/person.types';
+
+import { LAST_SET, setEnd, TEST_MS } from './protocol';
+
+const PULSE_WINDOW_MS = 3000;
+export const ADULT_AGE = 18;
+
+/** What the VO₂ estimate takes as ordinary. The slopes are this project's own, and were fitted to nothing. */
+const USUAL_KICKS: Record<Sex, number> = { male: 200, female: 185 };
+const KICKS_SPREAD = 30;
+export const USUAL_RECOVERY = { bpm: 15, spread: 7 };
+const VO2_PER_SPREAD = { kicks: 1.5, recovery: 0.5 };
+
+export const cameraCount = (set: TestSet): number => set.leftKicks + set.rightKicks;
+
+export function fatigueIndex(counts: readonly number[]): number | null {
+  const best = Math.max(...counts);
+  return best > 0 ? ((best - Math.min(...counts)) / best) * 100 : null;
+}
+
+export const asymmetry = (left: number, right: number): number | null =>
+  left + right > 0 ? (Math.abs(left - right) / (left + right)) * 100 : null;
+
+function pulseAt(samples: readonly HrSample[], end: number): number | null {
+  const fresh = samples.filter(({ t, bpm }) => bpm > 0 && t >= end - PULSE_WINDOW_MS && t <= end);
+  const bpm = median(fresh.map((sample) => sample.bpm));
+  return bpm === null ? null : Math.round(bpm);
+}
+
+export function heartRateRecovery(
+  samples: readonly HrSample[],
+): Pick<KickTestSummary, 'hrEndSet3' | 'hrEndRest3' | 'hrRecovery'> {
+  const hrEndSet3 = pulseAt(samples, setEnd(LAST_SET));
+  const hrEndRest3 = pulseAt(samples, TEST_MS);
+  const hrRecovery = hrEndSet3 === null || hrEndRest3 === null ? null : hrEndSet3 - hrEndRest3;
+  return { hrEndSet3, hrEndRest3, hrRecovery };
+}
+
+export function estimateVo2(baseVo2: number, sex: Sex, kicks: number, recoveryBpm: number): number {
+  const spreads = (excess: number, spread: number) => clamp(excess / spread, -2, 2);
+  return (
+    baseVo2 +
+    VO2_PER_SPREAD.kicks * spreads(kicks - USUAL_KICKS[sex], KICKS_SPREAD) +
+    VO2_PER_SPREAD.recovery * spreads(recoveryBpm - USUAL_RECOVERY.bpm, USUAL_RECOVERY.spread)
+  );
+}
+
+export type SetFigure = 'avgVelocityMs' | 'avgPowerW' | 'impactHeightCm';
+
+/** A figure over the whole test, each set weighted by its kicks. Withheld when it would rest on under half of them. */
+export function overall(sets: readonly TestSet[], figure: SetFigure): number | null {
+  const measured = sets.filter((set) => set[figure] !== null);
+  const kicks = sum(measured.map(cameraCount));
+  if (kicks === 0 || kicks * 2 < sum(sets.map(cameraCount))) return null;
+  return sum(measured.map((set) => (set[figure] ?? 0) * cameraCount(set))) / kicks;
+}

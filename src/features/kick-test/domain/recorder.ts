@@ -1,0 +1,116 @@
+import type { HrSample } from '@/shared/domain/heartRate.types';
+import type { Kick } from '@/shared/domain/kickTest.types';
+
+import { createKickCounter, type KickerBody } from './counter';
+import { newSkeleton, readSkeleton, SEEN } from './counter/skeleton';
+import { type Cue, cueDue, isCoaching } from './cues';
+import type { PoseFrame } from './pose.types';
+import {
+  COUNTDOWN_MS,
+  isInSet,
+  LOST_AFTER_MS,
+  type PerSet,
+  perSet,
+  SETS,
+  type Step,
+  stepAt,
+  TEST_MS,
+} from './protocol';
+import { type Sighting, type TrackingQuality, trackingQuality } from './trackingQuality';
+
+/** How long "Higher" shows after a low attempt. */
+const LOW_SHOWN_MS = 1200;
+
+/** What the screen shows. It changes with a second, a kick or a warning, never with a frame. */
+export interface Live {
+  step: Step;
+  secondsLeft: number;
+  /** Of this set, or in a rest of the one before. */
+  kicks: number;
+  warning: 'stepIntoFrame' | 'higher' | null;
+}
+
+/** Times are from the start of set 1. */
+export interface Recording {
+  kicks: Kick[];
+  quality: PerSet<TrackingQuality>;
+  hrSamples: HrSample[];
+}
+
+/** Every time that it is given is on the one monotonic clock. */
+export interface Recorder {
+  /** When set 1 starts. */
+  readonly startsAt: number;
+  addFrame(frame: PoseFrame): void;
+  addPulse(now: number, bpm: number): void;
+  /** `live` is null once the last rest is over. */
+  advance(now: number): { live: Live | null; cue: Cue | null };
+  finish(): Recording;
+}
+
+/** One run of the protocol, whose countdown begins at `createdAt`. */
+export function createRecorder(body: KickerBody, createdAt: number): Recorder {
+  const startsAt = createdAt + COUNTDOWN_MS;
+  const counter = createKickCounter(body);
+  const skeleton = newSkeleton();
+  const sightings: Sighting[] = [];
+  const hrSamples: HrSample[] = [];
+  const counts = perSet(() => 0);
+  let seenAt = -Infinity;
+  let lowAt = -Infinity;
+  let advancedTo = -Infinity;
+  let wasLost = false;
+
+  // Someone so near that their feet are out of the picture cannot be counted either.
+  const showsFeet = (frame: PoseFrame) =>
+    readSkeleton(frame, skeleton) && Math.max(skeleton.left.ankle.seen, skeleton.right.ankle.seen) >= SEEN;
+
+  function tally({ t: topAt, tooLow }: Kick) {
+    const t = topAt - startsAt;
+    const set = SETS.find((index) => isInSet(t, index));
+    if (set === undefined) return;
+    lowAt = tooLow ? t : -Infinity;
+    if (!tooLow) counts[set]++;
+  }
+
+  return {
+    startsAt,
+
+    addFrame(frame) {
+      const sighting = { t: frame.t - startsAt, seen: showsFeet(frame) };
+      sightings.push(sighting);
+      if (sighting.seen) seenAt = sighting.t;
+      const kick = counter.push(frame);
+      if (kick) tally(kick);
+    },
+
+    addPulse(now, bpm) {
+      const t = Math.round(now - startsAt);
+      if (t >= 0 && t <= TEST_MS) hrSamples.push({ t, bpm });
+    },
+
+    advance(now) {
+      const t = now - startsAt;
+      const step = stepAt(t);
+      const kicking = step?.kind === 'set';
+      const lost = kicking && t - Math.max(seenAt, step.start) >= LOST_AFTER_MS;
+      const due = cueDue(advancedTo, t);
+      const cue = lost && !wasLost ? 'stepIntoFrame' : lost && due && isCoaching(due) ? null : due;
+      advancedTo = t;
+      wasLost = lost;
+      if (!step) return { live: null, cue };
+
+      const warning = lost ? 'stepIntoFrame' : kicking && t - lowAt < LOW_SHOWN_MS ? 'higher' : null;
+      return {
+        live: { step, secondsLeft: Math.ceil((step.end - t) / 1000), kicks: counts[step.set], warning },
+        cue,
+      };
+    },
+
+    finish: () => ({
+      kicks: counter.finish().map((kick) => ({ ...kick, t: Math.floor(kick.t - startsAt) })),
+      quality: perSet((set) => trackingQuality(sightings, set)),
+      hrSamples,
+    }),
+  };
+}

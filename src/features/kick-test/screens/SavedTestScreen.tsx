@@ -1,0 +1,84 @@
+import { useLocalSearchParams } from 'expo-router';
+import Flag from 'lucide-react-native/icons/flag';
+import type { ComponentProps, ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { HistoryGate } from '@/features/premium';
+import { repository } from '@/infrastructure/database';
+import { useStored } from '@/shared/hooks/useStored';
+import { useWrite } from '@/shared/hooks/useWrite';
+import { Button } from '@/shared/ui/Button';
+import { LoadedRecord } from '@/shared/ui/Loaded';
+import { RecordActions } from '@/shared/ui/RecordActions';
+import { showToast } from '@/shared/ui/toast';
+
+import { NextAthlete } from '../components/result/NextAthlete';
+import { ResultLayout } from '../components/result/ResultLayout';
+import { WithAthlete } from '../components/WithAthlete';
+import { useReferences } from '../hooks/useReferences';
+
+export function SavedTestScreen(): ReactElement {
+  const { id, fresh } = useLocalSearchParams<{ id: string; fresh?: string }>();
+  const stored = useStored(['savedTest', id], () => repository.tests.get(id));
+  return (
+    <LoadedRecord query={stored}>
+      {(test) =>
+        test.athleteId === null ? (
+          <HistoryGate day={test.day}>
+            <SavedResult test={test} />
+          </HistoryGate>
+        ) : (
+          <WithAthlete id={test.athleteId}>
+            {(athlete) => (
+              <SavedResult
+                test={test}
+                alias={athlete.alias}
+                footer={fresh ? <NextAthlete afterId={athlete.id} /> : null}
+              />
+            )}
+          </WithAthlete>
+        )
+      }
+    </LoadedRecord>
+  );
+}
+
+function SavedResult({
+  test,
+  alias,
+  footer,
+}: Pick<ComponentProps<typeof ResultLayout>, 'test' | 'alias' | 'footer'>): ReactElement {
+  const { t } = useTranslation();
+  const { write, writing } = useWrite();
+  const references = useReferences(test).data;
+  const eligible = references !== undefined && !test.flagged && references.baseline?.id !== test.id;
+
+  async function chooseAsBaseline() {
+    if (await write(() => repository.tests.chooseBaseline(test.id)))
+      showToast(t('kickTest.result.baselineChosen'));
+  }
+
+  return (
+    <ResultLayout test={test} alias={alias} footer={footer}>
+      {eligible && (
+        <Button
+          kind="secondary"
+          icon={Flag}
+          label={t('kickTest.result.useAsBaseline')}
+          busy={writing}
+          onPress={chooseAsBaseline}
+        />
+      )}
+      <RecordActions
+        notes={test.notes}
+        saveNotes={(notes) => repository.tests.setNotes(test.id, notes)}
+        deleteText={{
+          label: t('kickTest.result.delete.label'),
+          title: t('kickTest.result.delete.title'),
+          message: t(`kickTest.result.delete.${test.athleteId === null ? 'owner' : 'athlete'}`),
+        }}
+        remove={() => repository.tests.remove(test.id)}
+      />
+    </ResultLayout>
+  );
+}

@@ -1,0 +1,50 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
+
+import { useProfile } from '@/features/profile';
+import { useOwnerPhysiology } from '@/features/readiness';
+import { resolvePhysiology } from '@/shared/domain/heartRate';
+import type { Athlete } from '@/shared/domain/person.types';
+
+import { UnsavedResult } from '../components/result/UnsavedResult';
+import { Aborted } from '../components/run/Aborted';
+import { CameraStage, type CameraStageProps } from '../components/run/CameraStage';
+import { WithAthlete } from '../components/WithAthlete';
+import { useTestRunner } from '../hooks/useTestRunner';
+
+export function TestRunScreen(): ReactElement {
+  const { athleteId } = useLocalSearchParams<{ athleteId?: string }>();
+  if (athleteId === undefined) return <OwnerRun />;
+  return (
+    <WithAthlete id={athleteId}>{(athlete) => <AthleteRun key={athlete.id} athlete={athlete} />}</WithAthlete>
+  );
+}
+
+function OwnerRun(): ReactElement {
+  const body = useProfile();
+  const physiology = useOwnerPhysiology();
+  return <Run subjectAt={physiology && (() => ({ athleteId: null, body, physiology }))} />;
+}
+
+/** Reads nothing of the owner's: the athlete's pulse limits are the assumed ones for their age. */
+function AthleteRun({ athlete }: { athlete: Athlete }): ReactElement {
+  return (
+    <Run
+      alias={athlete.alias}
+      subjectAt={(now) => ({
+        athleteId: athlete.id,
+        body: athlete,
+        physiology: resolvePhysiology(athlete, now),
+      })}
+    />
+  );
+}
+
+function Run({ alias, subjectAt }: Omit<CameraStageProps, 'runner'>): ReactElement {
+  const runner = useTestRunner();
+  const stage = useStore(runner.store, (state) => state.stage);
+  if (stage.name === 'result') return <UnsavedResult measured={stage.test} alias={alias} />;
+  if (stage.name === 'aborted') return <Aborted reason={stage.reason} alias={alias} onAgain={runner.reset} />;
+  return <CameraStage runner={runner} alias={alias} subjectAt={subjectAt} />;
+}
