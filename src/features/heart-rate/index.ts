@@ -1,2 +1,13 @@
-// Placeholders, replaced by the feature.
-export const HeartRateDevicesScreen = (): null => null;
+export { HeartRateBanner } from './components/HeartRateBanner';
+export { HeartRatePicker } from './components/HeartRatePicker';
+export { LivePulse } from './components/LivePulse';
+export { useHeartRateHold } from './hooks/useHeartRateHold';
+export { HeartRateDevicesScreen } from './screens/HeartRateDevicesScreen';
+export { recordHeartRate, type HeartRateRecording } from './services/recordHeartRate';
+export {
+  chooseHeartRateSource,
+  currentHeartRateSource,
+  holdHeartRate,
+  onHeartRate,
+  useHeartRate,
+} from './store/connection.store';
