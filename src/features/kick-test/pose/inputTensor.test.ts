@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { pictureX, pictureY } from './crop';
 import { createInputTensor, fillInput } from './inputTensor';
 import { pictureOf, pixelAt } from './picture';

@@ -6,9 +6,10 @@ const RGBA: VideoFrameCopyToOptions = { format: 'RGBA' };
 let reused: Picture | undefined;
 let canvas: OffscreenCanvasRenderingContext2D | null = null;
 
-/** `copyTo` neither turns nor stretches a frame, and some browsers ignore its format. */
+/** `copyTo` cannot turn a frame, stretch it or read one that is on the GPU, and some browsers ignore its format. */
 function copiesUpright(image: VideoFrame & { rotation?: number }): boolean {
-  return !image.rotation && image.allocationSize(RGBA) === image.displayWidth * image.displayHeight * 4;
+  if (image.rotation || image.format === null) return false;
+  return image.allocationSize(RGBA) === image.displayWidth * image.displayHeight * 4;
 }
 
 /** The picture is valid until the next call. */
