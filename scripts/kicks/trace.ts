@@ -1,8 +1,8 @@
-import { readFileSync } from 'node:fs';
-
 import { z } from 'zod';
 
 import { LANDMARK_COUNT, type PoseFrame } from '@/features/kick-test/domain/pose.types';
+
+import { readJsonFile } from '../lib/commandInput';
 
 const landmark = z.tuple([z.number(), z.number(), z.number(), z.number()]);
 const traceSchema = z.object({
@@ -11,23 +11,9 @@ const traceSchema = z.object({
   frames: z.array(z.object({ t: z.number(), points: z.array(landmark).length(LANDMARK_COUNT).nullable() })),
 });
 
-function readJson(path: string): unknown {
-  const text = new TextDecoder().decode(readFileSync(path));
-  try {
-    return JSON.parse(text);
-  } catch (error) {
-    throw new Error(`${path} is not JSON: ${(error as Error).message}`);
-  }
-}
-
 /** The frames of a `.pose.json` file. */
 export function readTrace(path: string): PoseFrame[] {
-  const trace = traceSchema.safeParse(readJson(path));
-  if (!trace.success) {
-    const [{ path: where, message }] = trace.error.issues;
-    throw new Error(`${path} is not a pose trace: ${where.join('.') || 'top level'}: ${message}`);
-  }
-  const { width, height, frames } = trace.data;
+  const { width, height, frames } = readJsonFile(path, traceSchema, 'a pose trace');
   const early = frames.findIndex(({ t }, i) => i > 0 && t < frames[i - 1].t);
   if (early > 0)
     throw new Error(`${path} is not a pose trace: frame ${early} is earlier than the one before it`);

@@ -1,6 +1,7 @@
 import type { PoseFrame } from '../pose.types';
 import { STANDING } from './anatomy';
 import { facesCamera, placementProblem, statureLegPx } from './placement';
+import { isLater } from './poseHistory';
 import { newSkeleton, readSkeleton } from './skeleton';
 
 export const FRAMING_PROBLEMS = [
@@ -55,12 +56,13 @@ export function createFramingCheck(): { push(frame: PoseFrame): Framing } {
   let lastT = -Infinity;
   let lastBodyT = -Infinity;
   let heldSince = Infinity;
+  let framing: Framing = { problem: 'noBody', hint: null, progress: 0, ready: false };
 
   function isSteady(t: number) {
     const { left, right } = skeleton;
     const x = (left.hip.x + right.hip.x) / 2;
     const y = (left.hip.y + right.hip.y) / 2;
-    const pull = 1 - Math.exp(Math.min(0, lastBodyT - t) / MEMORY_MS);
+    const pull = 1 - Math.exp((lastBodyT - t) / MEMORY_MS);
     usual.x += (x - usual.x) * pull;
     usual.y += (y - usual.y) * pull;
     lastBodyT = t;
@@ -78,6 +80,7 @@ export function createFramingCheck(): { push(frame: PoseFrame): Framing } {
   return {
     push(frame) {
       const { t } = frame;
+      if (!isLater(t, lastT)) return framing;
       // Capped, so that one stall does not read as a slow camera.
       usual.frameMs += (Math.min(t - lastT, 2 * SLOWEST_FRAME_MS) - usual.frameMs) / 8;
       lastT = t;
@@ -87,7 +90,8 @@ export function createFramingCheck(): { push(frame: PoseFrame): Framing } {
       const hint = settleHint(t, found && facesCamera(skeleton) ? 'turnSideOn' : null);
       heldSince = problem ? Infinity : Math.min(heldSince, t);
       const progress = problem ? 0 : Math.min(1, (t - heldSince) / HOLD_MS);
-      return { problem, hint, progress, ready: progress === 1 };
+      framing = { problem, hint, progress, ready: progress === 1 };
+      return framing;
     },
   };
 }

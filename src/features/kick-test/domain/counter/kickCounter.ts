@@ -6,7 +6,7 @@ import { type MeasuredKick, withFigures } from './figures';
 import { createFootReader } from './footReading';
 import { createLeveller } from './level';
 import { measureKick } from './measure';
-import { createPoseHistory } from './poseHistory';
+import { createPoseHistory, isLater } from './poseHistory';
 import { counts, isLowAttempt, legOf, type Swing } from './swing';
 import { createSwingFinder } from './swingFinder';
 
@@ -61,7 +61,7 @@ export function createKickCounter(body: KickerBody): KickCounter {
 
   return {
     push(frame) {
-      if (!Number.isFinite(frame.t) || frame.t <= lastT) return null;
+      if (!isLater(frame.t, lastT)) return null;
       lastT = frame.t;
       const pose = history.add(frame);
       if (pose) level(pose);

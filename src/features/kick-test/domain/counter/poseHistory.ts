@@ -10,7 +10,8 @@ export interface Pose extends Skeleton {
 /** Over four seconds at 60 frames a second: more than the slowest kick. */
 const CAPACITY = 256;
 
-export type PoseHistory = ReturnType<typeof createPoseHistory>;
+/** Cameras now and then repeat a frame or deliver one late. Such a frame is ignored. */
+export const isLater = (t: number, lastT: number): boolean => Number.isFinite(t) && t > lastT;
 
 /** The latest poses, in a ring whose slots are reused. */
 export function createPoseHistory() {
