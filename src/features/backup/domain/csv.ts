@@ -10,8 +10,8 @@ type Cell = string | number | null;
 /** Headers stay the same in every language, so that a formula or script built on one export fits the next. */
 type Columns<Item> = Record<string, (item: Item) => Cell>;
 
-/** Text that a spreadsheet would run as a formula. A negative number with a decimal comma is not. */
-const FORMULA = /^(?!-\d+(,\d+)?$)\s*[=+\-@]|^[\t\r]/;
+/** Text that a spreadsheet would run as a formula. A negative number is not. */
+const FORMULA = /^(?!-\d+([.,]\d+)?$)\s*[=+\-@]|^[\t\r]/;
 /** Without it, Excel reads the file in the system's code page. */
 const BYTE_ORDER_MARK = '\uFEFF';
 

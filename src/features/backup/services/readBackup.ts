@@ -37,6 +37,8 @@ const SLICE_MS = 40;
 const RECORDS_A_GLANCE = 100;
 /** How much of each end of a file that is not JSON is searched for what it was meant to be. */
 const EDGE = 500;
+/** The last list and then the file close, with the line break that tells this from the end of a record. */
+const PROPER_END = /(\s\]\s*|\]\s+)\}$/;
 
 const contents = z.object({
   format: z.literal(BACKUP_FORMAT),
@@ -62,7 +64,7 @@ function parse(text: string): z.infer<typeof contents> {
     file = JSON.parse(json);
   } catch {
     if (!json.slice(0, EDGE).includes(BACKUP_APP)) throw new BackupRefusal('notBackup');
-    throw new BackupRefusal(/\]\s*\}$/.test(json.slice(-EDGE)) ? 'brokenText' : 'cutOff');
+    throw new BackupRefusal(PROPER_END.test(json.slice(-EDGE)) ? 'brokenText' : 'cutOff');
   }
   if (file?.app !== BACKUP_APP) throw new BackupRefusal('notBackup');
   if (Number(file.format) > BACKUP_FORMAT) throw new BackupRefusal('newer');

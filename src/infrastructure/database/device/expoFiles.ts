@@ -36,7 +36,8 @@ export const expoFiles: DatabaseFiles = {
   async erase() {
     for (let file = await countSetAside(); file >= 0; file--) {
       await deleteDatabaseAsync(fileName(file));
-      await AsyncStorage.setItem(SET_ASIDE_KEY, String(Math.max(0, file - 1)));
+      if (file > 1) await AsyncStorage.setItem(SET_ASIDE_KEY, String(file - 1));
+      else await AsyncStorage.removeItem(SET_ASIDE_KEY);
     }
   },
 };
