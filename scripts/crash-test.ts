@@ -12,6 +12,7 @@ import { serveWeb } from './lib/webServer';
 
 const KILLS = Number(process.argv[2] ?? 50);
 const LONGEST_RUN_MS = 300;
+const PATIENCE_MS = 60_000;
 
 async function buildPage(folder: string): Promise<void> {
   await build({
@@ -47,8 +48,12 @@ async function crashTest(url: string, profile: string): Promise<string> {
   for (let kills = 0; ; kills++) {
     const context = await chromium.launchPersistentContext(profile, chromiumOptions());
     const kill = await killerOf(context);
+    // A page that hangs must fail the run, not stall it.
+    const watchdog = setTimeout(() => void context.close(), PATIENCE_MS);
     try {
       const page = await context.newPage();
+      // Metro rewrites the address that expo-sqlite gives its worker. Here a route does.
+      await page.route('**/worker', (route) => route.continue({ url: `${url}/worker.js` }));
       await page.goto(url);
       const found = await page.evaluate(
         (from) => (globalThis as unknown as CrashWindow).crashPage.inspect(from),
@@ -79,7 +84,8 @@ async function crashTest(url: string, profile: string): Promise<string> {
       await saving;
       await sleep(Math.random() * LONGEST_RUN_MS);
     } finally {
-      await kill();
+      clearTimeout(watchdog);
+      if (context.browser()?.isConnected()) await kill();
     }
   }
 }
