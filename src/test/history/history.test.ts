@@ -1,0 +1,19 @@
+import { RECORD_SCHEMAS } from '@/infrastructure/database/records/schemas';
+import { RECORD_KINDS } from '@/infrastructure/database/repository.types';
+
+import { archiveOf } from '../archiveOf';
+import { generateHistory } from '.';
+
+it('generates the same valid records each time, in proportion to the years', () => {
+  const options = { years: 0.2, now: Date.UTC(2026, 5, 1, 12) };
+  const archive = archiveOf(generateHistory(options));
+  expect(archiveOf(generateHistory(options))).toEqual(archive);
+  for (const kind of RECORD_KINDS)
+    expect(RECORD_SCHEMAS[kind].array().parse(archive[kind])).toEqual(archive[kind]);
+
+  const { sessions, athletes, tests } = archive;
+  expect(
+    [sessions, sessions.filter(({ route }) => route), athletes, tests].map(({ length }) => length),
+  ).toEqual([80, 10, 2, 20]);
+  expect([...sessions, ...tests].filter(({ startedAt }) => startedAt > options.now)).toEqual([]);
+});

@@ -1,0 +1,45 @@
+import { buildKickTest, type Subject } from '../../features/kick-test/domain/buildKickTest';
+import { isInSet, perSet, SET_MS, SETS, setStart, TEST_MS } from '../../features/kick-test/domain/protocol';
+import { datedAt } from '../../shared/domain/day';
+import { LEGS, type Kick, type KickTest } from '../../shared/domain/kickTest.types';
+import { roundTo } from '../../shared/domain/numbers';
+import { createRandom } from '../kicker/random';
+import { pulseTrace } from './pulse';
+
+/** The nth test. `form` runs from 0 for a subject's first test to 1 for the last. */
+export function sampleTest(n: number, startedAt: number, form: number, subject: Subject): KickTest {
+  const random = createRandom(-n - 2);
+  const { heightCm, weightKg } = subject.body;
+  const opening = 50 + heightCm / 12 + 9 * form + random.within(2);
+  const fade = 0.1 - 0.04 * form + random.within(0.015);
+
+  const kicks = SETS.flatMap((set) => {
+    const count = Math.round(opening * (1 - fade * set));
+    return Array.from({ length: count }, (_, index): Kick => {
+      const through = (index + 0.5) / count;
+      const leg = LEGS[index % 2];
+      const tooLow = random.chance(0.02 * set);
+      const speed = 8 + form - 0.4 * set - 0.6 * through - (leg === 'left' ? 0.3 : 0) + random.normal(0.3);
+      return {
+        t: Math.round(setStart(set) + SET_MS * through ** 1.05),
+        leg,
+        tooLow,
+        velocityMs: roundTo(speed, 2),
+        heightCm: roundTo(heightCm * (tooLow ? 0.4 : 0.63 - 0.015 * set) + random.normal(3), 1),
+        powerW: Math.round(0.29 * weightKg * speed ** 2),
+        doubt: null,
+      };
+    });
+  });
+
+  const effortAt = (t: number) => (SETS.some((set) => isInSet(t, set)) ? 0.98 : 0.6 - 0.15 * form);
+  return buildKickTest({
+    id: `sample-test-${n}`,
+    ...datedAt(startedAt),
+    ...subject,
+    poseModel: 'full',
+    kicks,
+    quality: perSet(() => ({ trackedPct: 99, longestHoleMs: 100, fps: 30 })),
+    hrSamples: pulseTrace(random, subject.physiology, TEST_MS, effortAt),
+  });
+}
