@@ -27,6 +27,8 @@ const SLOWEST_FRAME_MS = 105;
 const LONGEST_GAP_MS = 170;
 /** A foot this far behind the athlete, in leg lengths, is hidden by them. */
 const BEHIND_THE_BODY = 0.6;
+/** In leg lengths. A leg raised straight up from a jump stays under it. */
+const HIGHEST_KICK = 2.5;
 /** The toe's landmark above the floor, in leg lengths. */
 const TOE_HEIGHT = 0.02;
 
@@ -79,6 +81,7 @@ export function measureKick(poses: Pose[], topT: number, leg: Leg): Measurement 
   const view = createView(poses[topPose], legPx);
   const path = footPath(frames, view, leg);
   const height = topHeight(frames, path, topAt, view);
+  if (!(height > STANDING.ankle && height < HIGHEST_KICK)) return withheld('lostFoot', null);
   if (slowCamera) return withheld('fewFrames', height);
   if (path[topAt].z - view.range > BEHIND_THE_BODY) return withheld('badAngle', null);
 

@@ -27,9 +27,10 @@ export interface Swing {
 
 /** Midway between the height that must count (the hip) and the one that must not (three quarters of it). */
 const COUNTING_HEIGHT = 0.875;
-/** In a kick the thigh is raised, which a heel flick lacks, and the shin does not hang, as in a knee raise. */
+/** In a kick the thigh is raised, which sets it apart from a heel flick. */
 const RAISED_KNEE = STANDING.knee + 0.12;
-const HANGING_SHIN = 0.65 * (STANDING.knee - STANDING.ankle);
+/** How far the ankle may hang under the knee. Low down, where high knees pass for kicks, the shin must be straighter. */
+const SAG = { kick: 0.3, lowAttempt: 0.23 };
 
 /** Two tops nearer than this would be over four kicks a second. */
 const SHORTEST_CYCLE_MS = 230;
@@ -42,13 +43,14 @@ export const LANDED_MS = 120;
 
 export const legOf = (swing: Swing): Leg => (swing.leftVotes > 0 ? 'left' : 'right');
 
-const isKickShaped = ({ top, kneeAtTop }: Swing) => kneeAtTop > RAISED_KNEE && kneeAtTop - top < HANGING_SHIN;
+const isKickShaped = ({ top, kneeAtTop }: Swing, sag: number) =>
+  kneeAtTop > RAISED_KNEE && kneeAtTop - top < sag;
 
 export const counts = (swing: Swing): boolean =>
-  swing.frames > 1 && swing.top >= (isKickShaped(swing) ? COUNTING_HEIGHT : STANDING.hip);
+  swing.frames > 1 && swing.top >= (isKickShaped(swing, SAG.kick) ? COUNTING_HEIGHT : STANDING.hip);
 
 export const isLowAttempt = (swing: Swing): boolean =>
-  swing.frames > 1 && !counts(swing) && isKickShaped(swing) && !swing.before.leapt;
+  swing.frames > 1 && !counts(swing) && isKickShaped(swing, SAG.lowAttempt) && !swing.before.leapt;
 
 /** A glimpse of a foot, with less than one clear frame's worth of evidence for either leg. */
 const isFragment = (swing: Swing) => swing.frames <= 2 && Math.abs(swing.leftVotes) < 1 && !counts(swing);
