@@ -30,8 +30,8 @@ test('History shows a free user seven days, and a lapse hides the rest without d
   await button(page, 'Start Premium').click();
   await expect(button(page, /^Poomsae/)).toBeVisible();
 
-  await page.clock.fastForward(20 * DAY_MS);
-  await page.clock.fastForward(12 * DAY_MS);
+  await page.clock.setSystemTime(NOW + 32 * DAY_MS);
+  await page.clock.fastForward(60_000);
   await expect(button(page, /^Poomsae/)).toBeHidden();
   await page.goto('/session/old');
   await button(page, 'See Premium').click();
