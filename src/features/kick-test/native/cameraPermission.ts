@@ -7,10 +7,4 @@ export async function getCameraPermission(): Promise<CameraPermission> {
   return status === 'authorized' ? 'granted' : status === 'not-determined' ? 'undetermined' : 'denied';
 }
 
-export async function requestCameraPermission(): Promise<CameraPermission> {
-  const permission = await getCameraPermission();
-  if (permission !== 'undetermined') return permission;
-  return (await VisionCamera.requestCameraPermission()) ? 'granted' : 'denied';
-}
-
 export const openCameraSettings: (() => void) | null = () => void Linking.openSettings();

@@ -1,8 +1,8 @@
 import type { TfliteModel } from 'react-native-fast-tflite';
-import { getDefaultCameraDevice, type CameraDevice } from 'react-native-vision-camera';
+import { getDefaultCameraDevice, VisionCamera, type CameraDevice } from 'react-native-vision-camera';
 import { LANDMARK_COUNT, LANDMARK_STRIDE, type CameraFacing } from '../../domain/pose.types';
 import { startPoseFeed, type FeedListener } from '../../pose/poseFeed';
-import { requestCameraPermission } from '../cameraPermission';
+import { getCameraPermission } from '../cameraPermission';
 import type { WorkletLink, WorkletResult } from './frameWorklet';
 import { loadModel, phoneSetups } from './phoneModels';
 
@@ -26,7 +26,10 @@ export function startPhoneFeed(
   let delivered = false;
 
   async function findCamera(): Promise<CameraDevice | void> {
-    if ((await requestCameraPermission()) !== 'granted') return feed.fail('denied');
+    const permission = await getCameraPermission();
+    const allowed =
+      permission === 'undetermined' ? await VisionCamera.requestCameraPermission() : permission === 'granted';
+    if (!allowed) return feed.fail('denied');
     return (await getDefaultCameraDevice(facing)) ?? feed.fail('noCamera');
   }
 
