@@ -20,6 +20,8 @@ export interface FootReading {
 }
 
 const SCALE_MEMORY_MS = 1000;
+/** Caps what one frame may claim, so that a wildly large skeleton does not shrink the kicks after it. */
+const LARGEST_GROWTH = 1.3;
 /** With the hips lower than this the athlete is sitting or lying, not kicking. */
 const LOWEST_HIP = 0.5;
 /** No one's leg is shorter than their trunk, so the trunk bounds the scale while the legs are foreshortened. */
@@ -41,7 +43,8 @@ export function createFootReader() {
   /** A bent leg only ever looks shorter, so the scale follows a longer leg quickly and a shorter one slowly. */
   function followScale(t: number, seenPx: number) {
     const memoryMs = seenPx > reading.legPx ? SCALE_MEMORY_MS / 8 : SCALE_MEMORY_MS;
-    reading.legPx += (seenPx - reading.legPx) * (1 - Math.exp((lastT - t) / memoryMs));
+    const believedPx = reading.legPx ? Math.min(seenPx, LARGEST_GROWTH * reading.legPx) : seenPx;
+    reading.legPx += (believedPx - reading.legPx) * (1 - Math.exp((lastT - t) / memoryMs));
     lastT = t;
   }
 

@@ -1,6 +1,6 @@
 import type { PoseFrame } from '../pose.types';
 import { STANDING } from './anatomy';
-import { facesCamera, placementProblem, statureLegPx } from './placement';
+import { isSideOn, placementProblem, statureLegPx } from './placement';
 import { isLater } from './poseHistory';
 import { newSkeleton, readSkeleton } from './skeleton';
 
@@ -87,7 +87,7 @@ export function createFramingCheck(): { push(frame: PoseFrame): Framing } {
 
       const found = readSkeleton(frame, skeleton);
       const problem = settleProblem(t, found ? problemOf(frame) : 'noBody');
-      const hint = settleHint(t, found && facesCamera(skeleton) ? 'turnSideOn' : null);
+      const hint = settleHint(t, found && !isSideOn(skeleton) ? 'turnSideOn' : null);
       heldSince = problem ? Infinity : Math.min(heldSince, t);
       const progress = problem ? 0 : Math.min(1, (t - heldSince) / HOLD_MS);
       framing = { problem, hint, progress, ready: progress === 1 };

@@ -58,6 +58,8 @@ describe('what counts', () => {
     expectEveryKick({ ...set(), camera: { azimuthDeg } }),
   );
   test('2.5 kicks a second', () => expectEveryKick(set({ overMs: 4800 })));
+  test('one leg rising while the other still falls', () =>
+    expectEveryKick(set({ overMs: 4800, kickMs: 640 })));
   test('one leg again and again', () => expectEveryKick(set({ overMs: 6000, legs: ['right'] })));
   test('a kick that just reaches the hip', () => expectEveryKick(set({ height: 1 })));
   test('head-high front kicks', () => expectEveryKick(set({ height: 1.7, rollDeg: 0 })));
@@ -96,6 +98,12 @@ describe('faults of the model', () => {
     );
     expect(legs).toEqual(['left']);
   });
+
+  test('a wildly large skeleton just before a kick', () =>
+    expectEveryKick(
+      single({ height: 1.05 }),
+      during(600, 630, (points) => points.set(points.map((value) => 5 * value))),
+    ));
 
   test('a far leg that is never seen well', () =>
     expectEveryKick(

@@ -2,13 +2,13 @@ import type { Doubt, Leg } from '@/shared/domain/kickTest.types';
 import { median } from '@/shared/domain/numbers';
 
 import { STANDING } from './anatomy';
-import { vertex } from './curves';
-import { footPath } from './footPath';
+import { legPath } from './legPath';
 import { peakSpeed } from './peakSpeed';
 import type { Pose } from './poseHistory';
-import { FOOT_SPEED, footOffTime, type RiseFrame, traceRise } from './rise';
+import { FOOT_SPEED, footOffTime, middleOf, traceRise } from './rise';
 import { legPixels } from './skeleton';
-import { createView, type Point, scaled, type View } from './view';
+import { topHeight } from './topHeight';
+import { createView } from './view';
 
 /** One kick in leg lengths and seconds, at the scale that its own frames gave. A null figure has a `doubt`. */
 export interface Measurement {
@@ -26,32 +26,11 @@ const SLOWEST_FRAME_MS = 105;
 /** The longest that a raised foot may go unseen. */
 const LONGEST_GAP_MS = 170;
 /** A foot this far behind the athlete, in leg lengths, is hidden by them. */
-const BEHIND_THE_BODY = 0.6;
+const BEHIND_THE_BODY = 0.7;
 /** In leg lengths. A leg raised straight up from a jump stays under it. */
 const HIGHEST_KICK = 2.5;
-/** The toe's landmark above the floor, in leg lengths. */
-const TOE_HEIGHT = 0.02;
 
-const middleOf = (frames: RiseFrame[], valueOf: (frame: RiseFrame) => number) =>
-  median(frames.map(valueOf)) ?? 0;
 const stepsMs = (frames: { t: number }[]) => frames.slice(1).map(({ t }, i) => t - frames[i].t);
-
-/** The floor is under the standing toes. The ankle will not do, because kickers pivot with the heel raised. */
-function floorUnder({ standing: { ankle, toe } }: RiseFrame, view: View) {
-  return scaled(view.place(toe), 1 + view.guessDepth(ankle, toe) / view.range).y + TOE_HEIGHT;
-}
-
-function topHeight(frames: RiseFrame[], path: Point[], topAt: number, view: View) {
-  const aroundTop = frames.slice(Math.max(0, topAt - 2));
-  const floor = middleOf(aroundTop, (frame) => floorUnder(frame, view));
-  // The row is the unsmoothed one, since smoothing rounds off the top.
-  const heights = frames.map(
-    ({ kicking }, i) => floor - (view.place(kicking.ankle).y * path[i].z) / view.range,
-  );
-  return topAt + 1 < heights.length
-    ? vertex(heights[topAt - 1], heights[topAt], heights[topAt + 1])
-    : heights[topAt];
-}
 
 /** `poses` run from before foot-off to just past the top, which is at `topT`. Null if that frame is not among them. */
 export function measureKick(poses: Pose[], topT: number, leg: Leg): Measurement | null {
@@ -79,14 +58,16 @@ export function measureKick(poses: Pose[], topT: number, leg: Leg): Measurement 
   if (topAt < 1) return withheld(slowCamera ? 'fewFrames' : 'lostFoot', null);
 
   const view = createView(poses[topPose], legPx);
-  const path = footPath(frames, view, leg);
+  const path = legPath(frames, view, leg);
   const height = topHeight(frames, path, topAt, view);
   if (!(height > STANDING.ankle && height < HIGHEST_KICK)) return withheld('lostFoot', null);
   if (slowCamera) return withheld('fewFrames', height);
-  if (path[topAt].z - view.range > BEHIND_THE_BODY) return withheld('badAngle', null);
+  const { hip, ankle } = frames[topAt].kicking;
+  const behind = path.ankle[topAt].z - view.range > BEHIND_THE_BODY && view.guessDepth(hip, ankle) > 0;
+  if (behind) return withheld('badAngle', null);
 
   const seconds = frames.map(({ t }) => t / 1000);
-  const speed = peakSpeed(seconds, path, topT / 1000);
+  const speed = peakSpeed(seconds, path.ankle, topT / 1000);
   const unseen = stepsMs(rise.frames).some(
     (ms, i) => ms > LONGEST_GAP_MS && frames[i + 1].lift > STANDING.knee,
   );

@@ -16,8 +16,8 @@ const OFF_CENTRE = 0.22;
 const REACH = { across: 1.1, toward: 0.7 };
 /** In profile the nose is this far ahead of the ears, in leg lengths. */
 const NOSE_AHEAD = 0.11;
-/** Under this share of a full profile, the athlete faces the camera. */
-const FACING_CAMERA = 0.3;
+/** Under the first share of a full profile the athlete faces the camera, and over the second they are side-on. */
+const PROFILE = { facing: 0.3, sideOn: 0.55 };
 
 export const statureLegPx = ({ left, right }: Skeleton): number =>
   Math.max(legPixels(left), legPixels(right));
@@ -27,13 +27,13 @@ const gaze = (skeleton: Skeleton) =>
   (skeleton.nose.x - (skeleton.left.ear.x + skeleton.right.ear.x) / 2) /
   (NOSE_AHEAD * statureLegPx(skeleton));
 
-export const facesCamera = (skeleton: Skeleton): boolean => Math.abs(gaze(skeleton)) < FACING_CAMERA;
+export const isSideOn = (skeleton: Skeleton): boolean => Math.abs(gaze(skeleton)) > PROFILE.sideOn;
 
 const soleY = ({ ankle, heel, toe }: Side) => Math.max(ankle.y, heel.y, toe.y);
 
 function hasRoom(skeleton: Skeleton, hipX: number, width: number) {
   const legPx = statureLegPx(skeleton);
-  if (facesCamera(skeleton)) return Math.min(hipX, width - hipX) >= REACH.toward * legPx;
+  if (Math.abs(gaze(skeleton)) < PROFILE.facing) return Math.min(hipX, width - hipX) >= REACH.toward * legPx;
   return (gaze(skeleton) > 0 ? width - hipX : hipX) >= REACH.across * legPx;
 }
 

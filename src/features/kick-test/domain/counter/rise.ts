@@ -1,3 +1,5 @@
+import { median } from '@/shared/domain/numbers';
+
 import { STANDING } from './anatomy';
 import type { Pose } from './poseHistory';
 import { distance, legPixels, legsMerge, lowerLeg, otherLeg, SEEN, type Side } from './skeleton';
@@ -27,6 +29,9 @@ const HEEL_LIFT = 0.08;
 
 const speedBetween = (a: RiseFrame, b: RiseFrame, legPx: number) =>
   (1000 * distance(a.kicking.ankle, b.kicking.ankle)) / legPx / Math.abs(a.t - b.t);
+
+export const middleOf = (frames: RiseFrame[], valueOf: (frame: RiseFrame) => number): number =>
+  median(frames.map(valueOf)) ?? 0;
 
 function withoutSetbacks(frames: RiseFrame[]) {
   let highest = -Infinity;

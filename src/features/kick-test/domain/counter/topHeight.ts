@@ -1,0 +1,36 @@
+import { STANDING } from './anatomy';
+import { vertex } from './curves';
+import { endOnShare, type LegPath } from './legPath';
+import { middleOf, type RiseFrame } from './rise';
+import type { View } from './view';
+
+/** Keypoints cannot tell a low camera tilted up from a level one, so the lens is taken to be where the checklist asks. */
+const LENS_HEIGHT = STANDING.hip;
+/** The toe's landmark above the floor, in leg lengths. */
+const TOE_HEIGHT = 0.02;
+/** With this share of the shin hidden, the foot begins to cover the ankle. */
+const END_ON = 0.2;
+
+/** The floor is under the standing toes. The ankle will not do, because kickers pivot with the heel raised. */
+function floorUnder({ standing: { ankle, toe } }: RiseFrame, view: View) {
+  return view.place(toe).y + TOE_HEIGHT + (LENS_HEIGHT * view.guessDepth(ankle, toe)) / view.range;
+}
+
+/** The ankle's height above the floor at the top of a kick, which is near `frames[topAt]`, in leg lengths. */
+export function topHeight(frames: RiseFrame[], path: LegPath, topAt: number, view: View): number {
+  const floor = middleOf(frames.slice(Math.max(0, topAt - 2)), (frame) => floorUnder(frame, view));
+
+  /** The row is the unsmoothed one, since smoothing rounds off the top. */
+  function heightOf(part: keyof LegPath, at: number) {
+    const apparent = floor - view.place(frames[at].kicking[part]).y;
+    return LENS_HEIGHT + ((apparent - LENS_HEIGHT) * path[part][at].z) / view.range;
+  }
+
+  const seen = heightOf('ankle', topAt);
+  const top =
+    topAt + 1 < frames.length
+      ? vertex(heightOf('ankle', topAt - 1), seen, heightOf('ankle', topAt + 1))
+      : seen;
+  // The model draws a covered ankle too low. A shin that points at a hip-high lens is level, so the knee stands in.
+  return endOnShare(frames[topAt].kicking, view) > END_ON ? Math.max(top, heightOf('knee', topAt)) : top;
+}
