@@ -7,6 +7,8 @@ const DAY_STYLES = {
   heading: { weekday: 'long', day: 'numeric', month: 'long' },
   /** Wed, Jan 6, 2027 */
   full: { weekday: 'short', day: 'numeric', month: 'short', year: 'numeric' },
+  /** Jan 6, 2027 */
+  date: { day: 'numeric', month: 'short', year: 'numeric' },
   /** Wed, Jan 6 */
   medium: { weekday: 'short', day: 'numeric', month: 'short' },
   /** Jan 6 */

@@ -12,7 +12,12 @@ import { AppText } from './AppText';
 import { Row } from './Row';
 import { SESSION_ICONS } from './sessionIcons';
 
-const joined = (parts: unknown[]): string => parts.filter(Boolean).join(' · ');
+/** A line breaks between parts, never between a figure and its unit. */
+const joined = (parts: unknown[]): string =>
+  parts
+    .filter(Boolean)
+    .map((part) => String(part).replace(/(\d) /g, '$1\u00a0'))
+    .join(' · ');
 
 /** Opens the session's report. `dated` shows the day in place of the time, for a list that spans days. */
 export function SessionRow({ session, dated }: { session: SessionSummary; dated?: boolean }): ReactElement {
@@ -45,7 +50,7 @@ export function TestRow({ test, isBaseline }: { test: KickTestSummary; isBaselin
   const { t } = useTranslation();
   const format = useFormat();
   const detail = joined([
-    format.day(test.day, 'full'),
+    format.day(test.day, 'date'),
     test.fatigueIndexPct !== null && t('common.fatigue', { value: format.percent(test.fatigueIndexPct, 1) }),
     isBaseline && t('common.baseline'),
     test.flagged && t('common.flagged'),

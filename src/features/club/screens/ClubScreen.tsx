@@ -24,7 +24,7 @@ function AthleteRow({
   const { t } = useTranslation();
   const format = useFormat();
   const tests = lastTestDay
-    ? t('club.tested', { count: testCount, date: format.day(lastTestDay, 'full') })
+    ? t('club.tested', { count: testCount, date: format.day(lastTestDay, 'date') })
     : t('club.untested');
   return (
     <Row

@@ -31,11 +31,13 @@ section > * + * { margin-top: 8px; }
 .ring { display: flex; align-items: center; gap: 16px; }
 .ring svg { flex: none; }
 .remark { border-left: 3px solid; padding-left: 8px; white-space: normal; }
-table { width: 100%; border-collapse: collapse; }
+.remark b { display: block; }
+table { width: 100%; table-layout: fixed; border-collapse: collapse; }
 tr { break-inside: avoid; }
 th, td { padding: 3px 0 3px 8px; text-align: right; }
-th:first-child, td:first-child { padding-left: 0; text-align: left; }
+th:first-child, td:first-child { width: 30%; padding-left: 0; text-align: left; }
 td { border-top: 1px solid ${hairline}; }
 .bars td { border: 0; }
+.bars td:nth-child(2) { width: 52%; }
 figcaption span { margin-right: 14px; }
 `;

@@ -50,7 +50,7 @@ export function PremiumScreen(): ReactElement {
       <Button kind="quiet" label={t('premium.restore')} onPress={() => ask(restorePurchase)} />
     </>
   );
-  const until = entitlement ? format.day(dayOf(entitlement.premiumUntil), 'full') : '';
+  const until = entitlement ? format.day(dayOf(entitlement.premiumUntil), 'date') : '';
 
   return (
     <Screen

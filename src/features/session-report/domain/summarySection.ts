@@ -31,7 +31,7 @@ function intensityRing({ avgBpm, physiology, rpe, loadSource }: Session, { t, fo
     fraction,
     color: `zone${zone}`,
     value,
-    title: `Z${zone} ${t(`common.zone.${zone}`)}`,
+    title: t('report.averageZone', { zone }),
     text: t('report.intensityMeasured'),
   };
 }

@@ -45,7 +45,7 @@ export default {
     '3': 'Moderate',
     '4': 'Somewhat hard',
     '5': 'Hard',
-    '6': 'Harder',
+    '6': 'Really hard',
     '7': 'Very hard',
     '8': 'Severe',
     '9': 'Near maximal',

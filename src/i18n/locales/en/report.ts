@@ -1,6 +1,7 @@
 export default {
   eyebrow: 'Session report',
   saved: 'Session saved',
+  averageZone: 'Zone {{zone}} on average',
   intensityFelt: 'Intensity, as you rated your effort.',
   intensityMeasured: 'Intensity: your average pulse as a share of your heart-rate reserve.',
   duration: 'Duration',

@@ -48,7 +48,7 @@ export default {
     '3': 'Moderado',
     '4': 'Algo duro',
     '5': 'Duro',
-    '6': 'Más duro',
+    '6': 'Bastante duro',
     '7': 'Muy duro',
     '8': 'Durísimo',
     '9': 'Casi máximo',

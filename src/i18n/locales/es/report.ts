@@ -4,6 +4,7 @@ import type en from '../en/report';
 export default {
   eyebrow: 'Informe de la sesión',
   saved: 'Sesión guardada',
+  averageZone: 'Zona {{zone}} de media',
   intensityFelt: 'Intensidad, según el esfuerzo que indicaste.',
   intensityMeasured: 'Intensidad: tu pulso medio como parte de tu reserva cardíaca.',
   duration: 'Duración',

@@ -48,7 +48,7 @@ export default {
     '3': 'Modéré',
     '4': 'Assez dur',
     '5': 'Dur',
-    '6': 'Plus dur',
+    '6': 'Vraiment dur',
     '7': 'Très dur',
     '8': 'Éprouvant',
     '9': 'Presque maximal',

@@ -4,6 +4,7 @@ import type en from '../en/report';
 export default {
   eyebrow: 'Bilan de séance',
   saved: 'Séance enregistrée',
+  averageZone: 'Zone {{zone}} en moyenne',
   intensityFelt: 'Intensité, d’après l’effort que tu as indiqué.',
   intensityMeasured: 'Intensité : ta FC moyenne, en part de ta réserve cardiaque.',
   duration: 'Durée',

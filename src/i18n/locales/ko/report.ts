@@ -4,6 +4,7 @@ import type en from '../en/report';
 export default {
   eyebrow: '훈련 보고서',
   saved: '훈련을 저장했어요',
+  averageZone: '평균 {{zone}}구간',
   intensityFelt: '직접 매긴 운동 강도예요.',
   intensityMeasured: '강도: 여유 심박수 대비 평균 심박수의 비율이에요.',
   duration: '시간',

@@ -46,7 +46,7 @@ export default {
     '3': 'Vừa',
     '4': 'Hơi nặng',
     '5': 'Nặng',
-    '6': 'Nặng hơn',
+    '6': 'Khá nặng',
     '7': 'Rất nặng',
     '8': 'Cực nặng',
     '9': 'Gần tối đa',

@@ -4,6 +4,7 @@ import type en from '../en/report';
 export default {
   eyebrow: 'Báo cáo buổi tập',
   saved: 'Đã lưu buổi tập',
+  averageZone: 'Trung bình vùng {{zone}}',
   intensityFelt: 'Cường độ theo mức gắng sức bạn tự chấm.',
   intensityMeasured: 'Cường độ: nhịp tim trung bình so với dự trữ nhịp tim của bạn.',
   duration: 'Thời gian',

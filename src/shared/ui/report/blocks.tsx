@@ -72,8 +72,8 @@ export function Table({ head, rows }: { head: string[]; rows: string[][] }): Rea
         <AppText
           key={column}
           role={row ? 'cell' : 'columnheader'}
-          kind={row && column ? 'tag' : 'caption'}
-          color={row ? 'ink' : 'secondary'}
+          kind={Boolean(row) === Boolean(column) ? 'tag' : 'caption'}
+          color={row || !column ? 'ink' : 'secondary'}
           style={column ? styles.cell : styles.name}
         >
           {cell}

@@ -37,7 +37,7 @@ function nextDay({
   if (form?.band === 'tired') return { key: 'lightTired', figures: { tsb: { signed: form.tsb } } };
   if (rpe >= HARD_RPE) return { key: 'lightAfterHard', figures: { rpe } };
   if (testDueNextDay) return { key: 'testNext' };
-  return form
+  return form && form.tsb >= 0
     ? { key: 'roomToTrain', figures: { tsb: { signed: form.tsb } } }
     : { key: 'trainAsPlanned', figures: { rpe } };
 }

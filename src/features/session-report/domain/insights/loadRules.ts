@@ -6,7 +6,7 @@ import { FULL_COVERAGE } from '@/shared/domain/sessionLoad';
 import { pulseCoverage } from '../measures';
 import type { Insight, Rule } from './insight.types';
 
-const USUAL = { sessions: 10, atLeast: 3, changePct: 20 };
+const USUAL = { sessions: 10, atLeast: 3, changePct: 15 };
 const SIMILAR_BPM = 5;
 const WEEK = { changePct: 15, spikePct: 50 };
 const HARD_SHARE = 0.25;
