@@ -14,7 +14,7 @@ export function sqlJsFiles(image?: Uint8Array) {
     /** The file as it is now. sql.js reopens it for this, which resets the connection's settings. */
     bytes: () => live?.export() ?? files.image,
     async open() {
-      const database = (live = new (await engine).Database(files.image?.slice()));
+      const database = (live = new (await engine).Database(files.image && Uint8Array.from(files.image)));
       return {
         async exec(script: string) {
           files.before(script);

@@ -37,8 +37,6 @@ const SLICE_MS = 40;
 const RECORDS_A_GLANCE = 100;
 /** How much of each end of a file that is not JSON is searched for what it was meant to be. */
 const EDGE = 500;
-/** The last list and then the file close, with the line break that tells this from the end of a record. */
-const PROPER_END = /(\s\]\s*|\]\s+)\}$/;
 
 const contents = z.object({
   format: z.literal(BACKUP_FORMAT),
@@ -64,7 +62,9 @@ function parse(text: string): z.infer<typeof contents> {
     file = JSON.parse(json);
   } catch {
     if (!json.slice(0, EDGE).includes(BACKUP_APP)) throw new BackupRefusal('notBackup');
-    throw new BackupRefusal(PROPER_END.test(json.slice(-EDGE)) ? 'brokenText' : 'cutOff');
+    const closes = /\]\s*\}[^"]*$/.test(json.slice(-EDGE));
+    const complete = closes && RECORD_KINDS.every((kind) => json.includes(`"${kind}"`));
+    throw new BackupRefusal(complete ? 'brokenText' : 'cutOff');
   }
   if (file?.app !== BACKUP_APP) throw new BackupRefusal('notBackup');
   if (Number(file.format) > BACKUP_FORMAT) throw new BackupRefusal('newer');

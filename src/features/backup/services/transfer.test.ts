@@ -126,6 +126,7 @@ describe('reading a backup', () => {
     ['notBackup', '', 'null'],
     ['notBackup', '', '{"sessions":[]}'],
     ['brokenText', '', SAMPLE.replace('"rpe":', '"rpe"')],
+    ['brokenText', '', edited(() => {}).replace(/\]\}$/, ',]}')],
     ['newer', '', edited((file) => Object.assign(file, { format: 2, sessions: 'another shape' }))],
     ['badRecord', 'tests', edited((file) => delete file.tests)],
     ['badRecord', 'sessions[1].rpe', edited((file) => (file.sessions[1].rpe = 11))],
