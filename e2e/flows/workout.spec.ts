@@ -1,0 +1,195 @@
+import type { Page } from '@playwright/test';
+
+import { aSession } from '../../src/test/records';
+import { button, expect, field, openTab, shown, test } from '../support/app';
+import { allowLocation, runOutdoors } from '../support/location';
+import { seed } from '../support/seed';
+import { expectSoundScreen } from '../support/soundScreen';
+import { choice, figure, finishWorkout, saveWorkout, startWorkout } from '../support/workout';
+
+const NOW = Date.parse('2026-03-20T19:00+01:00');
+
+test.beforeEach(({ page }) => page.clock.install({ time: NOW }));
+
+const heading = (page: Page, name: string) => page.getByRole('heading', { name, exact: true });
+
+test('check 2: a kyorugi session that is discarded leaves History empty', async ({ page }) => {
+  await seed(page);
+  await startWorkout(page, 'Kyorugi');
+  await button(page, 'Start round 1').click();
+  await button(page, 'Stop').click();
+  await expect(figure(page, 'Rounds: 1')).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(heading(page, 'Discard session?')).toBeVisible();
+  await button(page, 'Discard').click();
+  await openTab(page, 'History');
+  await expect(shown(page, 'Nothing logged yet')).toBeVisible();
+});
+
+test('check 12: an outdoor run in airplane mode gains distance and is saved', async ({ page, context }) => {
+  await seed(page);
+  await allowLocation(page);
+  await context.setOffline(true);
+  await startWorkout(page, 'Outdoor run');
+  await expect(shown(page, 'GPS ready')).toBeVisible();
+  await runOutdoors(page, { metres: 1200, seconds: 300 });
+  await expect(figure(page, /^Distance: 1\.1\d km/)).toBeVisible();
+  await expect(figure(page, /^1 km: \d:\d\d/)).toBeVisible();
+  await expect(page.getByRole('img', { name: 'Your route so far' })).toBeVisible();
+  await expectSoundScreen(page);
+  await finishWorkout(page);
+  await expect(figure(page, 'Distance: 1.20 km')).toBeVisible();
+  await button(page, 'Done').click();
+  await expect(button(page, /^Outdoor run.*1\.20 km/)).toBeVisible();
+});
+
+test('a refused location disables the outdoor run until it is allowed', async ({ page, context }) => {
+  await context.grantPermissions([]);
+  await seed(page);
+  await button(page, 'Start workout').click();
+  await expect(button(page, /^Outdoor run/)).toBeDisabled();
+  await expect(shown(page, /access was refused/)).toBeVisible();
+  await expectSoundScreen(page);
+  await allowLocation(page);
+  await button(page, 'Try again').click();
+  await expect(button(page, /^Outdoor run/)).toBeEnabled();
+});
+
+test('kyorugi times its rounds through a lock, and reaches its report', async ({ page }) => {
+  await seed(page);
+  await startWorkout(page, 'Kyorugi');
+  await choice(page, '2:00').click();
+  await button(page, 'Start round 1').click();
+  await expectSoundScreen(page);
+  await page.clock.fastForward('03:00');
+  await button(page, 'Start round 2').click();
+  await page.clock.fastForward('03:00');
+  await expect(figure(page, 'Work: 4:00')).toBeVisible();
+  await expectSoundScreen(page);
+  await finishWorkout(page);
+  await expect(heading(page, 'Kyorugi')).toBeVisible();
+  await expect(figure(page, 'Rounds: 2')).toBeVisible();
+});
+
+test('poomsae needs an effort, survives a reload, and Back from its report leads to Today', async ({ page }) => {
+  await seed(page);
+  await startWorkout(page, 'Poomsae');
+  await page.clock.fastForward('50:00');
+  await expect(figure(page, /^Time: 50:/)).toBeVisible();
+  await expectSoundScreen(page);
+  await button(page, 'Finish').click();
+  await expect(page.getByRole('radio', { checked: true })).toHaveCount(0);
+  await button(page, 'Save session').click();
+  await expect(shown(page, 'Effort (RPE): choose one.')).toBeInViewport();
+  await field(page, 'Notes').fill('Koryo, 12 times');
+  await expectSoundScreen(page);
+  await page.clock.fastForward('20:00');
+  await saveWorkout(page, '4 Somewhat hard');
+  await expect(shown(page, 'Koryo, 12 times')).toBeVisible();
+
+  await page.goBack();
+  await expect(button(page, 'Start workout')).toBeVisible();
+  await page.reload();
+  await openTab(page, 'History');
+  await expect(button(page, /^Poomsae.*50 min · RPE 4/)).toBeVisible();
+});
+
+test('the browser’s Back asks before discarding, also from the effort sheet', async ({ page }) => {
+  await seed(page);
+  await startWorkout(page, 'Kibon');
+  await page.evaluate(() => history.back());
+  await button(page, 'Keep session').click();
+  await button(page, 'Finish').click();
+  await choice(page, '7 Very hard').click();
+  await page.keyboard.press('Escape');
+  await button(page, 'Keep session').click();
+  await button(page, 'Resume').click();
+  await button(page, 'Finish').click();
+  await expect(choice(page, '7 Very hard')).toBeChecked();
+  await page.evaluate(() => history.back());
+  await button(page, 'Discard').click();
+  await expect(button(page, 'Start workout')).toBeVisible();
+  await expect(button(page, /^Kibon/)).toBeHidden();
+});
+
+test('a session left running overnight asks how long it really was', async ({ page }) => {
+  await seed(page);
+  await startWorkout(page, 'Kibon');
+  await page.clock.fastForward('14:00:00');
+  await button(page, 'Finish').click();
+  await choice(page, '6 Harder').click();
+  await button(page, 'Save session').click();
+  await expect(shown(page, 'Duration is needed.')).toBeVisible();
+  await field(page, 'Duration').fill('60');
+  await saveWorkout(page);
+  await expect(figure(page, /^Load: 36/)).toBeVisible();
+});
+
+test('strength is prefilled from last time, and sets can be repeated, changed and removed', async ({ page }) => {
+  const strengthSets = [40, 60].map((kg) => ({ exercise: 'Front squat', reps: 8, kg }));
+  await seed(page, { sessions: [aSession({ type: 'strength', day: '2026-03-17', strengthSets })] });
+  await startWorkout(page, 'Strength');
+  await button(page, 'Add exercise').click();
+  await field(page, 'Exercise').fill('front SQUAT ');
+  await expect(field(page, 'Load')).toHaveValue('60');
+  await choice(page, 'Lunge').click();
+  await expect(field(page, 'Reps')).toHaveValue('');
+  await choice(page, 'Front squat').click();
+  await field(page, 'Sets').fill('2');
+  await expectSoundScreen(page);
+  await button(page, /^Add$/).click();
+  await button(page, 'Repeat set').click();
+  await expect(figure(page, 'Volume: 1,440 kg')).toBeVisible();
+
+  await button(page, /Set 3/).click();
+  await field(page, 'Load').fill('7,2,5');
+  await button(page, 'Done').click();
+  await expect(shown(page, /^Load must be a number/)).toBeVisible();
+  await field(page, 'Load').fill('72,5');
+  await button(page, 'Done').click();
+  await button(page, /Set 1/).click();
+  await button(page, 'Remove set').click();
+  await expect(shown(page, 'Last time: 8 × 40 kg · 8 × 60 kg')).toBeVisible();
+  await expectSoundScreen(page);
+  await finishWorkout(page);
+  await expect(heading(page, 'Strength')).toBeVisible();
+  await expect(figure(page, 'Volume: 1,060 kg')).toBeVisible();
+});
+
+test('a treadmill run adds up its speeds, and a typed distance replaces them', async ({ page }) => {
+  await seed(page);
+  await startWorkout(page, 'Treadmill run');
+  await choice(page, 'Other').click();
+  await field(page, 'Speed').fill('11,5');
+  await button(page, 'Done').click();
+  await button(page, 'Faster').click();
+  await page.clock.fastForward('10:00');
+  await expect(figure(page, 'Pace: 5:00')).toBeVisible();
+  await choice(page, '0.0').click();
+  await expect(figure(page, /^Distance: 2\.0\d km/)).toBeVisible();
+  await expectSoundScreen(page);
+  await button(page, 'Finish').click();
+  await field(page, 'Distance').fill('2,3');
+  await saveWorkout(page);
+  await expect(figure(page, 'Distance: 2.30 km')).toBeVisible();
+});
+
+test('a past session is logged on its day, and never in the future', async ({ page }) => {
+  await seed(page);
+  await button(page, 'Log a past session').click();
+  await choice(page, 'Kyorugi').click();
+  await choice(page, '90').click();
+  await choice(page, '8 Severe').click();
+  await field(page, 'Start time').fill('1830');
+  await button(page, 'Save').click();
+  await expect(shown(page, /has not ended yet/)).toBeVisible();
+  await expectSoundScreen(page);
+  await choice(page, 'Earlier').click();
+  await field(page, 'Date').fill('2026-03-21');
+  await button(page, 'Save').click();
+  await expect(shown(page, 'Date cannot be in the future.')).toBeVisible();
+  await choice(page, 'Yesterday').click();
+  await button(page, 'Save').click();
+  await expect(figure(page, /^Load: 72/)).toBeVisible();
+  await expect(shown(page, /Mar 19.*6:30.PM/)).toBeVisible();
+});

@@ -1,0 +1,25 @@
+import type { Page } from '@playwright/test';
+
+import { placeAt } from '../../src/test/track';
+
+const STEP_SEC = 5;
+
+const moveTo = (page: Page, northM: number, eastM: number) => {
+  const { lat, lon } = placeAt(northM, eastM);
+  return page.context().setGeolocation({ latitude: lat, longitude: lon, accuracy: 5 });
+};
+
+export async function allowLocation(page: Page) {
+  await page.context().grantPermissions(['geolocation']);
+  await moveTo(page, 0, 0);
+}
+
+/** Runs a quarter circle through the browser's own geolocation. It needs Playwright's clock. */
+export async function runOutdoors(page: Page, { metres, seconds }: { metres: number; seconds: number }) {
+  const radius = metres / (Math.PI / 2);
+  for (let second = STEP_SEC; second <= seconds; second += STEP_SEC) {
+    const angle = (Math.PI / 2) * (second / seconds);
+    await page.clock.fastForward(STEP_SEC * 1000);
+    await moveTo(page, radius * Math.sin(angle), radius * (1 - Math.cos(angle)));
+  }
+}
