@@ -13,7 +13,9 @@ function session(content, sex = 'female') {
   const file = join(folder, 'recording.json');
   writeFileSync(file, JSON.stringify(content));
   const options = ['--sex', sex, '--hr-rest', '60', '--hr-max', '190', '--json'];
-  return spawnSync(process.execPath, ['--import', 'tsx', 'scripts/session.ts', file, ...options], { encoding: 'utf8' });
+  return spawnSync(process.execPath, ['--import', 'tsx', 'scripts/session.ts', file, ...options], {
+    encoding: 'utf8',
+  });
 }
 
 it('replays a recording', () => {
@@ -22,6 +24,10 @@ it('replays a recording', () => {
 });
 
 it('names what is wrong with its input', () => {
-  expect(session({ hr: [{ t: 0, bpm: 'high' }] })).toMatchObject({ status: 1, stdout: '', stderr: expect.stringContaining('hr.0.bpm') });
+  expect(session({ hr: [{ t: 0, bpm: 'high' }] })).toMatchObject({
+    status: 1,
+    stdout: '',
+    stderr: expect.stringContaining('hr.0.bpm'),
+  });
   expect(session({ hr: [] }, 'x').stderr).toContain('--sex must be male or female');
 });

@@ -23,7 +23,7 @@ test('check 2: a kyorugi session that is discarded leaves History empty', async 
   await expect(heading(page, 'Discard session?')).toBeVisible();
   await button(page, 'Discard').click();
   await openTab(page, 'History');
-  await expect(shown(page, 'Nothing logged yet')).toBeVisible();
+  await expect(shown(page, 'No sessions yet')).toBeVisible();
 });
 
 test('check 12: an outdoor run in airplane mode gains distance and is saved', async ({ page, context }) => {
@@ -71,7 +71,9 @@ test('kyorugi times its rounds through a lock, and reaches its report', async ({
   await expect(figure(page, 'Rounds: 2')).toBeVisible();
 });
 
-test('poomsae needs an effort, survives a reload, and Back from its report leads to Today', async ({ page }) => {
+test('poomsae needs an effort, survives a reload, and Back from its report leads to Today', async ({
+  page,
+}) => {
   await seed(page);
   await startWorkout(page, 'Poomsae');
   await page.clock.fastForward('50:00');
@@ -125,7 +127,9 @@ test('a session left running overnight asks how long it really was', async ({ pa
   await expect(figure(page, /^Load: 36/)).toBeVisible();
 });
 
-test('strength is prefilled from last time, and sets can be repeated, changed and removed', async ({ page }) => {
+test('strength is prefilled from last time, and sets can be repeated, changed and removed', async ({
+  page,
+}) => {
   const strengthSets = [40, 60].map((kg) => ({ exercise: 'Front squat', reps: 8, kg }));
   await seed(page, { sessions: [aSession({ type: 'strength', day: '2026-03-17', strengthSets })] });
   await startWorkout(page, 'Strength');

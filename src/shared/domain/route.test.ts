@@ -43,7 +43,9 @@ describe('splits', () => {
   it('on a treadmill are scaled to a typed distance', () => {
     const session = { ...run, speedEntries: [{ t: 0, kmh: 12 }], activeSec: 600 };
     expect(rounded(sessionSplits({ ...session, distanceM: 2000 })).flat()).toEqual([1000, 300, 1000, 300]);
-    expect(rounded(sessionSplits({ ...session, distanceM: 2500 })).flat()).toEqual([1000, 240, 1000, 240, 500, 120]);
+    expect(rounded(sessionSplits({ ...session, distanceM: 2500 })).flat()).toEqual([
+      1000, 240, 1000, 240, 500, 120,
+    ]);
   });
 
   it('are not made up from a typed distance alone', () => {
@@ -53,7 +55,11 @@ describe('splits', () => {
 
 describe('the map', () => {
   const size = { width: 320, height: 220 };
-  const pointsOf = ({ d }) => d.slice(1).split('L').map((pair) => pair.split(' ').map(Number));
+  const pointsOf = ({ d }) =>
+    d
+      .slice(1)
+      .split('L')
+      .map((pair) => pair.split(' ').map(Number));
 
   it.each([
     ['a long run', laps(3000, 3, 9000)],
@@ -66,7 +72,10 @@ describe('the map', () => {
   });
 
   it('draws north up, with a scale bar that measures the line', () => {
-    const [line, , , bar, label] = routeDrawing(track(250, (s) => [4 * s]), size).shapes;
+    const [line, , , bar, label] = routeDrawing(
+      track(250, (s) => [4 * s]),
+      size,
+    ).shapes;
     const rise = pointsOf(line)[0][1] - pointsOf(line).at(-1)[1];
     const barPx = pointsOf(bar)[3][0] - pointsOf(bar)[0][0];
     expect(label.text).toBe('500 m');
@@ -80,7 +89,9 @@ describe('the map', () => {
     const [tile, ...others] = tilesUnder(view, (key) => bundled[key]);
     expect([tile.image, others]).toEqual(['sharp', []]);
     expect(tile.size * view.metresPerPx).toBeCloseTo(1938, -1);
-    expect(tilesUnder(view, (key) => (key.startsWith('13') ? bundled[key] : undefined))[0].image).toBe('blurred');
+    expect(tilesUnder(view, (key) => (key.startsWith('13') ? bundled[key] : undefined))[0].image).toBe(
+      'blurred',
+    );
     expect(tilesUnder(view, () => undefined)).toEqual([]);
   });
 });

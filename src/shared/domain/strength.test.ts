@@ -13,7 +13,11 @@ it('groups sets by exercise however it was typed, and adds up the volume', () =>
 
 it('takes the working set of the last session that had the exercise', () => {
   const latest = latestExercises([today, [set('Squat', 5, 100), set('Lunge', 12, 20)]]);
-  expect(latest.map(topSet)).toMatchObject([set('Squat', 6, 72.5), set('Pull-up', 8, 0), set('Lunge', 12, 20)]);
+  expect(latest.map(topSet)).toMatchObject([
+    set('Squat', 6, 72.5),
+    set('Pull-up', 8, 0),
+    set('Lunge', 12, 20),
+  ]);
 });
 
 it('keeps the spelling in use', () => {

@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useOwnerPhysiology } from '@/features/readiness';
@@ -15,7 +14,6 @@ import type { LeaveGuard } from '@/shared/hooks/useLeaveGuard';
 import { useWrite } from '@/shared/hooks/useWrite';
 import { Button } from '@/shared/ui/Button';
 import { FormNumber } from '@/shared/ui/form/controls';
-import { HStack } from '@/shared/ui/layout';
 import { Sheet } from '@/shared/ui/Sheet';
 
 import { EMPTY_DEBRIEF, readDebrief } from '../domain/debriefForm';
@@ -58,20 +56,16 @@ export function EffortSheet({ workout, guard }: { workout: Workout; guard: Leave
       message={`${t(`common.sessionType.${workout.type}`)} · ${format.duration(finishedMs / 1000)}`}
       onClose={() => writing || guard.ask()}
       footer={
-        <HStack>
+        // Save lies where Finish was, so that a second tap on Finish undoes nothing.
+        <>
           <Button
-            kind="secondary"
+            kind="quiet"
             label={t('workout.effort.resume')}
             disabled={writing}
             onPress={workout.resume}
           />
-          <Button
-            label={t('workout.effort.save')}
-            busy={writing || !physiology}
-            onPress={save}
-            style={styles.save}
-          />
-        </HStack>
+          <Button label={t('workout.effort.save')} busy={writing || !physiology} onPress={save} />
+        </>
       }
     >
       {minutes >= LEFT_RUNNING_MIN && (
@@ -102,5 +96,3 @@ export function EffortSheet({ workout, guard }: { workout: Workout; guard: Leave
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({ save: { flex: 1 } });

@@ -30,7 +30,7 @@ function RoundButton({ reading, onPress }: { reading: RoundReading; onPress(): v
   const color = running ? 'onFill' : 'accent';
   const phase = running
     ? t('workout.rounds.round', { n: rounds })
-    : t(rounds ? 'workout.rounds.resting' : 'workout.rounds.ready');
+    : t(rounds ? 'workout.rounds.rest' : 'workout.rounds.ready');
   const action = running ? t('workout.rounds.stop') : t('workout.rounds.start', { n: rounds + 1 });
   return (
     <Tappable

@@ -11,7 +11,9 @@ it.each(['18:30', '1830', ' 18.30 ', '18h30', '18 h 30', '6:30 pm', '630PM', '6.
 );
 
 it('reads short times, and midnight and noon on a 12-hour clock', () => {
-  const read = ['7', '18', '18h', '730', '0030', '12am', '12:15 pm'].map((text) => Object.values(parseTime(text)));
+  const read = ['7', '18', '18h', '730', '0030', '12am', '12:15 pm'].map((text) =>
+    Object.values(parseTime(text)),
+  );
   expect(read.join(' ')).toBe('7,0 18,0 18,0 7,30 0,30 0,0 12,15');
 });
 
@@ -22,7 +24,8 @@ it.each(['24:00', '18:60', '13 pm', '18:3', '1:2:3', 'six', '-1'])('refuses the 
 it('reads a date with the year first, and no other', () => {
   for (const text of ['2026-03-09', '20260309', '2026/3/9', '2026. 3. 9.', '2026년 3월 9일'])
     expect(parseDay(text)).toBe('2026-03-09');
-  for (const text of ['2026-02-30', '09/03/2026', '09032026', '0026-03-09']) expect(parseDay(text)).toBeNull();
+  for (const text of ['2026-02-30', '09/03/2026', '09032026', '0026-03-09'])
+    expect(parseDay(text)).toBeNull();
 });
 
 describe.each([
@@ -47,7 +50,8 @@ describe.each([
   });
 
   it('refuses a session that has not started or not ended', () => {
-    const at = (time, minutes) => inTimeZone(zone, () => pastStart('2026-03-10', time, minutes, midnight + 3_600_000));
+    const at = (time, minutes) =>
+      inTimeZone(zone, () => pastStart('2026-03-10', time, minutes, midnight + 3_600_000));
     expect([at('1:01', 1), at('0:30', 45), at('0:30', 30), at('', 90)]).toEqual([
       'future',
       'endsInFuture',

@@ -17,7 +17,8 @@ function tracked(fixes) {
 }
 
 const straight = (seconds, speed = 6) => track(seconds, (s) => [speed * s]);
-const changed = (fixes, from, to, change) => fixes.map((fix, s) => (s >= from && s <= to ? change(fix, s) : fix));
+const changed = (fixes, from, to, change) =>
+  fixes.map((fix, s) => (s >= from && s <= to ? change(fix, s) : fix));
 
 it('field case 6: standing still gives no distance and no pace', () => {
   const { metres, route } = tracked(track(60, (s) => [3 * (s % 2)]));
@@ -59,7 +60,11 @@ it.each([
   ['60 m shuttles', track(600, (s) => [Math.abs(((3 * s) % 120) - 60)]), 1800],
   ['a fix every 30 s', straight(900, 3).filter((_, s) => s % 30 === 0), 2700],
   ['each fix twice', straight(300, 3).flatMap((fix) => [fix, fix]), 900],
-  ['a stop at the lights', track(260, (s) => (s > 100 && s <= 160 ? [300, 2 * (s % 2)] : [3 * (s > 160 ? s - 60 : s)])), 600],
+  [
+    'a stop at the lights',
+    track(260, (s) => (s > 100 && s <= 160 ? [300, 2 * (s % 2)] : [3 * (s > 160 ? s - 60 : s)])),
+    600,
+  ],
 ])('measures %s within 1%%', (_, fixes, truth) => {
   expect(Math.abs(tracked(fixes).metres / truth - 1)).toBeLessThan(0.01);
 });
@@ -90,5 +95,10 @@ it('knows the cached fix after a lock, whatever the receiver’s clock says', ()
     [9002, 300],
     [9301, 301],
   ];
-  expect(seconds.map(([measured, arrived]) => isFresh(measured * 1000, arrived * 1000))).toEqual([true, true, false, true]);
+  expect(seconds.map(([measured, arrived]) => isFresh(measured * 1000, arrived * 1000))).toEqual([
+    true,
+    true,
+    false,
+    true,
+  ]);
 });

@@ -48,7 +48,9 @@ it('keeps the session after a failed write, and a retry saves it once', async ()
   await press('Save session');
   expect(await screen.findByText('Report')).toBeTruthy();
   expect([isWorkoutLive(), save.mock.calls.length]).toEqual([false, 2]);
-  expect(await repository.sessions.list()).toMatchObject([{ activeSec: 3600, load: 36, notes: 'Sharp today' }]);
+  expect(await repository.sessions.list()).toMatchObject([
+    { activeSec: 3600, load: 36, notes: 'Sharp today' },
+  ]);
 });
 
 it('field case 18: Finish and Save tapped twice write one session', async () => {
@@ -56,15 +58,11 @@ it('field case 18: Finish and Save tapped twice write one session', async () => 
   await press('Finish');
   await press('Finish');
   await press('0 Rest', 'radio');
-  const store = repository.sessions.save;
-  const save = jest
-    .spyOn(repository.sessions, 'save')
-    .mockImplementation((session) => new Promise((done) => setTimeout(done, 500)).then(() => store(session)));
-  const taps = [press('Save session')];
-  await tick(100);
-  taps.push(press('Save session'));
-  await tick(1000);
-  await Promise.all(taps);
+  const save = jest.spyOn(repository.sessions, 'save');
+  const { onClick } = screen.getByRole('button', { name: 'Save session' }).props;
+  const tap = () => onClick({ nativeEvent: {} });
+  await act(() => [tap(), tap()]);
+  expect(await screen.findByText('Report')).toBeTruthy();
   expect(save).toHaveBeenCalledTimes(1);
   expect(await repository.sessions.list()).toMatchObject([{ rpe: 0 }]);
 });
@@ -77,7 +75,11 @@ it('asks before a gesture or the hardware key discards, and starts no second ses
   expect(isWorkoutLive()).toBe(true);
   await act(() => router.back());
   await press('Discard');
-  expect([isWorkoutLive(), screen.queryByText('Finish'), await repository.sessions.list()]).toEqual([false, null, []]);
+  expect([isWorkoutLive(), screen.queryByText('Finish'), await repository.sessions.list()]).toEqual([
+    false,
+    null,
+    [],
+  ]);
 });
 
 it('field case 12: calls a round on time, and stays silent about one that ended during a lock', async () => {

@@ -1,7 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { router } from 'expo-router';
-import { useState, type ReactElement } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import { useEffect, useState, type ReactElement } from 'react';
+import { useForm, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useOwnerPhysiology } from '@/features/readiness';
@@ -14,6 +14,7 @@ import { Choices } from '@/shared/ui/Choices';
 import { FormChoice, FormNumber } from '@/shared/ui/form/controls';
 import { FormScreen } from '@/shared/ui/form/FormScreen';
 import { VStack } from '@/shared/ui/layout';
+import { showToast } from '@/shared/ui/toast';
 
 import { EffortField } from '../components/EffortField';
 import { NotesField } from '../components/NotesField';
@@ -34,6 +35,13 @@ export function PastSessionScreen(): ReactElement {
   });
   const { control } = form;
   const [type, minutes] = useWatch({ control, name: ['type', 'minutes'] });
+
+  // A text field with an error takes focus and scrolls into view. A choice cannot, and may be off screen.
+  const { errors, submitCount } = useFormState({ control });
+  const unchosen = (errors.type ?? errors.rpe)?.message;
+  useEffect(() => {
+    if (unchosen) showToast(unchosen, 'low');
+  }, [unchosen, submitCount]);
 
   function choose(field: 'day' | 'minutes', value: string): void {
     form.setValue(field, value, { shouldDirty: true, shouldValidate: true });

@@ -21,7 +21,11 @@ function started(type, startedAt = Date.parse('2026-03-10T00:30+09:00')) {
     },
     saved({ typedDistanceM = null, ...change } = {}) {
       workout.finish();
-      return sessionOf({ ...workout.recording(), ...change }, { rpe: 6, notes: null, typedDistanceM }, aPhysiology());
+      return sessionOf(
+        { ...workout.recording(), ...change },
+        { rpe: 6, notes: null, typedDistanceM },
+        aPhysiology(),
+      );
     },
   };
 }
@@ -32,7 +36,13 @@ it('ends when Finish is first tapped, however long the sheet stays open', () => 
   workout.finish();
   wait(300);
   workout.addPulse(150);
-  expect(saved()).toMatchObject({ activeSec: 3600, load: 36, loadSource: 'rpe', hrSource: 'none', hrSamples: [] });
+  expect(saved()).toMatchObject({
+    activeSec: 3600,
+    load: 36,
+    loadSource: 'rpe',
+    hrSource: 'none',
+    hrSamples: [],
+  });
 });
 
 it('goes on after Resume', () => {
@@ -65,16 +75,22 @@ it('field case 10: 00:30 in Seoul is 10 March, also when saved and seen in Los A
   const { saved } = inTimeZone('Asia/Seoul', () => started('kibon'));
   inTimeZone('America/Los_Angeles', () => {
     const [session, format] = [saved(), createFormat('en-GB', String)];
-    expect([session.day, format.day(session.day, 'short'), format.time(session)]).toEqual(['2026-03-10', '10 Mar', '0:30']);
+    expect([session.day, format.day(session.day, 'short'), format.time(session)]).toEqual([
+      '2026-03-10',
+      '10 Mar',
+      '0:30',
+    ]);
   });
 });
 
-it.each(['Europe/Berlin', 'America/Los_Angeles', 'Asia/Seoul'])('is timed rightly across Berlin’s clock change in %s', (zone) =>
-  inTimeZone(zone, () => {
-    const { wait, saved } = started('kibon', Date.parse('2026-10-25T02:30+02:00'));
-    wait(3600);
-    expect(saved()).toMatchObject({ activeSec: 3600, endedAt: Date.parse('2026-10-25T02:30+01:00') });
-  }),
+it.each(['Europe/Berlin', 'America/Los_Angeles', 'Asia/Seoul'])(
+  'is timed rightly across Berlin’s clock change in %s',
+  (zone) =>
+    inTimeZone(zone, () => {
+      const { wait, saved } = started('kibon', Date.parse('2026-10-25T02:30+02:00'));
+      wait(3600);
+      expect(saved()).toMatchObject({ activeSec: 3600, endedAt: Date.parse('2026-10-25T02:30+01:00') });
+    }),
 );
 
 describe('kyorugi', () => {
@@ -85,7 +101,12 @@ describe('kyorugi', () => {
       workout.toggleRound(null);
     }
     wait(120);
-    expect(readClock(clock(), elapsed())).toMatchObject({ running: true, rounds: 2, workMs: 240_000, restMs: 60_000 });
+    expect(readClock(clock(), elapsed())).toMatchObject({
+      running: true,
+      rounds: 2,
+      workMs: 240_000,
+      restMs: 60_000,
+    });
     expect(saved()).toMatchObject({ rounds: 2, activeSec: 240, load: 6 });
   });
 
@@ -98,7 +119,10 @@ describe('kyorugi', () => {
   it('calls the last ten seconds and the end of a timed round, once each', () => {
     const { workout, clock } = started('kyorugi');
     workout.toggleRound(120);
-    const ticks = Array.from({ length: 600 }, (_, tick) => [tick / 4, cueBetween(clock(), (tick - 1) * 250, tick * 250)]);
+    const ticks = Array.from({ length: 600 }, (_, tick) => [
+      tick / 4,
+      cueBetween(clock(), (tick - 1) * 250, tick * 250),
+    ]);
     expect(ticks.filter(([, cue]) => cue).flat()).toEqual([110, 'warning', 120, 'time']);
   });
 
@@ -107,7 +131,11 @@ describe('kyorugi', () => {
     workout.toggleRound(120);
     wait(300);
     expect([elapsed(), cueBetween(clock(), 0, elapsed())]).toEqual([300_000, null]);
-    expect(readClock(clock(), elapsed())).toMatchObject({ running: false, workMs: 120_000, phaseMs: 180_000 });
+    expect(readClock(clock(), elapsed())).toMatchObject({
+      running: false,
+      workMs: 120_000,
+      phaseMs: 180_000,
+    });
     workout.toggleRound(120);
     expect(readClock(clock(), elapsed())).toMatchObject({ running: true, rounds: 2, leftMs: 120_000 });
   });
