@@ -1,4 +1,3 @@
-import { execFileSync } from 'node:child_process';
 import { createHash } from 'node:crypto';
 import {
   copyFileSync,
@@ -11,6 +10,8 @@ import {
   writeFileSync,
 } from 'node:fs';
 import { join } from 'node:path';
+
+import { expoExport } from './expoExport';
 
 const INPUTS = [
   'src',
@@ -44,12 +45,7 @@ export function buildWeb({ demo = false } = {}): string {
 
   console.error('Building the web app. The first build takes a minute or two.');
   rmSync(stamp, { force: true });
-  const env = { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', TRACKER_DEMO: demo ? '1' : '' };
-  // Progress goes to stderr, which leaves stdout to the caller.
-  const node = (...args: string[]): unknown =>
-    execFileSync(process.execPath, args, { env, stdio: ['ignore', 2, 2] });
-  node('scripts/assets/pose.mjs');
-  node('node_modules/expo/bin/cli', 'export', '--platform', 'web', '--output-dir', folder);
+  expoExport('web', folder, { demo });
   // Most static hosts serve this page for an unknown path, which lets any screen be reloaded.
   copyFileSync(`${folder}/index.html`, `${folder}/404.html`);
   mkdirSync('.cache', { recursive: true });
