@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import { shiftDay } from '../../src/shared/domain/day';
 import { aHealthDay, aKickTest, anImportedWorkout, aSession } from '../../src/test/records';
 import { button, expect, field, onboard, openTab, shown, test } from '../support/app';
+import { fakeStrap, pairStrap } from '../support/bluetooth';
 import { seed } from '../support/seed';
 import { expectSoundScreen } from '../support/soundScreen';
 
@@ -180,4 +181,23 @@ test.describe('by touch', () => {
     await expect.poll(async () => (await chart.boundingBox())!.y).toBeLessThan(top - 50);
     await expect(chart).toHaveAttribute('aria-valuenow', '1');
   });
+});
+
+test('a quiet minute with a strap fills in resting heart rate and HRV', async ({ page }) => {
+  const strap = await fakeStrap(page, { bpm: 60 });
+  await seed(page);
+  await button(page, /^Morning check-in/).click();
+  await button(page, /Measure with a chest strap/).click();
+  await expect(button(page, 'Start measuring')).toBeDisabled();
+  await pairStrap(page);
+  // Beats 62.5 ms apart in length, and one in 21 that the strap missed.
+  await strap.setRr([...Array(10).fill([968.75, 1031.25]).flat(), 2000]);
+  await button(page, 'Start measuring').click();
+  await expectSoundScreen(page);
+  await page.clock.runFor(61_000);
+
+  await expect(field(page, 'Resting heart rate')).toHaveValue('60');
+  await expect(field(page, 'HRV')).toHaveValue(/^6[23]$/);
+  await button(page, 'Save').click();
+  await expect(button(page, /Morning check-in.*60 bpm · 6[23] ms/)).toBeVisible();
 });

@@ -6,7 +6,7 @@ import { Legend } from '@/shared/ui/charts/Legend';
 
 import { CHART_COLORS, TONE_MARKERS } from '../domain/dayChart';
 import type { DayPoint, Level, Metric } from '../domain/statusSeries';
-import { LEVEL_TONES } from '../domain/tones';
+import { LEVEL_TONES, markColor } from '../domain/tones';
 import { levelText } from '../domain/wording';
 
 const LEVELS = Object.keys(LEVEL_TONES) as Level[];
@@ -34,7 +34,7 @@ export function ChartLegend({
   const items = LEVELS.filter((level) => points.some((point) => point.level === level)).map(
     (level): LegendItem => ({
       label: levelText(level, t),
-      color: LEVEL_TONES[level],
+      color: markColor(LEVEL_TONES[level]),
       ...TONE_MARKERS[LEVEL_TONES[level]],
     }),
   );

@@ -62,7 +62,7 @@ function SeriesCard({
 
   if (average === null) {
     return (
-      <Card title={name} action={<Badge label={t('common.noData')} />}>
+      <Card title={name} action={<Badge label={t('common.noData')} />} style={styles.card}>
         <AppText kind="subtitle">{t(`readiness.status.missing.${HOW_TO_GET[metric]}`)}</AppText>
       </Card>
     );

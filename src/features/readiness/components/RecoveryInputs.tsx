@@ -26,6 +26,7 @@ import {
   type RecoveryPart,
 } from '../domain/recovery';
 import { readMetric } from '../domain/statusSeries';
+import { markColor } from '../domain/tones';
 import { BASELINE_DAYS, BASELINE_READINGS } from '../domain/usualRange';
 import { metricText } from '../domain/wording';
 
@@ -113,7 +114,9 @@ function InputCard({
       </HStack>
       {part && (
         <View style={[styles.track, { backgroundColor: palette.sunken }]}>
-          <View style={{ width: `${part.score}%`, backgroundColor: palette[tone] }} />
+          <View
+            style={{ width: `${part.score}%`, backgroundColor: palette[markColor(recoveryBand(part.score))] }}
+          />
         </View>
       )}
     </Card>

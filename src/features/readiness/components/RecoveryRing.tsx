@@ -12,6 +12,7 @@ import { usePalette } from '@/theme/usePalette';
 
 import type { ReadinessDay } from '../domain/readiness.types';
 import { isFromLoadOnly, recoveryBand } from '../domain/recovery';
+import { markColor } from '../domain/tones';
 
 const SIZE = 132;
 
@@ -30,7 +31,11 @@ export function RecoveryRing({ day, onPress }: { day: ReadinessDay; onPress?(): 
   const content = (
     <>
       <View style={[styles.face, { backgroundColor: palette.surface }]}>
-        <Ring fraction={day.recovery && day.recovery / 100} color={color} size={SIZE}>
+        <Ring
+          fraction={day.recovery && day.recovery / 100}
+          color={band ? markColor(band) : color}
+          size={SIZE}
+        >
           <AppText kind="caption" maxFontSizeMultiplier={1} style={styles.name}>
             {name}
           </AppText>

@@ -60,14 +60,34 @@ function calculateDays(
   );
 
   return calendar.map((day, index) => {
-    const own = {
+    // Field by field: spreading the three parts would take a third of the whole calculation's time.
+    const [morning, pulse, form] = [readings[index], resting[index], training[index]];
+    const result: ReadinessDay = {
       day,
+      sleepMin: morning.sleepMin,
+      sleepFrom: morning.sleepFrom,
+      restingHr: morning.restingHr,
+      restingHrFrom: morning.restingHrFrom,
+      hrvMs: morning.hrvMs,
+      hrvKind: morning.hrvKind,
+      hrvFrom: morning.hrvFrom,
+      vo2: morning.vo2,
+      checkedIn: morning.checkedIn,
+      unwell: morning.unwell,
+      restingBaseline: pulse.restingBaseline,
+      restingFromProfile: pulse.restingFromProfile,
+      raisedDays: pulse.raisedDays,
+      warning: pulse.warning,
+      atl: form.atl,
+      ctl: form.ctl,
+      tsb: form.tsb,
+      openingTsb: form.openingTsb,
+      settling: form.settling,
       load: loads[index],
       externalLoad: importLoads.get(day) ?? 0,
       hrvBaseline: hrv[index],
       recovery: null,
     };
-    const result: ReadinessDay = Object.assign(readings[index], resting[index], training[index], own);
     result.recovery = recoveryScore(result);
     return result;
   });

@@ -7,7 +7,7 @@ import type { Tone } from '@/theme/palette';
 
 import { RECOVERY_EDGES } from './recovery';
 import { PERIOD_DAYS, type DayPoint, type Metric } from './statusSeries';
-import { LEVEL_TONES } from './tones';
+import { LEVEL_TONES, markColor } from './tones';
 import { FORM_EDGES } from './trainingLoad';
 
 const HEIGHT = 150;
@@ -145,7 +145,13 @@ export function dayChart(
     if (value === null) return [];
     const tone = point.level ? LEVEL_TONES[point.level] : 'info';
     const { marker: kind, hollow } = TONE_MARKERS[tone];
-    const dot = marker(kind, [plot.x(index), plot.y(value)], hollow ? radius - 0.5 : radius, tone, hollow);
+    const dot = marker(
+      kind,
+      [plot.x(index), plot.y(value)],
+      hollow ? radius - 0.5 : radius,
+      markColor(tone),
+      hollow,
+    );
     return hollow ? { ...dot, fill: 'surface' as const } : dot;
   });
   const line: Shape = {

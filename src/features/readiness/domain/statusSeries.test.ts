@@ -39,7 +39,7 @@ it("judges each day against that day's usual range", () => {
 
 it('draws one dot for each reading, a shape for each colour, and a gap for the missing day', () => {
   const { drawing, plot } = dayChart('restingHr', points, 300, formatFor('en'));
-  const dots = drawing.shapes.filter(({ fill }) => ['good', 'fair', 'fairMark', 'low'].includes(fill));
+  const dots = drawing.shapes.filter(({ fill }) => ['good', 'fairMark', 'low'].includes(fill));
   expect(dots.map((dot) => (dot.kind === 'circle' ? 'round' : dot.d.match(/[ML]/g).length))).toEqual([
     'round',
     'round',

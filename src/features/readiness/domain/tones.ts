@@ -1,4 +1,4 @@
-import type { Tone } from '@/theme/palette';
+import type { ColorName, Tone } from '@/theme/palette';
 
 import type { Advice, FormBand } from './readiness.types';
 import type { Level } from './statusSeries';
@@ -28,3 +28,6 @@ export const LEVEL_TONES: Record<Level, Tone> = {
   warning: 'low',
   noBaseline: 'info',
 };
+
+/** A tone as a ring, a bar or a dot. The amber that is dark enough for text looks brown as a shape. */
+export const markColor = (tone: Tone): ColorName => (tone === 'fair' ? 'fairMark' : tone);

@@ -6,29 +6,33 @@ export interface Usual {
   deviation: number;
 }
 
-function usualOf(sorted: readonly number[]): Usual {
-  const count = sorted.length;
+/** For each day, the readings of the 28 days before it. One window slides along, since ten years hold 3,650 of them. */
+export function usualBefore(readings: readonly (number | null)[]): (Usual | null)[] {
+  const sorted: number[] = [];
   let total = 0;
   let squares = 0;
-  for (let i = 0; i < count; i++) total += sorted[i];
-  for (let i = 0; i < count; i++) squares += (sorted[i] - total / count) ** 2;
-  return {
-    median: (sorted[(count - 1) >> 1] + sorted[count >> 1]) / 2,
-    deviation: Math.sqrt(squares / (count - 1)),
-  };
-}
 
-/** For each day, the readings of the 28 days before it. The window is kept sorted, since ten years hold 3,650 of them. */
-export function usualBefore(readings: readonly (number | null)[]): (Usual | null)[] {
-  const window: number[] = [];
+  function describe(count: number): Usual {
+    return {
+      median: (sorted[(count - 1) >> 1] + sorted[count >> 1]) / 2,
+      deviation: Math.sqrt(Math.max(0, squares - (total * total) / count) / (count - 1)),
+    };
+  }
+
   return readings.map((reading, index) => {
-    const usual = window.length >= BASELINE_READINGS ? usualOf(window) : null;
+    const usual = sorted.length >= BASELINE_READINGS ? describe(sorted.length) : null;
     const leaving = index >= BASELINE_DAYS ? readings[index - BASELINE_DAYS] : null;
-    if (leaving !== null) window.splice(window.indexOf(leaving), 1);
+    if (leaving !== null) {
+      sorted.splice(sorted.indexOf(leaving), 1);
+      total -= leaving;
+      squares -= leaving * leaving;
+    }
     if (reading !== null) {
-      let place = window.length;
-      for (; place > 0 && window[place - 1] > reading; place--) window[place] = window[place - 1];
-      window[place] = reading;
+      let place = sorted.length;
+      for (; place > 0 && sorted[place - 1] > reading; place--) sorted[place] = sorted[place - 1];
+      sorted[place] = reading;
+      total += reading;
+      squares += reading * reading;
     }
     return usual;
   });

@@ -126,7 +126,7 @@ export default {
     title: 'One-minute measurement',
     guide: 'Wet the strap and put it on. Lie or sit still, the same way each morning, and breathe normally.',
     start: 'Start measuring',
-    still: 'Stay still',
+    still: 'Stay still and breathe normally.',
     done: 'Measured. Check the figures, then save.',
     noBeats: 'Resting heart rate measured. This strap sends no beat-to-beat times, so it cannot give HRV.',
     noisy:

@@ -157,7 +157,7 @@ export default {
     guide:
       'Humedece la banda y póntela. Túmbate o siéntate sin moverte, igual cada mañana, y respira con normalidad.',
     start: 'Empezar a medir',
-    still: 'No te muevas',
+    still: 'No te muevas y respira con normalidad.',
     done: 'Medido. Revisa las cifras y guarda.',
     noBeats:
       'Pulso en reposo medido. Esta banda no envía los tiempos entre latidos, así que no puede dar la VFC.',

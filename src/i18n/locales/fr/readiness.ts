@@ -159,7 +159,7 @@ export default {
     guide:
       'Mouille la ceinture et mets-la. Allonge-toi ou assieds-toi sans bouger, de la même façon chaque matin, et respire normalement.',
     start: 'Lancer la mesure',
-    still: 'Ne bouge pas',
+    still: 'Ne bouge pas et respire normalement.',
     done: 'C’est mesuré. Vérifie les chiffres, puis enregistre.',
     noBeats:
       'FC de repos mesurée. Cette ceinture n’envoie pas les intervalles entre battements, donc pas de VFC.',

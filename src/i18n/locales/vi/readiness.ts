@@ -153,7 +153,7 @@ export default {
     title: 'Đo trong một phút',
     guide: 'Làm ẩm đai rồi đeo vào. Nằm hoặc ngồi yên, cùng một tư thế mỗi sáng, và thở bình thường.',
     start: 'Bắt đầu đo',
-    still: 'Giữ yên',
+    still: 'Giữ yên và thở bình thường.',
     done: 'Đã đo xong. Kiểm tra các số rồi lưu.',
     noBeats: 'Đã đo nhịp tim nghỉ. Đai này không gửi khoảng cách giữa các nhịp nên không thể tính HRV.',
     noisy: 'Đã đo nhịp tim nghỉ. Quá nhiều nhịp không rõ để tính HRV: hãy làm ẩm đai, giữ yên và thử lại.',
