@@ -28,6 +28,9 @@ const newest = <Item extends Listed>(items: Item[], query: ListQuery = {}) =>
     .sort((a, b) => b.startedAt - a.startedAt || compare(b.id, a.id))
     .slice(0, query.limit);
 
+const oldest = <Item extends { day: string }>(items: Item[], range: ListQuery) =>
+  items.filter((item) => inRange(item, range)).sort(byDay);
+
 const emptyState = () => ({
   shelves: Object.fromEntries(RECORD_KINDS.map((kind) => [kind, new Map()])) as Shelves,
   entitlement: null as Entitlement | null,
@@ -181,16 +184,19 @@ export function createMemoryRepository(): Repository {
       markExported: async (id) => change('sessions', id, { healthExported: true }),
     },
     readiness: {
-      inputs: async () => ({
-        sessions: sessions()
-          .sort(byDay)
-          .map(({ day, startedAt, endedAt, load }) => ({ day, startedAt, endedAt, load })),
+      inputs: async (range = {}) => ({
+        sessions: oldest(sessions(), range).map(({ day, startedAt, endedAt, load }) => ({
+          day,
+          startedAt,
+          endedAt,
+          load,
+        })),
         ownerTests: newest(testsOf(null))
           .reverse()
           .map(({ day, load }) => ({ day, load })),
-        checkIns: all('checkIns').sort(byDay),
-        healthDays: all('healthDays').sort(byDay),
-        importedWorkouts: all('importedWorkouts').sort(byDay),
+        checkIns: oldest(all('checkIns'), range),
+        healthDays: oldest(all('healthDays'), range),
+        importedWorkouts: oldest(all('importedWorkouts'), range),
       }),
       stored: async (range = {}) =>
         copy({ ...state.derived, days: state.derived.days.filter((metric) => inRange(metric, range)) }),

@@ -184,6 +184,25 @@ describe.each([
     });
   });
 
+  it("narrows readiness inputs to a range, except the owner's tests", async () => {
+    const days = ['2026-03-02', '2025-01-01', '2026-03-01'];
+    await saveAll(
+      'sessions',
+      days.map((day) => aSession({ day })),
+    );
+    await saveAll(
+      'checkIns',
+      days.map((day) => aCheckIn({ day })),
+    );
+    await repository.tests.save(aKickTest({ day: '2025-01-01' }));
+    const recent = [{ day: '2026-03-01' }, { day: '2026-03-02' }];
+    expect(await repository.readiness.inputs({ from: '2026-01-01' })).toMatchObject({
+      sessions: recent,
+      checkIns: recent,
+      ownerTests: [{ day: '2025-01-01' }],
+    });
+  });
+
   it('makes stored readiness equal to what it is given', async () => {
     const baseline = { restingHr: 52, hrvMs: null };
     const schedule = { nextTestDay: '2026-04-01', reason: 'regular' };

@@ -142,7 +142,8 @@ export interface Repository {
     markExported(sessionId: string): Promise<void>;
   };
   readiness: {
-    inputs(): Promise<ReadinessInputs>;
+    /** A range narrows all but the owner's tests, the last of which sets the schedule however old it is. */
+    inputs(range?: DayRange): Promise<ReadinessInputs>;
     /** Days are oldest first. */
     stored(range?: DayRange): Promise<DerivedReadiness>;
     /** Makes what is stored equal to this, writing only the days that differ. */

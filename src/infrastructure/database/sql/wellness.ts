@@ -78,22 +78,27 @@ const METRIC_FIELDS = [
   'tsb',
 ] as const satisfies (keyof DailyMetric)[];
 
-function storedDays(sql: Sql, range: DayRange = {}): Promise<DailyMetric[]> {
+function selectByDay<Stored>(sql: Sql, selection: string, range: DayRange = {}, order = 'day') {
   const { where, params } = filter(range);
-  return select(sql, `SELECT * FROM dailyMetrics ${where} ORDER BY day`, params);
+  return select<Stored>(sql, `SELECT ${selection} ${where} ORDER BY ${order}`, params);
 }
 
+const storedDays = (sql: Sql, range?: DayRange) =>
+  selectByDay<DailyMetric>(sql, '* FROM dailyMetrics', range);
+
 export const readinessIn = (database: Database): Repository['readiness'] => ({
-  inputs: () =>
+  inputs: (range) =>
     database.read(async (sql) => ({
-      sessions: await select(
+      sessions: await selectByDay(
         sql,
-        'SELECT day, startedAt, endedAt, load FROM sessions ORDER BY day, startedAt',
+        'day, startedAt, endedAt, load FROM sessions',
+        range,
+        'day, startedAt',
       ),
       ownerTests: await select(sql, 'SELECT day, load FROM tests WHERE athleteId IS NULL ORDER BY startedAt'),
-      checkIns: await select(sql, 'SELECT * FROM checkIns ORDER BY day'),
-      healthDays: await select(sql, 'SELECT * FROM healthDays ORDER BY day'),
-      importedWorkouts: await select(sql, 'SELECT * FROM importedWorkouts ORDER BY day, startedAt'),
+      checkIns: await selectByDay(sql, '* FROM checkIns', range),
+      healthDays: await selectByDay(sql, '* FROM healthDays', range),
+      importedWorkouts: await selectByDay(sql, '* FROM importedWorkouts', range, 'day, startedAt'),
     })),
   stored: (range) =>
     database.read(async (sql) => ({
