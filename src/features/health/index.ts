@@ -1,4 +1,3 @@
-// Placeholders, replaced by the feature.
-export const HealthAccessScreen = (): null => null;
-export const useHealthSync = (): null => null;
-export const useHealthAccess = () => ({ available: false, connect: async (): Promise<void> => undefined });
+export { useHealthAccess } from './hooks/useHealthAccess';
+export { useHealthSync } from './hooks/useHealthSync';
+export { HealthAccessScreen } from './screens/HealthAccessScreen';

@@ -1,0 +1,116 @@
+import { useMutation } from '@tanstack/react-query';
+import Activity from 'lucide-react-native/icons/activity';
+import Dumbbell from 'lucide-react-native/icons/dumbbell';
+import Heart from 'lucide-react-native/icons/heart';
+import Moon from 'lucide-react-native/icons/moon';
+import Upload from 'lucide-react-native/icons/upload';
+import Wind from 'lucide-react-native/icons/wind';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useFormat } from '@/i18n';
+import { usePreference } from '@/infrastructure/preferences';
+import type { HealthStore } from '@/native/health-store';
+import { datedAt, dayOf } from '@/shared/domain/day';
+import { Badge } from '@/shared/ui/Badge';
+import { Button } from '@/shared/ui/Button';
+import { Section } from '@/shared/ui/layout';
+import { Notice } from '@/shared/ui/Notice';
+import { Row } from '@/shared/ui/Row';
+import { Screen } from '@/shared/ui/Screen';
+import { showToast } from '@/shared/ui/toast';
+
+import { useHealthAccess } from '../hooks/useHealthAccess';
+import { usePendingExports } from '../hooks/usePendingExports';
+import { importHealth } from '../services/healthSync';
+import { healthConnected, lastSync } from '../store/health.store';
+
+const METRICS = [
+  ['sleep', Moon],
+  ['hrv', Activity],
+  ['restingHr', Heart],
+  ['vo2', Wind],
+  ['workouts', Dumbbell],
+] as const;
+
+/** The health screen on a device that has a store. */
+export function HealthConnection({ store }: { store: HealthStore }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { connect } = useHealthAccess();
+  const connected = usePreference(healthConnected);
+  const last = usePreference(lastSync);
+  const waiting = usePendingExports()?.length;
+  const sync = useMutation({
+    mutationFn: () => importHealth(store, { full: true }),
+    onError: () => showToast(t('devices.health.failed'), 'low'),
+  });
+  const synced = connected ? last : null;
+
+  return (
+    <Screen
+      back
+      width="form"
+      eyebrow={store.name}
+      title={t('settings.health.title')}
+      subtitle={
+        synced
+          ? t('devices.health.lastSync', {
+              day: format.day(dayOf(synced.at)),
+              time: format.time(datedAt(synced.at)),
+            })
+          : t('profile.health.subtitle')
+      }
+      footer={
+        connected ? (
+          <Button label={t('devices.health.sync')} busy={sync.isPending} onPress={() => sync.mutate()} />
+        ) : (
+          <Button label={t('profile.health.connect')} onPress={connect} />
+        )
+      }
+    >
+      {synced?.found.length === 0 && (
+        <Notice tone="fair" message={t('devices.health.nothing', { store: store.name })} />
+      )}
+      <Section title={t('devices.health.reads')}>
+        {METRICS.map(([metric, icon]) => (
+          <Row
+            key={metric}
+            icon={icon}
+            title={t(`devices.health.metric.${metric}`)}
+            trailing={
+              synced &&
+              (synced.found.includes(metric) ? (
+                <Badge tone="good" label={t('devices.health.found')} />
+              ) : (
+                <Badge label={t('common.noData')} />
+              ))
+            }
+          />
+        ))}
+      </Section>
+      <Section title={t('devices.health.writes')}>
+        <Row
+          icon={Upload}
+          title={t('devices.health.sessions')}
+          detail={waiting ? t('devices.health.waiting', { count: waiting }) : undefined}
+        />
+      </Section>
+      {connected && (
+        <>
+          <Button
+            kind="secondary"
+            label={t('devices.health.permissions')}
+            // The system asks only what it has not asked before. The rest is changed in its own settings.
+            onPress={() => connect().then(store.openSettings)}
+          />
+          <Button
+            kind="quiet"
+            label={t('devices.health.disconnect')}
+            onPress={() => healthConnected.set(false)}
+          />
+        </>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,28 @@
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+
+import { usePreference } from '@/infrastructure/preferences';
+import { healthStore } from '@/native/health-store';
+
+import { exportSessions, importHealth } from '../services/healthSync';
+import { healthConnected } from '../store/health.store';
+import { usePendingExports } from './usePendingExports';
+
+/** Reads at launch and on each return to the foreground. Writes at launch and after each save. */
+export function useHealthSync(): void {
+  const store = usePreference(healthConnected) ? healthStore : null;
+  const queued = usePendingExports();
+
+  useEffect(() => {
+    if (!store) return undefined;
+    // A locked phone refuses reads. The next return tries again, and Settings shows the last one that worked.
+    const read = (): void => void importHealth(store).catch(() => undefined);
+    read();
+    const changes = AppState.addEventListener('change', (state) => state === 'active' && read());
+    return () => changes.remove();
+  }, [store]);
+
+  useEffect(() => {
+    if (store && queued?.length) void exportSessions(store, queued);
+  }, [store, queued]);
+}

@@ -1,0 +1,138 @@
+import Constants from 'expo-constants';
+import {
+  ExerciseType,
+  getGrantedPermissions,
+  getSdkStatus,
+  initialize,
+  insertRecords,
+  openHealthConnectSettings,
+  readRecords,
+  requestPermission,
+  SdkAvailabilityStatus,
+  SleepStageType,
+  type RecordResult,
+  type RecordType,
+} from 'react-native-health-connect';
+
+import { i18n } from '@/i18n';
+import { DAY_MS } from '@/shared/domain/day';
+import type { SessionType } from '@/shared/domain/session.types';
+
+import type { HealthMetric, HealthRecord, HealthStore, Span } from './healthStore.types';
+
+/** How far back an app may always read. More needs the history permission. */
+const OPEN_HISTORY_MS = 30 * DAY_MS;
+/** The library has no name for "awake in bed". */
+const AWAKE_STAGES: number[] = [SleepStageType.AWAKE, SleepStageType.OUT_OF_BED, 7];
+
+const RECORD_TYPES = {
+  sleep: 'SleepSession',
+  hrv: 'HeartRateVariabilityRmssd',
+  restingHr: 'RestingHeartRate',
+  vo2: 'Vo2Max',
+  workouts: 'ExerciseSession',
+} as const satisfies Record<HealthMetric, RecordType>;
+
+const EXERCISES: Record<SessionType, number> = {
+  kyorugi: ExerciseType.MARTIAL_ARTS,
+  poomsae: ExerciseType.MARTIAL_ARTS,
+  kibon: ExerciseType.MARTIAL_ARTS,
+  strength: ExerciseType.STRENGTH_TRAINING,
+  run_outdoor: ExerciseType.RUNNING,
+  run_treadmill: ExerciseType.RUNNING_TREADMILL,
+};
+
+type Stored = { [Metric in HealthMetric]: RecordResult<(typeof RECORD_TYPES)[Metric]> };
+
+const iso = (instant: number): string => new Date(instant).toISOString();
+
+const spanOf = ({ startTime, endTime }: { startTime: string; endTime: string }): Span => ({
+  start: Date.parse(startTime),
+  end: Date.parse(endTime),
+});
+
+const readingAt = (time: string, value: number): Omit<HealthRecord, 'id'>[] => [
+  { ...spanOf({ startTime: time, endTime: time }), value },
+];
+
+const PARTS: { [Metric in HealthMetric]: (record: Stored[Metric]) => Omit<HealthRecord, 'id'>[] } = {
+  sleep: (night) =>
+    night.stages?.length
+      ? night.stages.filter(({ stage }) => !AWAKE_STAGES.includes(stage)).map(spanOf)
+      : [spanOf(night)],
+  hrv: (record) => readingAt(record.time, record.heartRateVariabilityMillis),
+  restingHr: (record) => readingAt(record.time, record.beatsPerMinute),
+  vo2: (record) => readingAt(record.time, record.vo2MillilitersPerMinuteKilogram),
+  workouts(workout) {
+    const name = workout.metadata?.dataOrigin ?? '';
+    return [{ ...spanOf(workout), source: { name, isOwn: name === Constants.expoConfig?.android?.package } }];
+  },
+};
+
+async function readPages<Metric extends HealthMetric>(metric: Metric, range: Span): Promise<HealthRecord[]> {
+  const timeRangeFilter = {
+    operator: 'between',
+    startTime: iso(range.start),
+    endTime: iso(range.end),
+  } as const;
+  const records: HealthRecord[] = [];
+  let pageToken: string | undefined;
+  do {
+    const page = await readRecords(RECORD_TYPES[metric], {
+      timeRangeFilter,
+      ...(pageToken && { pageToken }),
+    });
+    for (const record of page.records as Stored[Metric][])
+      PARTS[metric](record).forEach((part, index) =>
+        records.push({ id: `${record.metadata?.id}/${index}`, ...part }),
+      );
+    pageToken = page.pageToken;
+  } while (pageToken);
+  return records;
+}
+
+export const healthStore: HealthStore = {
+  name: 'Health Connect',
+  hrvKind: 'rmssd',
+  isAvailable: async () => (await getSdkStatus()) === SdkAvailabilityStatus.SDK_AVAILABLE,
+  async requestAccess() {
+    await initialize();
+    await requestPermission([
+      ...Object.values(RECORD_TYPES).map((recordType) => ({ accessType: 'read', recordType }) as const),
+      { accessType: 'read', recordType: 'ReadHealthDataHistory' },
+      { accessType: 'write', recordType: 'ExerciseSession' },
+    ]);
+  },
+  openSettings: () => openHealthConnectSettings(),
+
+  async read(metric, range) {
+    await initialize();
+    const granted = await getGrantedPermissions();
+    if (
+      !granted.some(
+        ({ accessType, recordType }) => accessType === 'read' && recordType === RECORD_TYPES[metric],
+      )
+    )
+      return [];
+    // The library does not report the history permission, so the only way to know is to try.
+    return readPages(metric, range).catch((error: unknown) => {
+      if (range.end - range.start <= OPEN_HISTORY_MS) throw error;
+      return readPages(metric, { start: range.end - OPEN_HISTORY_MS, end: range.end });
+    });
+  },
+
+  async writeWorkout({ id, type, startedAt, endedAt }) {
+    await initialize();
+    await insertRecords([
+      {
+        recordType: 'ExerciseSession',
+        exerciseType: EXERCISES[type],
+        title: i18n.t(`common.sessionType.${type}`),
+        startTime: iso(startedAt),
+        endTime: iso(endedAt),
+        // Health Connect keeps one record for each client id.
+        metadata: { clientRecordId: id },
+      },
+    ]);
+  },
+};

@@ -1,0 +1,2 @@
+export { healthStore } from './healthStore';
+export type { HealthMetric, HealthRecord, HealthStore, Span } from './healthStore.types';
