@@ -1,2 +1,1 @@
-// Placeholders, replaced by the feature.
-export const useWatchLink = (): null => null;
+export { useWatchLink } from './hooks/useWatchLink';

@@ -8,6 +8,6 @@ export const watchSource: HeartRateSource = {
     onWatchMessage((message) => {
       if (message.type === 'stopped') emit({ type: 'disconnect' });
       if (message.type === 'pulse' && isPulse(message.bpm))
-        emit({ type: 'sample', t: Date.now() - message.ageMs, bpm: Math.round(message.bpm), rrMs: [] });
+        emit({ type: 'sample', t: Math.min(message.at, Date.now()), bpm: Math.round(message.bpm), rrMs: [] });
     }),
 };

@@ -7,7 +7,7 @@ export const hasWatchApp = (): boolean => transport !== null;
 
 export function onWatchMessage(listener: (message: WatchMessage) => void): () => void {
   const stop = transport?.listen((raw) => {
-    const message = readWatchMessage(raw);
+    const message = readWatchMessage(raw, Date.now());
     if (message) listener(message);
   });
   return () => stop?.();

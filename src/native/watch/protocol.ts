@@ -1,27 +1,28 @@
-import * as z from 'zod/mini';
+import { z } from 'zod';
 
 import { SAMPLE_HOLD_MS } from '@/shared/domain/heartRate';
 
-/** targets/watch/PulseLink.swift is the other end. */
-const mode = z.enum(['workout', 'pulseOnly']);
+/** Epoch ms. A watch takes its time from its phone. */
+const at = z.number();
 
+/** targets/watch/PulseLink.swift is the other end. */
 const watchMessage = z.discriminatedUnion('type', [
-  /** The wearer tapped one of the two modes. */
-  z.object({ type: z.literal('start'), mode }),
-  /** `ageMs` is how long ago the watch measured it, so the two clocks need not agree. */
-  z.object({
-    type: z.literal('pulse'),
-    bpm: z.number(),
-    ageMs: z.number().check(z.gte(0), z.lte(SAMPLE_HOLD_MS)),
-  }),
-  z.object({ type: z.literal('stopped') }),
+  /** The wearer tapped one of the two modes. Repeated until the phone answers. */
+  z.object({ type: z.literal('start'), at, mode: z.enum(['workout', 'pulseOnly']) }),
+  z.object({ type: z.literal('pulse'), at, bpm: z.number() }),
+  z.object({ type: z.literal('stopped'), at }),
 ]);
 
 export type WatchMessage = z.infer<typeof watchMessage>;
 
-/** What the watch does next, and the line that it shows, already in the app's language. */
+/** Whether the watch goes on streaming, and the line that it shows, already in the app's language. */
 export type PhoneMessage = { stream: boolean; text: string };
 
-/** Null for anything that this version does not know, and for a stale pulse. */
-export const readWatchMessage = (raw: unknown): WatchMessage | null =>
-  watchMessage.safeParse(raw).data ?? null;
+/**
+ * Null for what this version does not know, and for what is stale: messages pile up while the app is closed,
+ * and an old tap must not start a session.
+ */
+export function readWatchMessage(raw: unknown, now: number): WatchMessage | null {
+  const message = watchMessage.safeParse(raw).data;
+  return message && Math.abs(now - message.at) <= SAMPLE_HOLD_MS ? message : null;
+}

@@ -97,7 +97,9 @@ export function setStrap(wearer: Wearer, strap: Strap | null): void {
   switchTo(wearer, 'strap');
 }
 
-export const currentHeartRateSource = (): HrSource => getState().source;
+/** `none` also when a strap is chosen but none is paired. */
+export const currentHeartRateSource = (): HrSource =>
+  getState().status === 'off' ? 'none' : getState().source;
 
 /** Hears every reading until the result is called. A disconnect comes once, as a `bpm` of 0. */
 export function onHeartRate(listener: (reading: Reading) => void): () => void {
