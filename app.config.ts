@@ -1,8 +1,15 @@
 import type { ExpoConfig } from 'expo/config';
 
+import prompts from './plugins/permissionPrompts.json';
+import widget from './src/features/widget/native/widget.json';
+
 const APP_ID = 'org.taekwondotracker.app';
+const APP_GROUP = `group.${APP_ID}`;
+const SHORT_NAME = 'Taekwondo';
 const CRIMSON = '#A9151A';
 const FIGURE = './assets/images/figure.png';
+
+const android = (...names: string[]): string[] => names.map((name) => `android.permission.${name}`);
 
 const config: ExpoConfig = {
   name: 'Taekwondo Training Tracker',
@@ -10,16 +17,94 @@ const config: ExpoConfig = {
   version: '1.0.0',
   scheme: 'taekwondotracker',
   icon: './assets/images/icon.png',
+  orientation: 'default',
   userInterfaceStyle: 'automatic',
-  ios: { bundleIdentifier: APP_ID, supportsTablet: true },
+  updates: { enabled: false },
+  // Android words its own prompts.
+  locales: Object.fromEntries(Object.entries(prompts).map(([language, ios]) => [language, { ios }])),
+  ios: {
+    bundleIdentifier: APP_ID,
+    appleTeamId: process.env.APPLE_TEAM_ID,
+    supportsTablet: true,
+    infoPlist: {
+      ...prompts.en,
+      CFBundleAllowMixedLocalizations: true,
+      // The strap goes on recording while the screen is locked.
+      UIBackgroundModes: ['bluetooth-central'],
+      RCTAsyncStorageExcludeFromBackup: true,
+    },
+  },
   android: {
     package: APP_ID,
     adaptiveIcon: { backgroundColor: CRIMSON, foregroundImage: FIGURE, monochromeImage: FIGURE },
+    allowBackup: false,
+    permissions: android(
+      'CAMERA',
+      'health.READ_SLEEP',
+      'health.READ_HEART_RATE_VARIABILITY',
+      'health.READ_RESTING_HEART_RATE',
+      'health.READ_VO2_MAX',
+      'health.READ_EXERCISE',
+      'health.READ_HEALTH_DATA_HISTORY',
+      'health.WRITE_EXERCISE',
+    ),
+    blockedPermissions: android('READ_EXTERNAL_STORAGE', 'WRITE_EXTERNAL_STORAGE', 'SYSTEM_ALERT_WINDOW'),
   },
   web: { output: 'single', favicon: './assets/images/mark.png' },
   plugins: [
+    // A plugin's changes are applied after those of the plugins below it, so ours come first.
+    ['./plugins/withDataOnDevice', { appGroup: APP_GROUP }],
+    './plugins/withAndroidHardware',
     'expo-router',
     ['expo-splash-screen', { backgroundColor: CRIMSON, image: FIGURE, imageWidth: 240 }],
+    ['expo-build-properties', { android: { minSdkVersion: 26 } }],
+    [
+      'expo-location',
+      {
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+    ['react-native-fast-tflite', { enableAndroidGpuLibraries: true }],
+    [
+      '@kingstinct/react-native-healthkit',
+      {
+        background: false,
+        NSHealthShareUsageDescription: prompts.en.NSHealthShareUsageDescription,
+        NSHealthUpdateUsageDescription: prompts.en.NSHealthUpdateUsageDescription,
+      },
+    ],
+    'react-native-health-connect',
+    // Neither widget library can translate a gallery entry, so those hold only the name.
+    [
+      'expo-widgets',
+      {
+        bundleIdentifier: `${APP_ID}.widgets`,
+        groupIdentifier: APP_GROUP,
+        widgets: [
+          { ...widget, displayName: SHORT_NAME, description: '', supportedFamilies: ['systemSmall'] },
+        ],
+      },
+    ],
+    [
+      'react-native-android-widget',
+      {
+        widgets: [
+          {
+            ...widget,
+            label: SHORT_NAME,
+            minWidth: '110dp',
+            minHeight: '110dp',
+            targetCellWidth: 2,
+            targetCellHeight: 2,
+            resizeMode: 'horizontal|vertical',
+            updatePeriodMillis: 30 * 60_000,
+          },
+        ],
+      },
+    ],
+    '@bacons/apple-targets',
   ],
   experiments: { typedRoutes: true, reactCompiler: true },
 };

@@ -1,2 +1,1 @@
-// Placeholders, replaced by the feature.
-export const useWidgetSync = (): null => null;
+export { useWidgetSync } from './hooks/useWidgetSync';

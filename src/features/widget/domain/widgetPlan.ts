@@ -1,0 +1,71 @@
+import { parseISO } from 'date-fns/parseISO';
+import type { TFunction } from 'i18next';
+
+import type { Readiness } from '@/features/readiness';
+import type { Format } from '@/i18n/format';
+import { shiftDay } from '@/shared/domain/day';
+import { palettes, type ColorName } from '@/theme/palette';
+
+export type Scheme = keyof typeof palettes;
+
+/** Finished words and colours: a widget runs outside the app, without its translations or theme. */
+export interface WidgetCard {
+  heading: string;
+  advice: string;
+  score: string;
+  scoreLabel: string;
+  colors: Record<Scheme, { ground: string; ink: string; secondary: string; score: string }>;
+}
+
+/** `current` until the instant `until`, and `expired` from then on. */
+export interface WidgetPlan {
+  current: WidgetCard;
+  until: number;
+  expired: WidgetCard;
+}
+
+function colorsFor(score: ColorName): WidgetCard['colors'] {
+  const inScheme = (scheme: Scheme): WidgetCard['colors'][Scheme] => {
+    const palette = palettes[scheme];
+    return { ground: palette.surface, ink: palette.ink, secondary: palette.secondary, score: palette[score] };
+  };
+  return { light: inScheme('light'), dark: inScheme('dark') };
+}
+
+const invitation = (t: TFunction): WidgetCard => ({
+  heading: t('common.tabs.today'),
+  advice: t('devices.widget.open'),
+  score: '',
+  scoreLabel: '',
+  colors: colorsFor('secondary'),
+});
+
+/** What shows before there is a profile, and after the data is deleted. */
+export const emptyPlan = (t: TFunction): WidgetPlan => ({
+  current: invitation(t),
+  until: 0,
+  expired: invitation(t),
+});
+
+export function widgetPlan(
+  { advice, recoveryBand, today }: Pick<Readiness, 'advice' | 'recoveryBand' | 'today'>,
+  t: TFunction,
+  format: Format,
+): WidgetPlan {
+  const band = recoveryBand ? t(`readiness.recoveryBand.${recoveryBand}`) : t('common.noData');
+  return {
+    current: {
+      // The date, not "Today": the system may redraw a widget some time after midnight.
+      heading: format.day(today.day),
+      advice: t(`readiness.advice.${advice}`),
+      score: today.recovery === null ? '' : format.number(today.recovery),
+      scoreLabel: `${t('readiness.metric.recovery')}: ${band}`,
+      colors: colorsFor(recoveryBand ?? 'secondary'),
+    },
+    until: parseISO(shiftDay(today.day, 1)).getTime(),
+    expired: invitation(t),
+  };
+}
+
+export const cardAt = (plan: WidgetPlan, now: number): WidgetCard =>
+  now < plan.until ? plan.current : plan.expired;

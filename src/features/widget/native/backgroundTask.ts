@@ -1,0 +1,2 @@
+// Only Android wakes the app to draw its widget.
+export {};
