@@ -113,6 +113,20 @@ test('keeps the old data through a full disk, and restores once there is room', 
   await expect(stat(page, 'Sessions: 302')).toBeVisible();
 });
 
+test('asks for persistent storage, and works after a first start that was cut short', async ({ page }) => {
+  await page.goto('/metadata.json');
+  await page.evaluate(async () => {
+    const root = await navigator.storage.getDirectory();
+    const pool = await root.getDirectoryHandle('expo-sqlite', { create: true });
+    await pool.getFileHandle('the-only-file-so-far', { create: true });
+  });
+  await page.addInitScript(() => {
+    navigator.storage.persist = async () => Boolean((sessionStorage.askedToPersist = 'yes'));
+  });
+  await seed(page, RECORDS);
+  expect(await page.evaluate(() => sessionStorage.askedToPersist)).toBe('yes');
+});
+
 test('tells a second tab to wait, and lets it take over', async ({ page, context }) => {
   await seed(page, RECORDS);
   const second = await context.newPage();

@@ -28,7 +28,7 @@ const WARM_UP_MS = 8 * MINUTE_MS;
 const ROUND_MS = 2 * MINUTE_MS;
 const ROUND_EVERY_MS = 4 * MINUTE_MS;
 
-/** One winding lap of a park at about 5:20 a kilometre, with a fix each second. */
+/** One winding lap of a park at about 5:50 a kilometre, with a fix each second. */
 function lap(random: Random, durationMs: number): RoutePoint[] {
   const [lat, lon] = [37.52, 127.12];
   const degrees = ((2.7 + random.within(0.2)) * durationMs) / 1000 / (2 * Math.PI * EARTH_RADIUS_M * RADIANS);

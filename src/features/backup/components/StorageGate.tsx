@@ -1,10 +1,13 @@
 import { useEffect, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
 
 import { prepareDemo } from '@/features/demo';
 import { deviceDatabase } from '@/infrastructure/database/device/deviceDatabase';
 import { storageHost } from '@/infrastructure/database/device/host';
 import { StorageFault } from '@/infrastructure/database/storageFault';
 import { refreshStored } from '@/infrastructure/query';
+import { usePalette } from '@/theme/usePalette';
 
 import { StorageFaultScreen } from '../screens/StorageFaultScreen';
 
@@ -26,6 +29,8 @@ async function openStorage(show: (state: State) => void): Promise<void> {
 
 /** Shows the app once the database is open, and otherwise why it is not. */
 export function StorageGate({ children }: { children: ReactNode }): ReactNode {
+  const { t } = useTranslation();
+  const palette = usePalette();
   const [state, setState] = useState<State>('opening');
 
   useEffect(() => {
@@ -33,7 +38,8 @@ export function StorageGate({ children }: { children: ReactNode }): ReactNode {
     return deviceDatabase.onDamage(() => setState(new StorageFault('damaged')));
   }, []);
 
-  if (state === 'opening') return null;
+  if (state === 'opening')
+    return <ActivityIndicator aria-label={t('common.loading')} color={palette.accent} style={{ flex: 1 }} />;
   if (state === 'open') return children;
   return <StorageFaultScreen fault={state} reopen={() => openStorage(setState)} />;
 }
