@@ -7,3 +7,6 @@ jest.mock(
 );
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
 jest.mock('@/shared/ui/bundledTiles', () => ({ bundledTile: () => undefined }));
+jest.mock('@/native/health-store/healthStore', () => ({ healthStore: null }));
+jest.mock('@/native/watch/transport', () => ({ transport: null }));
+jest.mock('@/features/widget/native/homeWidget', () => ({ showOnHomeScreen: null }));
