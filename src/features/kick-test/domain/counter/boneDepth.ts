@@ -4,7 +4,7 @@ import { smooth } from './curves';
 import { dot, type Point, scaled } from './view';
 
 /** One bone in one frame. Lengths are in leg lengths. */
-export interface BoneSighting {
+interface BoneSighting {
   /** The upper joint, already placed in space. */
   from: Point;
   /** Any point on the line of sight to the lower joint. */

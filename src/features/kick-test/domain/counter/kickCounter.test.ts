@@ -99,6 +99,18 @@ describe('faults of the model', () => {
     expect(legs).toEqual(['left']);
   });
 
+  test('two collapses around a top whose labels are half swapped', () => {
+    const edits = [
+      during(1200, 1390, collapseLegs),
+      during(1390, 1520, swapLegs),
+      during(1620, 1800, collapseLegs),
+    ];
+    const { legs } = trial(single({ overMs: 2000, kickMs: 2400, height: 1.6 }), (frames) =>
+      edits.reduce((edited, edit) => edit(edited), frames),
+    );
+    expect(legs).toEqual(['left']);
+  });
+
   test('a wildly large skeleton just before a kick', () =>
     expectEveryKick(
       single({ height: 1.05 }),

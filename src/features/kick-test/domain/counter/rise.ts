@@ -13,7 +13,7 @@ export interface RiseFrame {
   lift: number;
 }
 
-export interface Rise {
+interface Rise {
   /** From the floor to the top, without the frames in which the foot was lost or misplaced. */
   frames: RiseFrame[];
   /** The frame after the top, if the foot was seen in it. */

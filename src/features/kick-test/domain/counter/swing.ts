@@ -22,6 +22,8 @@ export interface Swing {
   kneeAtTop: number;
   /** Above zero the frames favour the left leg. */
   leftVotes: number;
+  /** The weight of all the frames' votes, for either leg. */
+  votes: number;
   before: Pause;
 }
 
@@ -39,7 +41,9 @@ const SHORTEST_RETURN_MS = 75;
 /** The longest that the model is forgiven for losing a raised foot. */
 export const LONGEST_DROPOUT_MS = 400;
 /** Feet seen down for this long did land. */
-export const LANDED_MS = 120;
+const LANDED_MS = 120;
+/** A single frame of the slowest camera. */
+export const GLIMPSED_MS = 67;
 
 export const legOf = (swing: Swing): Leg => (swing.leftVotes > 0 ? 'left' : 'right');
 
@@ -52,8 +56,10 @@ export const counts = (swing: Swing): boolean =>
 export const isLowAttempt = (swing: Swing): boolean =>
   swing.frames > 1 && !counts(swing) && isKickShaped(swing, SAG.lowAttempt) && !swing.before.leapt;
 
-/** A glimpse of a foot, with less than one clear frame's worth of evidence for either leg. */
-const isFragment = (swing: Swing) => swing.frames <= 2 && Math.abs(swing.leftVotes) < 1 && !counts(swing);
+/** A glimpse of a foot, with less than one clear frame's worth of evidence. */
+const isFragment = (swing: Swing) => swing.frames <= 2 && swing.votes < 1 && !counts(swing);
+
+const legInDoubt = (swing: Swing) => Math.abs(swing.leftVotes) < swing.votes / 3;
 
 /** Whether `next` is the rest of `swing`, cut off from it by a fault of the model. */
 export function continues(swing: Swing, next: Swing): boolean {
@@ -62,6 +68,8 @@ export function continues(swing: Swing, next: Swing): boolean {
   if (next.topT - swing.topT < SHORTEST_CYCLE_MS) return true;
   if (downMs >= LANDED_MS || apartMs > LONGEST_DROPOUT_MS) return false;
   if (broken && (isFragment(swing) || isFragment(next))) return true;
+  // Labels that tell nothing are no proof of a change of leg, unless the feet were seen down for a while.
+  if (broken && downMs < GLIMPSED_MS && (legInDoubt(swing) || legInDoubt(next))) return true;
   if (legOf(swing) === legOf(next)) return broken || apartMs < SHORTEST_RETURN_MS;
   return leapt && apartMs < SHORTEST_CYCLE_MS / 2;
 }
@@ -74,6 +82,7 @@ export function joined(swing: Swing, next: Swing): Swing {
     end: next.end,
     frames: swing.frames + next.frames,
     leftVotes: swing.leftVotes + next.leftVotes,
+    votes: swing.votes + next.votes,
     before: swing.before,
   };
 }

@@ -1,7 +1,7 @@
 import { STANDING } from './anatomy';
 import type { FootReading } from './footReading';
 import { vertex } from './curves';
-import { continues, counts, joined, LANDED_MS, LONGEST_DROPOUT_MS, type Swing } from './swing';
+import { continues, counts, GLIMPSED_MS, joined, LONGEST_DROPOUT_MS, type Swing } from './swing';
 
 /** In leg lengths a second. No foot rises or falls faster: such a step is the model's. */
 const FASTEST_CLIMB = 17;
@@ -83,11 +83,13 @@ export function createSwingFinder({ onCounted, onEnded }: SwingListener) {
       top: 0,
       kneeAtTop: knee,
       leftVotes: 0,
+      votes: 0,
       before: { ...pause },
     };
     current.end = t;
     current.frames++;
-    current.leftVotes += (leg === 'left' ? 1 : -1) * seen * seen;
+    current.leftVotes += (leg === 'left' ? 1 : -1) * seen ** 2;
+    current.votes += seen ** 2;
     const falling =
       current.top - foot > PAST_TOP.drop || (t - current.topT > PAST_TOP.ms && foot <= current.top);
     if (falling && current.start > announcedUntil) announce(whole(current));
@@ -110,7 +112,7 @@ export function createSwingFinder({ onCounted, onEnded }: SwingListener) {
     pause.broken ||= leapt || collapsed || reading.seen < SURE;
     pause.leapt = leapt;
     if (raised) rise(t, reading, foot);
-    else if (!collapsed) pause.downMs += reading.seen * Math.min(t - lastFrameT, LANDED_MS / 2);
+    else if (!collapsed) pause.downMs += reading.seen * Math.min(t - lastFrameT, GLIMPSED_MS);
 
     last.footBefore = last.foot;
     last.stepMs = Math.min(stepMs, LONGEST_BLINK_MS);
