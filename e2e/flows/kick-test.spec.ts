@@ -76,6 +76,7 @@ test('check 5: sets of 20, 18 and 15 kicks give a fatigue index of 25.0%', async
   await test.step('the result outlasts a purchase, and is then saved', async () => {
     await save(page).click();
     await button(page, 'Start Premium').click();
+    await expect(page.getByText('This result is not stored')).toHaveCount(0);
     await save(page).click();
     await expect(button(page, 'Delete test')).toBeVisible();
     await page.reload();
