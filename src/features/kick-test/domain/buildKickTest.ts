@@ -17,7 +17,7 @@ const TEST_RPE = 9;
 /** Who is tested. An `athleteId` of null means the owner. */
 export type Subject = Pick<KickTest, 'athleteId' | 'body' | 'physiology'>;
 
-export type TestInput = Subject & Recording & Dated & Pick<KickTest, 'id' | 'poseModel'>;
+export type TestInput = Subject & Recording & Dated & Pick<KickTest, 'id' | 'poseModel' | 'hrSamples'>;
 
 type FromCounts = 'totalKicks' | 'fatigueIndexPct' | 'vo2Est';
 

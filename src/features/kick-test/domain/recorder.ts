@@ -1,4 +1,3 @@
-import type { HrSample } from '@/shared/domain/heartRate.types';
 import type { Kick } from '@/shared/domain/kickTest.types';
 
 import { createKickCounter, type KickerBody } from './counter';
@@ -14,7 +13,6 @@ import {
   SETS,
   type Step,
   stepAt,
-  TEST_MS,
 } from './protocol';
 import { type Sighting, type TrackingQuality, trackingQuality } from './trackingQuality';
 
@@ -34,7 +32,6 @@ export interface Live {
 export interface Recording {
   kicks: Kick[];
   quality: PerSet<TrackingQuality>;
-  hrSamples: HrSample[];
 }
 
 /** Every time that it is given is on the one monotonic clock. */
@@ -42,7 +39,7 @@ export interface Recorder {
   /** When set 1 starts. */
   readonly startsAt: number;
   addFrame(frame: PoseFrame): void;
-  addPulse(now: number, bpm: number): void;
+
   /** `live` is null once the last rest is over. */
   advance(now: number): { live: Live | null; cue: Cue | null };
   finish(): Recording;
@@ -54,7 +51,7 @@ export function createRecorder(body: KickerBody, createdAt: number): Recorder {
   const counter = createKickCounter(body);
   const skeleton = newSkeleton();
   const sightings: Sighting[] = [];
-  const hrSamples: HrSample[] = [];
+
   const counts = perSet(() => 0);
   let seenAt = -Infinity;
   let lowAt = -Infinity;
@@ -84,11 +81,6 @@ export function createRecorder(body: KickerBody, createdAt: number): Recorder {
       if (kick) tally(kick);
     },
 
-    addPulse(now, bpm) {
-      const t = Math.round(now - startsAt);
-      if (t >= 0 && t <= TEST_MS) hrSamples.push({ t, bpm });
-    },
-
     advance(now) {
       const t = now - startsAt;
       const step = stepAt(t);
@@ -110,7 +102,6 @@ export function createRecorder(body: KickerBody, createdAt: number): Recorder {
     finish: () => ({
       kicks: counter.finish().map((kick) => ({ ...kick, t: Math.floor(kick.t - startsAt) })),
       quality: perSet((set) => trackingQuality(sightings, set)),
-      hrSamples,
     }),
   };
 }

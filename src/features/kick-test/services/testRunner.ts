@@ -2,6 +2,7 @@ import { randomUUID } from 'expo-crypto';
 import type { StoreApi } from 'zustand';
 import { shallow } from 'zustand/shallow';
 
+import { type HeartRateRecording, recordHeartRate } from '@/features/heart-rate';
 import { i18n } from '@/i18n';
 import { buzz, speak, stopSpeaking } from '@/native/cues';
 import { datedAt } from '@/shared/domain/day';
@@ -30,8 +31,7 @@ export interface TestRunner {
   store: StoreApi<RunState>;
   onPose(frame: PoseFrame): void;
   onStatus(status: CameraStatus): void;
-  /** A `bpm` of 0 marks a disconnect. */
-  onPulse(bpm: number): void;
+
   /** From here the test starts by itself, once the subject stands in the picture. */
   arm(subject: Subject): void;
   disarm(): void;
@@ -47,11 +47,13 @@ export function createTestRunner(): TestRunner {
   let framingCheck = createFramingCheck();
   let model: { name: PoseModel; settled: boolean } = { name: 'full', settled: false };
   let placing: { starter: Starter; subject: Subject } | null = null;
-  let running: { recorder: Recorder; subject: Subject; startedAt: number } | null = null;
+  let running: { recorder: Recorder; pulse: HeartRateRecording; subject: Subject; startedAt: number } | null =
+    null;
   let timer: ReturnType<typeof setTimeout> | undefined;
 
   function enter(state: Partial<RunState>) {
     clearTimeout(timer);
+    running?.pulse.stop();
     placing = null;
     running = null;
     store.setState(state);
@@ -59,14 +61,19 @@ export function createTestRunner(): TestRunner {
 
   function advance() {
     if (!running) return;
-    const { recorder, subject, startedAt } = running;
+    const { recorder, pulse, subject, startedAt } = running;
     const { live, cue } = recorder.advance(performance.now());
     if (cue) {
       speak(i18n.t(`kickTest.cue.${cue}`), i18n.language);
       if (BUZZ_OF[cue]) buzz(BUZZ_OF[cue]);
     }
     if (!live) {
-      const made = { id: randomUUID(), ...datedAt(startedAt), poseModel: model.name };
+      const made = {
+        id: randomUUID(),
+        ...datedAt(startedAt),
+        poseModel: model.name,
+        hrSamples: pulse.stop(),
+      };
       enter({
         stage: { name: 'result', test: buildKickTest({ ...made, ...subject, ...recorder.finish() }) },
       });
@@ -84,7 +91,8 @@ export function createTestRunner(): TestRunner {
   function begin(subject: Subject) {
     enter({ stage: { name: 'protocol' } });
     const recorder = createRecorder(subject.body, Math.floor(performance.now()));
-    running = { recorder, subject, startedAt: Date.now() + COUNTDOWN_MS };
+    const pulse = recordHeartRate(recorder.startsAt, () => performance.now());
+    running = { recorder, pulse, subject, startedAt: Date.now() + COUNTDOWN_MS };
     tick();
   }
 
@@ -127,8 +135,6 @@ export function createTestRunner(): TestRunner {
       else if (status.state !== 'starting') interrupt('camera');
       else framingCheck = createFramingCheck();
     },
-
-    onPulse: (bpm) => running?.recorder.addPulse(performance.now(), bpm),
 
     arm(subject) {
       enter({ stage: { name: 'placing' } });

@@ -3,8 +3,7 @@ export default {
   leg: { left: 'Left', right: 'Right' },
   home: {
     eyebrow: 'Bandal chagui',
-    subtitle:
-      'Three sets of 45 seconds at full speed, changing legs. The camera counts and measures every kick.',
+    subtitle: 'Three all-out sets of 45 seconds, changing legs. The camera measures every kick.',
     start: 'Start test',
     baseline: 'The dashed line is your baseline: {{n}}.',
     protocol: 'Three sets of 45 seconds, each followed by 30 seconds of rest',
@@ -167,7 +166,7 @@ export default {
     flagged:
       'The camera lost the athlete for part of the test, so kicks may be missing. The test can be saved, but cannot be the baseline.',
     quality: 'A set is flagged when under 90% of it was tracked, or with a gap of 3 s.',
-    change: 'A change under 5% in total kicks is within day-to-day variation.',
+    change: 'Under 5% in total kicks counts as no clear change.',
     body: 'Calculated for {{weight}} kg and {{height}} cm, with a leg length of {{leg}} cm. Pose model: {{model}}.',
     legAssumed: 'Leg length was estimated from height. Entering it makes speed and height more exact.',
   },
@@ -206,7 +205,7 @@ export default {
     baseline: 'Baseline',
     previous: 'Previous',
     date: 'Date',
-    change: 'Change in kicks',
+    change: 'Change since',
     same: 'No clear change',
     against: {
       baseline: '{{change}} against the baseline',

@@ -18,7 +18,7 @@ interface Props {
   notice?: ReactNode;
   /** A control under the table of sets. */
   setsAction?: ReactNode;
-  /** The main action, above Export PDF. */
+  /** The main action, before Export PDF. */
   footer?: ReactNode;
   children?: ReactNode;
 }
@@ -27,9 +27,11 @@ interface Props {
 export function ResultLayout({ test, alias, notice, setsAction, footer, children }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
+
   const references = useReferences(test);
   // Drawn without its comparisons until they are read, and if they cannot be: an unsaved result must stay in view.
   const report = describeResult(test, references.data ?? null, { t, format }, alias);
+  const exportButton = <ExportPdfButton report={report} notes={test.notes} />;
   const cards = (evidence: boolean) =>
     report.sections
       .filter((section) => section.evidence === evidence)
@@ -44,12 +46,7 @@ export function ResultLayout({ test, alias, notice, setsAction, footer, children
       eyebrow={report.eyebrow}
       title={report.title}
       subtitle={report.subtitle}
-      footer={
-        <>
-          {footer}
-          <ExportPdfButton report={report} notes={test.notes} />
-        </>
-      }
+      footer={footer ? <Columns first={footer} second={exportButton} /> : exportButton}
     >
       {notice}
       {references.isError && <Loaded query={references}>{() => null}</Loaded>}

@@ -1,10 +1,11 @@
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
+import { HeartRateBanner } from '@/features/heart-rate';
 import { AppText } from '@/shared/ui/AppText';
 import { IconButton } from '@/shared/ui/Button';
 import { goBack } from '@/shared/ui/goBack';
@@ -18,12 +19,10 @@ interface Props {
   runner: TestRunner;
   /** Whose test this is, for a Club athlete. */
   alias?: string;
-  /** A notice along the top. */
-  children?: ReactNode;
 }
 
 /** Lies over the picture and lets taps through to it. */
-export function CameraOverlay({ runner, alias, children }: Props): ReactElement {
+export function CameraOverlay({ runner, alias }: Props): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
   const { top, left } = useSafeAreaInsets();
@@ -43,7 +42,7 @@ export function CameraOverlay({ runner, alias, children }: Props): ReactElement 
               {alias}
             </AppText>
           )}
-          {children}
+          <HeartRateBanner />
         </>
       )}
       {warning && (

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { useHeartRateHold } from '@/features/heart-rate';
 import { definePreference, usePreference } from '@/infrastructure/preferences';
 import { useStayAwake } from '@/native/cues';
 import { useLeaveGuard } from '@/shared/hooks/useLeaveGuard';
@@ -22,6 +23,11 @@ import { StagePanel } from './StagePanel';
 // Alone, the athlete needs to see the screen. A coach stands behind it.
 const OWN_FACING = definePreference<CameraFacing>('ownTestCamera', 'front');
 const CLUB_FACING = definePreference<CameraFacing>('clubTestCamera', 'back');
+
+const PICTURE_SHARE = {
+  checklist: { ofWidth: '50%', ofHeight: '33%' },
+  protocol: { ofWidth: '38%', ofHeight: '37%' },
+} as const;
 
 export interface CameraStageProps {
   runner: TestRunner;
@@ -47,13 +53,14 @@ export function CameraStage({ runner, alias, subjectAt }: CameraStageProps): Rea
   const [attempt, setAttempt] = useState(0);
   const guard = useLeaveGuard(stage === 'protocol');
   useStayAwake();
+  useHeartRateHold();
 
   const landscape = width > height;
-  const restartCamera = () => setAttempt(attempt + 1);
+  const share = PICTURE_SHARE[stage === 'checklist' ? 'checklist' : 'protocol'];
   return (
     <View style={[styles.fill, landscape && styles.row, { backgroundColor: palette.stage }]}>
       <StatusBar style="light" hidden={landscape} />
-      <View style={landscape ? styles.fill : stage === 'checklist' ? styles.preview : styles.picture}>
+      <View style={landscape ? { width: share.ofWidth } : { height: share.ofHeight }}>
         <PoseCamera
           key={attempt}
           facing={facing}
@@ -74,13 +81,11 @@ export function CameraStage({ runner, alias, subjectAt }: CameraStageProps): Rea
             onFacing={facingChoice.set}
             warmedUp={warmedUp}
             onWarmedUp={setWarmedUp}
-            onRetry={restartCamera}
+            onRetry={() => setAttempt(attempt + 1)}
             onStart={subjectAt && (() => runner.arm(subjectAt(Date.now())))}
-          >
-            {null}
-          </Checklist>
+          />
         ) : (
-          <StagePanel runner={runner} pulse={null} onAbort={guard.ask} />
+          <StagePanel runner={runner} onAbort={guard.ask} />
         )}
       </View>
       <ConfirmSheet
@@ -99,6 +104,4 @@ export function CameraStage({ runner, alias, subjectAt }: CameraStageProps): Rea
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   row: { flexDirection: 'row' },
-  preview: { height: '33%' },
-  picture: { height: '37%' },
 });

@@ -1,13 +1,15 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Flame from 'lucide-react-native/icons/flame';
 import ScanLine from 'lucide-react-native/icons/scan-line';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
+import { HeartRatePicker } from '@/features/heart-rate';
 import { AppText } from '@/shared/ui/AppText';
 import { Button } from '@/shared/ui/Button';
 import { Choices } from '@/shared/ui/Choices';
+import { Field } from '@/shared/ui/form/TextField';
 import { VStack } from '@/shared/ui/layout';
 import { Row } from '@/shared/ui/Row';
 import { Screen } from '@/shared/ui/Screen';
@@ -28,12 +30,10 @@ interface Props {
   onRetry(): void;
   /** Null until the subject's figures are read. */
   onStart: (() => void) | null;
-  /** The choice of heart-rate source. */
-  children: ReactNode;
 }
 
 export function Checklist(props: Props): ReactElement {
-  const { runner, alias, facing, onFacing, warmedUp, onWarmedUp, onRetry, onStart, children } = props;
+  const { runner, alias, facing, onFacing, warmedUp, onWarmedUp, onRetry, onStart } = props;
   const { t } = useTranslation();
   const camera = useStore(runner.store, (state) => state.camera);
   const fault = camera === 'starting' || camera === 'running' ? null : camera;
@@ -73,10 +73,11 @@ export function Checklist(props: Props): ReactElement {
           value={facing}
           onChange={onFacing}
         />
+        <AppText kind="caption">{t('kickTest.checklist.otherPerson')}</AppText>
       </VStack>
-      {children}
-      <AppText kind="caption">{t('kickTest.checklist.pulse')}</AppText>
-      <AppText kind="caption">{t('kickTest.checklist.otherPerson')}</AppText>
+      <Field label={t('devices.source.label')} hint={t('kickTest.checklist.pulse')}>
+        <HeartRatePicker wearer={alias === undefined ? 'owner' : 'guest'} />
+      </Field>
     </Screen>
   );
 }

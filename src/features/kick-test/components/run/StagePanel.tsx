@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
@@ -13,17 +13,17 @@ import { usePalette } from '@/theme/usePalette';
 
 import type { TestRunner } from '../../services/testRunner';
 import { Scoreboard } from './Scoreboard';
+import { StagePulse } from './StagePulse';
 import { StageText } from './StageText';
 
 interface Props {
   runner: TestRunner;
-  /** The live pulse. */
-  pulse: ReactNode;
+
   onAbort(): void;
 }
 
 /** What the athlete reads from their place: first where to stand, then the timer and the count. */
-export function StagePanel({ runner, pulse, onAbort }: Props): ReactElement {
+export function StagePanel({ runner, onAbort }: Props): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
   const wide = useWide();
@@ -42,7 +42,9 @@ export function StagePanel({ runner, pulse, onAbort }: Props): ReactElement {
           </View>
         )}
         <HStack style={styles.bar}>
-          <View style={styles.fill}>{pulse}</View>
+          <View style={styles.fill}>
+            <StagePulse />
+          </View>
           <Tappable
             onPress={live ? onAbort : runner.disarm}
             style={[styles.stop, { borderColor: palette.onStage }]}

@@ -40,8 +40,7 @@ function column(
       width,
       height: bottom - top,
       rx: 3,
-      fill: 'ink',
-      opacity: 0.85,
+      fill: 'secondary',
     },
     { kind: 'text', x: centre, y: top - 5, text, size, bold: true, anchor: 'middle', fill: 'ink' },
   ];
@@ -61,7 +60,7 @@ export function totalDrawing({ sets, totalKicks }: KickTest, words: Wording, wid
   });
   const shapes: Shape[] = [
     { kind: 'text', x: 0, y: 15, text: words.t('kickTest.figure.totalKicks'), size: 13 },
-    { kind: 'text', x: 0, y: floor, text: String(totalKicks), size: 68, bold: true, fill: 'accent' },
+    { kind: 'text', x: 0, y: floor, text: String(totalKicks), size: 68, bold: true, fill: 'ink' },
   ];
   return { width, height: floor + 20, shapes: [...shapes, ...bars] };
 }

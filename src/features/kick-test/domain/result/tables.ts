@@ -68,6 +68,7 @@ export function comparisonTable(test: KickTest, comparisons: Comparison[], words
   const { t, format } = words;
   const tests: KickTestSummary[] = [test, ...comparisons.map(({ reference }) => reference)];
   const percent = (value: number) => format.percent(value, 1);
+  const yearOf = (day: string) => day.slice(0, 4);
   const flags = tests.map(({ flagged }) => (flagged ? t('common.flagged') : ''));
   return {
     kind: 'table',
@@ -80,7 +81,9 @@ export function comparisonTable(test: KickTest, comparisons: Comparison[], words
       [
         t('kickTest.compare.date'),
         ...tests.map(({ day }) =>
-          format.day(day, day.slice(0, 4) === test.day.slice(0, 4) ? 'short' : 'month'),
+          yearOf(day) === yearOf(test.day)
+            ? format.day(day, 'short')
+            : `${format.day(day, 'short')} (${yearOf(day)})`,
         ),
       ],
       row(
