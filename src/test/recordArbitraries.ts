@@ -1,5 +1,5 @@
 /** Any records that the app can save, with awkward text and numbers at their limits. */
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { dayFromNumber } from '@/shared/domain/day';
 import { DOUBTS, LEGS } from '@/shared/domain/kickTest.types';

@@ -27,7 +27,7 @@ export function generateHistory({
   now = Date.now(),
   athletes = 10 * years,
   tests = 100 * years,
-} = {}) {
+}: Partial<Record<'years' | 'now' | 'athletes' | 'tests', number>> = {}) {
   const random = createRandom(1);
   const days = Math.round(365 * years);
   const dayAt = (daysAgo: number) => shiftDay(dayOf(now), -daysAgo);

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { anyHeartRate, anyRoute } from '@/test/recordArbitraries';
 import { steadyHeartRate } from '@/test/records';
