@@ -149,7 +149,7 @@ test("a past day shows each load's source, and can be corrected", async ({ page 
   await expect(shown(page, 'Load 36')).toBeVisible();
 
   await button(page, 'Add a check-in').click();
-  await page.getByRole('radio', { name: '6', exact: true }).click();
+  await page.getByRole('radio', { name: '6 h', exact: true }).click();
   await button(page, 'Save').click();
   await expect(shown(page, 'From your check-in')).toBeVisible();
   await expect(shown(page, /^6 h$/)).toBeVisible();
@@ -170,7 +170,7 @@ test.describe('by touch', () => {
     async function swipe(right: number, down: number) {
       const at = (share: number) => [{ x: 250 + right * share, y: top + 60 + down * share }];
       await screen.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: at(0) });
-      for (const share of [0.1, 0.3, 0.6, 1])
+      for (const share of [0.1, 0.3, 0.6, 0.9, 1])
         await screen.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: at(share) });
       await screen.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
     }

@@ -39,6 +39,11 @@ export function ChartLegend({
     }),
   );
   if (points.some((point) => point.usual))
-    items.push({ label: t('readiness.status.usual'), color: CHART_COLORS.usual, marker: 'square' });
+    items.push({
+      label: t('readiness.status.usual'),
+      color: CHART_COLORS.usual,
+      marker: 'square',
+      hollow: true,
+    });
   return <Legend items={items} />;
 }

@@ -50,7 +50,8 @@ export function DayScrubber({
     .runOnJS(true)
     .activeOffsetX([-SLOP, SLOP])
     .failOffsetY([-SLOP, SLOP])
-    .onUpdate(({ x }) => onChoose(indexAt(x)));
+    .onUpdate(({ x }) => onChoose(indexAt(x)))
+    .onEnd(({ x }, lifted) => lifted && onChoose(indexAt(x)));
   const tap = Gesture.Tap()
     .runOnJS(true)
     .maxDistance(SLOP)

@@ -12,7 +12,7 @@ import { VStack } from '@/shared/ui/layout';
 import type { CheckInForm } from '../domain/checkInForm';
 import { parseSleep } from '../domain/typedSleep';
 
-const COMMON_HOURS = [5, 6, 7, 8, 9];
+const COMMON_HOURS = [6, 7, 8, 9];
 const EXAMPLE_HOURS = 7.5;
 
 export function SleepField({

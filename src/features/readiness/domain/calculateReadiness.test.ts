@@ -4,6 +4,7 @@ import { shiftDay } from '@/shared/domain/day';
 import { aCheckIn, aHealthDay, aKickTest, anImportedWorkout, aSession } from '@/test/records';
 
 import { calculateReadiness, findDay } from './calculateReadiness';
+import { previewReadiness, previewStart } from './preview';
 import { isFromLoadOnly, recoveryBand, recoveryParts, weakestInput, wholePoints } from './recovery';
 import { formBand } from './trainingLoad';
 
@@ -300,6 +301,31 @@ describe("today's advice and the retest", () => {
   ])('%#: %s puts it %i days after the last test', (reason, days, records) => {
     const { schedule } = calculate({ ...records, ownerTests: [...tested(16), ...tested(40)] });
     expect(schedule).toEqual({ reason, nextTestDay: ago(16 - days) });
+  });
+});
+
+describe('the preview at launch', () => {
+  const years = sessions(Array.from({ length: 1200 }, (_, day) => (day * 37) % 140));
+  const preview = (all, ownerTests) =>
+    previewReadiness(
+      { ...NOTHING, ownerTests, sessions: all.filter(({ day }) => day >= previewStart(TODAY)) },
+      null,
+      TODAY,
+    );
+
+  it('agrees with the whole history', () => {
+    const ownerTests = [900, 10].map((days) => aKickTest({ day: ago(days) }));
+    const { today, advice, schedule } = calculate({ sessions: years, ownerTests });
+    expect(preview(years, ownerTests)).toMatchObject({
+      advice,
+      schedule,
+      today: { recovery: today.recovery, ctl: expect.closeTo(today.ctl, 2) },
+    });
+  });
+
+  it('is withheld after a long break, or with only an old test', () => {
+    expect(preview([...years.slice(0, 300), ...years.slice(-5)], [])).toBeNull();
+    expect(preview(years, [aKickTest({ day: ago(900) })])).toBeNull();
   });
 });
 

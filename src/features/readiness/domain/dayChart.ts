@@ -22,7 +22,7 @@ export const TONE_MARKERS: Record<Tone, { marker: MarkerKind; hollow?: boolean }
 };
 
 export const CHART_COLORS = {
-  usual: 'infoTint',
+  usual: 'info',
   dayLoad: 'inputBorder',
   fatigue: 'secondary',
   fitness: 'info',
@@ -84,6 +84,7 @@ function usualBand(points: readonly DayPoint[], plot: Plot): Shape[] {
       kind: 'path',
       d: `${linePath([...edge('high'), ...edge('low').reverse()])}Z`,
       fill: CHART_COLORS.usual,
+      opacity: 0.16,
     };
   });
 }

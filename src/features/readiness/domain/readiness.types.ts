@@ -1,7 +1,7 @@
 import type { DailyMetric, HrvKind, ImportedWorkout, Schedule } from '@/shared/domain/wellness.types';
 
 export type Advice = 'kyorugi' | 'light' | 'test';
-export type AdviceReason = 'unwell' | 'noData' | 'testDue' | 'ready' | 'lowRecovery' | 'tired';
+type AdviceReason = 'unwell' | 'noData' | 'testDue' | 'ready' | 'lowRecovery' | 'tired';
 export type RecoveryBand = 'good' | 'fair' | 'low';
 export type FormBand = 'fresh' | 'ready' | 'tired' | 'overloaded';
 export type RecoveryInput = 'hrv' | 'restingHr' | 'sleep' | 'form';

@@ -4,7 +4,7 @@ import { hrvDeviations } from './hrvBaseline';
 import type { ReadinessDay, RecoveryBand, RecoveryInput } from './readiness.types';
 
 export const RECOVERY_INPUTS: readonly RecoveryInput[] = ['hrv', 'restingHr', 'sleep', 'form'];
-export const RECOVERY_WEIGHTS: Record<RecoveryInput, number> = {
+const RECOVERY_WEIGHTS: Record<RecoveryInput, number> = {
   hrv: 30,
   restingHr: 25,
   sleep: 25,

@@ -2,7 +2,7 @@ import type { RestingState } from './readiness.types';
 import { usualBefore } from './usualRange';
 
 export const RAISED_BPM = 5;
-export const WARNING_DAYS = 3;
+const WARNING_DAYS = 3;
 const SILENT_DAYS_TO_CLEAR = 3;
 const LONGEST_HOLD_DAYS = 28;
 

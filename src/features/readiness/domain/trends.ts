@@ -16,7 +16,7 @@ export function fitnessTrend(days: readonly ReadinessDay[], day: ReadinessDay): 
   return day.ctl > before ? 'rising' : 'falling';
 }
 
-export interface WeekLoad {
+interface WeekLoad {
   /** Monday to Sunday. */
   days: { day: DayKey; load: number }[];
   total: number;

@@ -21,7 +21,7 @@ import { NextTest } from '../components/NextTest';
 import { TrainingRows } from '../components/TrainingRows';
 import { WarningBanner } from '../components/WarningBanner';
 import { WeekCard } from '../components/WeekCard';
-import { useReadiness } from '../hooks/useReadiness';
+import { useTodayReadiness } from '../hooks/useReadiness';
 import { useTraining } from '../hooks/useTraining';
 
 export function TodayScreen(): ReactElement {
@@ -29,7 +29,7 @@ export function TodayScreen(): ReactElement {
   const format = useFormat();
   const today = useToday();
   const week = useTraining(weekStart(today), today);
-  const query = useReadiness();
+  const query = useTodayReadiness();
 
   return (
     <Screen
@@ -55,11 +55,11 @@ export function TodayScreen(): ReactElement {
                 <>
                   <AdviceCard readiness={readiness} />
                   <CheckInRow today={readiness.today} />
-                  <LoadChips days={readiness.days} day={readiness.today} />
                 </>
               }
               second={
                 <>
+                  <LoadChips days={readiness.days} day={readiness.today} />
                   <NextTest readiness={readiness} onPress={() => router.navigate('/test')} />
                   <Loaded query={week}>
                     {(training) => (

@@ -124,7 +124,7 @@ export default {
     open: 'Measure with a chest strap',
     openDetail: 'One minute fills in resting heart rate and HRV.',
     title: 'One-minute measurement',
-    guide: 'Wet the strap and put it on. Lie or sit still, the same way each morning, and breathe normally.',
+    guide: 'Lie or sit still, the same way each morning, and breathe normally.',
     start: 'Start measuring',
     still: 'Stay still and breathe normally.',
     done: 'Measured. Check the figures, then save.',

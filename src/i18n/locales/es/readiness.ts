@@ -154,8 +154,7 @@ export default {
     open: 'Medir con banda pectoral',
     openDetail: 'Un minuto rellena el pulso en reposo y la VFC.',
     title: 'Medición de un minuto',
-    guide:
-      'Humedece la banda y póntela. Túmbate o siéntate sin moverte, igual cada mañana, y respira con normalidad.',
+    guide: 'Túmbate o siéntate sin moverte, igual cada mañana, y respira con normalidad.',
     start: 'Empezar a medir',
     still: 'No te muevas y respira con normalidad.',
     done: 'Medido. Revisa las cifras y guarda.',
@@ -175,7 +174,7 @@ export default {
     },
     earlier: 'Anterior',
     later: 'Siguiente',
-    average: 'Media: {{value}}',
+    average: 'Promedio: {{value}}',
     usual: 'Rango habitual',
     dayLoad: 'Carga del día',
     averages: 'Fatiga {{fatigue}} · Condición {{fitness}}',

@@ -156,8 +156,7 @@ export default {
     open: 'Mesurer avec une ceinture cardio',
     openDetail: 'Une minute remplit la FC de repos et la VFC.',
     title: 'Mesure d’une minute',
-    guide:
-      'Mouille la ceinture et mets-la. Allonge-toi ou assieds-toi sans bouger, de la même façon chaque matin, et respire normalement.',
+    guide: 'Allonge-toi ou assieds-toi sans bouger, de la même façon chaque matin, et respire normalement.',
     start: 'Lancer la mesure',
     still: 'Ne bouge pas et respire normalement.',
     done: 'C’est mesuré. Vérifie les chiffres, puis enregistre.',

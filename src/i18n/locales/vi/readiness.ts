@@ -151,7 +151,7 @@ export default {
     open: 'Đo bằng đai nhịp tim',
     openDetail: 'Một phút để điền nhịp tim nghỉ và HRV.',
     title: 'Đo trong một phút',
-    guide: 'Làm ẩm đai rồi đeo vào. Nằm hoặc ngồi yên, cùng một tư thế mỗi sáng, và thở bình thường.',
+    guide: 'Nằm hoặc ngồi yên, cùng một tư thế mỗi sáng, và thở bình thường.',
     start: 'Bắt đầu đo',
     still: 'Giữ yên và thở bình thường.',
     done: 'Đã đo xong. Kiểm tra các số rồi lưu.',
