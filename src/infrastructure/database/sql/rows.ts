@@ -22,7 +22,7 @@ export function inBatches<Item>(items: readonly Item[], size = ROWS_A_STATEMENT)
   );
 }
 
-export const placeholders = (count: number): string => `(${Array(count).fill('?').join()})`;
+const placeholders = (count: number): string => `(${Array(count).fill('?').join()})`;
 
 /** Runs a query whose columns are named as the fields of `Stored`. */
 export async function select<Stored>(sql: Sql, statement: string, params?: SqlValue[]): Promise<Stored[]> {
