@@ -12,33 +12,46 @@ export interface MeasuredKick {
 const NEIGHBOURS = { kicks: 5, ms: 6000 };
 /** Kicks whose scales differ by more than this share were made from another spot. */
 const SAME_SPOT = 0.15;
+/** In an all-out set, a kick this many times as fast as those around it is the model jumping after a lost foot. */
+const SPIKE = 1.6;
 
 /**
  * The model draws a standing leg a little longer from one side than from the other, which would show as a false
  * difference between the legs. So a kick's scale is averaged with the one that its neighbours imply for the same spot:
  * with the lens near hip height, a step toward it lowers the standing foot by as many pixels as the leg grows.
  */
-function sharedLegPx(all: MeasuredKick[], at: number, own: Measurement): number {
-  const scales = all.slice(Math.max(0, at - NEIGHBOURS.kicks), at + NEIGHBOURS.kicks + 1).flatMap((other) => {
-    if (!other.measurement || Math.abs(other.kick.t - all[at].kick.t) > NEIGHBOURS.ms) return [];
-    const legPx = other.measurement.legPx + own.standingY - other.measurement.standingY;
-    return Math.abs(legPx / own.legPx - 1) < SAME_SPOT ? legPx : [];
-  });
+function sharedLegPx(own: Measurement, neighbours: Measurement[]): number {
+  const scales = neighbours
+    .map((other) => other.legPx + own.standingY - other.standingY)
+    .filter((legPx) => Math.abs(legPx / own.legPx - 1) < SAME_SPOT);
   return (own.legPx + (median(scales) ?? own.legPx)) / 2;
 }
+
+function isSpike(speed: number, neighbours: Measurement[]): boolean {
+  const speeds = neighbours.flatMap((other) => other.speed ?? []);
+  return speeds.length > NEIGHBOURS.kicks && speed > SPIKE * (median(speeds) ?? speed);
+}
+
+/** The kicks like this one around it, itself included. Low attempts are a kind of their own. */
+const neighboursOf = (all: MeasuredKick[], at: number): Measurement[] =>
+  all
+    .slice(Math.max(0, at - NEIGHBOURS.kicks), at + NEIGHBOURS.kicks + 1)
+    .filter(
+      ({ kick }) => kick.tooLow === all[at].kick.tooLow && Math.abs(kick.t - all[at].kick.t) <= NEIGHBOURS.ms,
+    )
+    .flatMap(({ measurement }) => measurement ?? []);
 
 /** Gives each kick its figures in metres, seconds and watts. */
 export function withFigures(all: MeasuredKick[], body: KickerBody): Kick[] {
   return all.map(({ kick, measurement }, at) => {
     if (!measurement) return { ...kick, doubt: 'lostFoot' };
     const { speed, height, riseMs, doubt } = measurement;
-    const metres = (legLengthM(body) * measurement.legPx) / sharedLegPx(all, at, measurement);
-    return {
-      ...kick,
-      velocityMs: speed === null ? null : roundTo(speed * metres, 2),
-      heightCm: height === null ? null : roundTo(100 * height * metres, 1),
-      powerW: speed === null ? null : roundTo(kickPowerW(body, speed * metres, riseMs), 1),
-      doubt,
-    };
+    const neighbours = neighboursOf(all, at);
+    const metres = (legLengthM(body) * measurement.legPx) / sharedLegPx(measurement, neighbours);
+    const heightCm = height === null ? null : roundTo(100 * height * metres, 1);
+    if (speed === null || isSpike(speed, neighbours))
+      return { ...kick, heightCm, doubt: doubt ?? 'lostFoot' };
+    const velocityMs = roundTo(speed * metres, 2);
+    return { ...kick, velocityMs, heightCm, powerW: roundTo(kickPowerW(body, velocityMs, riseMs), 1) };
   });
 }

@@ -90,6 +90,13 @@ describe('a figure that cannot be trusted is withheld', () => {
     expect(setFigures(counted)).toMatchObject({ avgVelocityMs: expect.any(Number), doubt: null });
   });
 
+  test('for a speed far above those around it', () => {
+    const steady = { kicks: 5, overMs: 5000, kickMs: 900 };
+    const { counted } = attempt({ script: [steady, { kicks: 1, overMs: 1000, kickMs: 380 }, steady] });
+    expect(counted.filter((kick) => kick.doubt)).toEqual([counted[5]]);
+    expect(counted[5]).toMatchObject({ velocityMs: null, heightCm: expect.any(Number) });
+  });
+
   test('and a set without kicks has neither figures nor doubt', () => {
     const { all } = attempt({ script: [{ ...SET, height: 0.7 }] });
     expect(setFigures(all)).toEqual({ ...withheld(null), impactHeightCm: null });
