@@ -23,6 +23,7 @@ import { expectSoundScreen } from '../support/soundScreen';
 
 const stat = (page: Page, text: string) => page.getByRole('group', { name: text });
 const save = (page: Page) => page.getByRole('button', { name: 'Save', exact: true });
+const back = (page: Page) => page.getByRole('button', { name: 'Back', exact: true });
 
 async function openChecklist(page: Page, records = {}) {
   await replayKicks(page, [20, 18, 15]);
@@ -35,6 +36,8 @@ test('check 4: rest 3 has no skip control and runs 30 s', async ({ page }) => {
   await openChecklist(page);
   await expect(shown(page, 'Whole body in view')).toBeVisible();
   await expect(button(page, /^Start$/)).toBeDisabled();
+  await button(page, 'Switch to the back camera').click();
+  await expect(button(page, 'Switch to the front camera')).toBeVisible();
   await expectSoundScreen(page);
   await startTest(page);
 
@@ -112,10 +115,10 @@ test('check 7: a free user’s Save opens the Premium prompt, and the result lea
   await replayTest(page);
   await save(page).click();
   await expect(button(page, 'Start Premium')).toBeVisible();
-  await button(page, 'Back').click();
+  await back(page).click();
   await expect(stat(page, 'Fatigue index: 25.0%')).toBeVisible();
 
-  await button(page, 'Back').click();
+  await back(page).click();
   await button(page, 'Discard').click();
   await buyPremium(page);
   await page.reload();
@@ -185,7 +188,7 @@ test('a strap adds the recovery, and is not offered as chosen for a Club athlete
   await expect(stat(page, 'Heart-rate recovery: 24 bpm 186 to 162 in 30 s')).toBeVisible();
   await expect(page.getByRole('group', { name: /^Estimated VO₂: \d+ .*Rough estimate/ })).toBeVisible();
 
-  await button(page, 'Back').click();
+  await back(page).click();
   await button(page, 'Discard').click();
   await buyPremium(page);
   await button(page, /^A1/).click();

@@ -21,9 +21,8 @@ export default {
   },
   camera: {
     picture: 'Camera picture with the tracked athlete',
-    facing: 'Camera',
-    front: 'Front camera',
-    back: 'Back camera',
+    front: 'Switch to the front camera',
+    back: 'Switch to the back camera',
     starting: 'Starting the camera…',
     denied: {
       title: 'The test needs the camera',

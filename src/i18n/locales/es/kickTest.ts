@@ -24,9 +24,8 @@ export default {
   },
   camera: {
     picture: 'Imagen de la cámara con el atleta detectado',
-    facing: 'Cámara',
-    front: 'Cámara frontal',
-    back: 'Cámara trasera',
+    front: 'Cambiar a la cámara frontal',
+    back: 'Cambiar a la cámara trasera',
     starting: 'Iniciando la cámara…',
     denied: {
       title: 'El test necesita la cámara',

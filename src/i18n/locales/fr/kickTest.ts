@@ -25,9 +25,8 @@ export default {
   },
   camera: {
     picture: 'Image de la caméra avec l’athlète suivi',
-    facing: 'Caméra',
-    front: 'Caméra avant',
-    back: 'Caméra arrière',
+    front: 'Passer à la caméra avant',
+    back: 'Passer à la caméra arrière',
     starting: 'Démarrage de la caméra…',
     denied: {
       title: 'Le test a besoin de la caméra',

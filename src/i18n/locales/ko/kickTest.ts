@@ -24,9 +24,8 @@ export default {
   },
   camera: {
     picture: '선수를 추적하는 카메라 화면',
-    facing: '카메라',
-    front: '전면 카메라',
-    back: '후면 카메라',
+    front: '전면 카메라로 전환',
+    back: '후면 카메라로 전환',
     starting: '카메라를 켜는 중…',
     denied: {
       title: '테스트에는 카메라가 필요해요',

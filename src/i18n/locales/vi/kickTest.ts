@@ -24,9 +24,8 @@ export default {
   },
   camera: {
     picture: 'Hình camera với vận động viên đang được theo dõi',
-    facing: 'Camera',
-    front: 'Camera trước',
-    back: 'Camera sau',
+    front: 'Chuyển sang camera trước',
+    back: 'Chuyển sang camera sau',
     starting: 'Đang bật camera…',
     denied: {
       title: 'Bài kiểm tra cần camera',

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useFormat } from '@/i18n';
 import { AppText } from '@/shared/ui/AppText';
 import { Chart } from '@/shared/ui/charts/DrawingView';
 import { Card, HStack, VStack } from '@/shared/ui/layout';
@@ -17,7 +16,7 @@ const TIPS = ['stand', 'angle', 'repeat'] as const;
 /** The sets and rests to scale. */
 export function ProtocolStrip(): ReactElement {
   const { t } = useTranslation();
-  const format = useFormat();
+
   const palette = usePalette();
   return (
     <VStack gap="sm">
@@ -36,7 +35,7 @@ export function ProtocolStrip(): ReactElement {
               maxFontSizeMultiplier={1.2}
               color={kind === 'set' ? 'ground' : 'secondary'}
             >
-              {format.duration((end - start) / 1000)}
+              {`${(end - start) / 1000} s`}
             </AppText>
           </View>
         ))}

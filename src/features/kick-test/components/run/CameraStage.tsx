@@ -70,15 +70,14 @@ export function CameraStage({ runner, alias, subjectAt }: CameraStageProps): Rea
           label={t('kickTest.camera.picture')}
           style={StyleSheet.absoluteFill}
         />
-        <CameraOverlay runner={runner} alias={alias} />
+        <CameraOverlay runner={runner} alias={alias} facing={facing} onFacing={facingChoice.set} />
       </View>
       <View style={styles.fill}>
         {stage === 'checklist' ? (
           <Checklist
             runner={runner}
             alias={alias}
-            facing={facing}
-            onFacing={facingChoice.set}
+
             warmedUp={warmedUp}
             onWarmedUp={setWarmedUp}
             onRetry={() => setAttempt(attempt + 1)}

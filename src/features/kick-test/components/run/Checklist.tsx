@@ -8,23 +8,19 @@ import { useStore } from 'zustand';
 import { HeartRatePicker } from '@/features/heart-rate';
 import { AppText } from '@/shared/ui/AppText';
 import { Button } from '@/shared/ui/Button';
-import { Choices } from '@/shared/ui/Choices';
+
 import { Field } from '@/shared/ui/form/TextField';
 import { VStack } from '@/shared/ui/layout';
 import { Row } from '@/shared/ui/Row';
 import { Screen } from '@/shared/ui/Screen';
 
-import type { CameraFacing } from '../../domain/pose.types';
 import type { TestRunner } from '../../services/testRunner';
 import { CameraFaultNotice } from '../CameraFaultNotice';
-
-const FACINGS = ['front', 'back'] as const;
 
 interface Props {
   runner: TestRunner;
   alias?: string;
-  facing: CameraFacing;
-  onFacing(facing: CameraFacing): void;
+
   warmedUp: boolean;
   onWarmedUp(warmedUp: boolean): void;
   onRetry(): void;
@@ -32,8 +28,7 @@ interface Props {
   onStart: (() => void) | null;
 }
 
-export function Checklist(props: Props): ReactElement {
-  const { runner, alias, facing, onFacing, warmedUp, onWarmedUp, onRetry, onStart } = props;
+export function Checklist({ runner, alias, warmedUp, onWarmedUp, onRetry, onStart }: Props): ReactElement {
   const { t } = useTranslation();
   const camera = useStore(runner.store, (state) => state.camera);
   const fault = camera === 'starting' || camera === 'running' ? null : camera;
@@ -67,17 +62,11 @@ export function Checklist(props: Props): ReactElement {
           selected={warmedUp}
           onPress={() => onWarmedUp(!warmedUp)}
         />
-        <Choices
-          label={t('kickTest.camera.facing')}
-          options={FACINGS.map((value) => ({ value, label: t(`kickTest.camera.${value}`) }))}
-          value={facing}
-          onChange={onFacing}
-        />
-        <AppText kind="caption">{t('kickTest.checklist.otherPerson')}</AppText>
       </VStack>
       <Field label={t('devices.source.label')} hint={t('kickTest.checklist.pulse')}>
         <HeartRatePicker wearer={alias === undefined ? 'owner' : 'guest'} />
       </Field>
+      <AppText kind="caption">{t('kickTest.checklist.otherPerson')}</AppText>
     </Screen>
   );
 }

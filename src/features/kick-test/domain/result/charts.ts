@@ -115,7 +115,7 @@ export function timelineDrawing({ kicks }: KickTest, words: Wording, width: numb
       kind: 'text',
       x: x(at),
       y: bottom + 10,
-      text: words.format.duration(at / 1000),
+      text: `${at / 1000} s`,
       anchor: 'middle',
     };
   });

@@ -1,4 +1,5 @@
 import { heartRateCurve } from '@/shared/domain/charts/heartRateCurve';
+import { ZONES } from '@/shared/domain/heartRate';
 import type { KickTest } from '@/shared/domain/kickTest.types';
 import type { Report, ReportBlock, ReportSection } from '@/shared/domain/report.types';
 
@@ -94,6 +95,7 @@ function pulseBlocks(test: KickTest, { t }: Wording): ReportBlock[] {
     {
       kind: 'chart',
       label: t('kickTest.section.pulse'),
+      legend: ZONES.map((zone) => ({ label: `Z${zone}`, color: `zone${zone}` })),
       draw: (width) => heartRateCurve({ ...curve, width }),
     },
     small(t('kickTest.chart.pulse')),

@@ -67,8 +67,9 @@ function verdicts(test: KickTest, references: References, { t, format }: Wording
   if (test.flagged) return [{ tone: 'fair', title: t('common.flagged'), text: t('kickTest.note.flagged') }];
   const own: Remark[] =
     references.baseline?.id === test.id ? [{ text: t('kickTest.result.baselineChosen') }] : [];
-  const changes = comparisonsOf(test, references).flatMap(({ kind, change }): Remark[] => {
-    if (!change) return [];
+  const changes = comparisonsOf(test, references).flatMap(({ kind, change }, index, [first]): Remark[] => {
+    const repeats = index > 0 && change?.verdict === 'same' && first.change?.verdict === 'same';
+    if (!change || repeats) return [];
     const { verdict, pct } = change;
     const amount = verdict === 'same' ? t('kickTest.compare.same') : signedPercent(pct, format);
     return [
