@@ -36,7 +36,7 @@ test('check 4: rest 3 has no skip control and runs 30 s', async ({ page }) => {
   await openChecklist(page);
   await expect(shown(page, 'Whole body in view')).toBeVisible();
   await expect(button(page, /^Start$/)).toBeDisabled();
-  await button(page, 'Switch to the back camera').click();
+  await button(page, 'Switch to the rear camera').click();
   await expect(button(page, 'Switch to the front camera')).toBeVisible();
   await expectSoundScreen(page);
   await startTest(page);

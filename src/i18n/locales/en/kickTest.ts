@@ -22,7 +22,7 @@ export default {
   camera: {
     picture: 'Camera picture with the tracked athlete',
     front: 'Switch to the front camera',
-    back: 'Switch to the back camera',
+    back: 'Switch to the rear camera',
     starting: 'Starting the camera…',
     denied: {
       title: 'The test needs the camera',

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { formatFor, i18n, showLanguage } from '@/i18n';
 import { LANGUAGES } from '@/shared/domain/person.types';
