@@ -1,4 +1,3 @@
-export { buildKickTest } from './domain/buildKickTest';
 export { SavedTestScreen } from './screens/SavedTestScreen';
 export { TestHomeScreen } from './screens/TestHomeScreen';
 export { TestRunScreen } from './screens/TestRunScreen';

@@ -26,6 +26,7 @@ const CLUB_FACING = definePreference<CameraFacing>('clubTestCamera', 'back');
 
 const PICTURE_SHARE = {
   checklist: { ofWidth: '50%', ofHeight: '33%' },
+  placing: { ofWidth: '45%', ofHeight: '50%' },
   protocol: { ofWidth: '38%', ofHeight: '37%' },
 } as const;
 
@@ -56,7 +57,7 @@ export function CameraStage({ runner, alias, subjectAt }: CameraStageProps): Rea
   useHeartRateHold();
 
   const landscape = width > height;
-  const share = PICTURE_SHARE[stage === 'checklist' ? 'checklist' : 'protocol'];
+  const share = PICTURE_SHARE[stage === 'checklist' || stage === 'placing' ? stage : 'protocol'];
   return (
     <View style={[styles.fill, landscape && styles.row, { backgroundColor: palette.stage }]}>
       <StatusBar style="light" hidden={landscape} />
