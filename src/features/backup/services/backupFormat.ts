@@ -3,7 +3,7 @@ import { RECORD_KINDS } from '@/infrastructure/database/repository.types';
 
 export const BACKUP_APP = 'taekwondo-training-tracker';
 export const BACKUP_FORMAT = 1;
-/** About four times ten years of data, and within the longest string that a phone's JavaScript engine holds. */
+/** About five times ten years of data, and within the longest string that a phone's JavaScript engine holds. */
 export const BACKUP_LIMIT_BYTES = 250_000_000;
 
 /** Writes the JSON piece by piece, one record a line. Batches must come in the order of `RECORD_KINDS`. */
