@@ -28,7 +28,6 @@ type Finding =
   | 'fadesInSet'
   | 'tooLow'
   | 'fewerKicks'
-  | 'slowerLeg'
   | 'quickRecovery'
   | 'slowRecovery'
   | 'noRecovery'
@@ -89,18 +88,11 @@ function height({ sets }: KickTest): Observation | null {
   return notable ? { finding: 'tooLow', count, advice: 'height' } : null;
 }
 
-function balance({ kicks, asymmetryPct }: KickTest): Observation | null {
-  const [left, right] = [legFigures(kicks, 'left'), legFigures(kicks, 'right')];
-  if (Math.max(left.kicks, right.kicks) < NOTABLE.fewestKicks) return null;
-  if (asymmetryPct !== null && asymmetryPct >= NOTABLE.legGapPct) {
-    const leg = left.kicks < right.kicks ? 'left' : 'right';
-    return { finding: 'fewerKicks', pct: asymmetryPct, leg, advice: 'weakLeg' };
-  }
-  if (left.avgVelocityMs === null || right.avgVelocityMs === null) return null;
-  const speeds = [left.avgVelocityMs, right.avgVelocityMs];
-  const pct = shortfall(Math.min(...speeds), Math.max(...speeds));
-  const leg = speeds[0] < speeds[1] ? 'left' : 'right';
-  return pct >= NOTABLE.legGapPct ? { finding: 'slowerLeg', pct, leg, advice: 'weakLeg' } : null;
+/** By count only: the side that the camera stands on makes the legs' speeds differ by itself. */
+function balance({ kicks, asymmetryPct: pct }: KickTest): Observation | null {
+  const [left, right] = [legFigures(kicks, 'left').kicks, legFigures(kicks, 'right').kicks];
+  if (pct === null || pct < NOTABLE.legGapPct || Math.max(left, right) < NOTABLE.fewestKicks) return null;
+  return { finding: 'fewerKicks', pct, leg: left < right ? 'left' : 'right', advice: 'weakLeg' };
 }
 
 function recovery({ hrRecovery: count }: KickTest): Observation | null {

@@ -170,6 +170,7 @@ export default {
     quality: 'Una serie se marca si se siguió menos del 90 % o si hubo un corte de 3 s.',
     change: 'Menos de un 5 % en patadas totales no es un cambio claro.',
     body: 'Calculado para {{weight}} kg y {{height}} cm, con una pierna de {{leg}} cm. Modelo de postura: {{model}}.',
+    legs: 'Solo por el lado de la cámara, una pierna puede parecer un 10 % más rápida. Compara cada pierna consigo misma, grabada desde el mismo lado.',
     legAssumed:
       'La longitud de la pierna se estimó por la estatura. Si la indicas, la velocidad y la altura serán más exactas.',
   },
@@ -242,7 +243,6 @@ export default {
     tooLow_one: '{{count}} intento fue demasiado bajo para contar.',
     tooLow_other: '{{count}} intentos fueron demasiado bajos para contar.',
     fewerKicks: 'Tu pierna {{leg}} trabajó menos: la asimetría es del {{pct}}.',
-    slowerLeg: 'Tu pierna {{leg}} fue un {{pct}} más lenta que la otra.',
     quickRecovery: 'Tu pulso bajó {{count}} bpm en 30 segundos, una recuperación rápida.',
     slowRecovery: 'Tu pulso solo bajó {{count}} bpm en 30 segundos.',
     noRecovery: 'Tu pulso no había empezado a bajar a los 30 segundos.',

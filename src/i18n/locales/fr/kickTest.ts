@@ -174,6 +174,7 @@ export default {
     quality: 'Une série est signalée si elle est suivie à moins de 90 %, ou avec une coupure de 3 s.',
     change: 'Sous 5 % d’écart sur le total, le changement n’est pas net.',
     body: 'Calculé pour {{weight}} kg et {{height}} cm, avec une jambe de {{leg}} cm. Modèle de posture : {{model}}.',
+    legs: 'Le côté de la caméra suffit à faire paraître une jambe environ 10 % plus rapide. Compare chaque jambe à elle-même, filmée du même côté.',
     legAssumed:
       'La longueur de jambe est estimée d’après la taille. La saisir rend la vitesse et la hauteur plus exactes.',
   },
@@ -245,7 +246,6 @@ export default {
     tooLow_one: '{{count}} tentative était trop basse pour compter.',
     tooLow_other: '{{count}} tentatives étaient trop basses pour compter.',
     fewerKicks: 'Ta jambe {{leg}} a moins travaillé : l’asymétrie est de {{pct}}.',
-    slowerLeg: 'Ta jambe {{leg}} était {{pct}} plus lente que l’autre.',
     quickRecovery: 'Ton pouls a baissé de {{count}} bpm en 30 secondes, une récupération rapide.',
     slowRecovery: 'Ton pouls n’a baissé que de {{count}} bpm en 30 secondes.',
     noRecovery: 'Ton pouls n’avait pas commencé à baisser après 30 secondes.',

@@ -170,6 +170,7 @@ export default {
     quality: 'Một hiệp bị đánh dấu khi theo dõi được dưới 90% hoặc bị gián đoạn 3 giây.',
     change: 'Tổng cú đá chênh dưới 5% được coi là chưa thay đổi rõ.',
     body: 'Tính cho {{weight}} kg và {{height}} cm, chân dài {{leg}} cm. Mô hình tư thế: {{model}}.',
+    legs: 'Chỉ riêng phía đặt camera cũng có thể làm một chân đo nhanh hơn khoảng 10%. Hãy so mỗi chân với chính nó, quay từ cùng một phía.',
     legAssumed:
       'Chiều dài chân được ước tính từ chiều cao. Nhập số đo thật sẽ cho tốc độ và độ cao chính xác hơn.',
   },
@@ -235,7 +236,6 @@ export default {
     fadesInSet: 'Trong các hiệp, 15 giây cuối chậm hơn 15 giây đầu {{pct}}.',
     tooLow_other: '{{count}} cú quá thấp nên không được tính.',
     fewerKicks: 'Chân {{leg}} của bạn đá ít hơn: độ lệch là {{pct}}.',
-    slowerLeg: 'Chân {{leg}} của bạn chậm hơn chân kia {{pct}}.',
     quickRecovery: 'Nhịp tim giảm {{count}} bpm trong 30 giây, bạn hồi phục nhanh.',
     slowRecovery: 'Nhịp tim chỉ giảm {{count}} bpm trong 30 giây.',
     noRecovery: 'Sau 30 giây nhịp tim vẫn chưa bắt đầu giảm.',

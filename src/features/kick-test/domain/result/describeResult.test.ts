@@ -61,13 +61,14 @@ it.each([
   [evenKicks([70, 68, 66]), /held your pace.*keep to your plan/],
   [evenKicks([72, 60, 54]), /lost 25%.*6 × 20 seconds/],
   [evenKicks([50, 56, 62]), /more to give.*all out/],
-  [
-    evenKicks([60, 60, 60], ({ leg }) => ({ velocityMs: leg === 'right' ? 6.8 : 8 })),
-    /right leg was 15% slower.*with the right leg/,
-  ],
+  [evenKicks([60, 60, 60], ({ leg }) => ({ velocityMs: leg === 'right' ? 6.8 : 8 })), /^(?!.*right leg)/],
   [
     evenKicks([60, 60, 60], ({ t }) => ({ tooLow: t % 75_000 > 36_000 })),
     /36 attempts were too low.*last 15 seconds were 60% slower.*hip height/,
+  ],
+  [
+    evenKicks([60, 60, 60], (_, set) => (set ? {} : { leg: 'left' })),
+    /right leg did less.*33%.*with the right leg/,
   ],
   [[], /No kicks were counted/],
 ])('speaks as a coach would, case %#', (kicks, expected) => {

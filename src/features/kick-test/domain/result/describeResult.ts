@@ -71,7 +71,7 @@ function kickCharts(test: KickTest, words: Wording): Partial<Record<SectionId, R
       },
       small(t('kickTest.chart.cadence')),
     ],
-    legs: [legsTable(test, words)],
+    legs: [legsTable(test, words), small(t('kickTest.note.legs'))],
   };
 }
 
