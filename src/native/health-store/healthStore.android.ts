@@ -75,7 +75,8 @@ async function readPages<Metric extends HealthMetric>(metric: Metric, range: Spa
     startTime: iso(range.start),
     endTime: iso(range.end),
   } as const;
-  const records: HealthRecord[] = [];
+  // By id, because a write during the read can put a record on two pages.
+  const records = new Map<string, HealthRecord>();
   let pageToken: string | undefined;
   do {
     const page = await readRecords(RECORD_TYPES[metric], {
@@ -83,12 +84,13 @@ async function readPages<Metric extends HealthMetric>(metric: Metric, range: Spa
       ...(pageToken && { pageToken }),
     });
     for (const record of page.records as Stored[Metric][])
-      PARTS[metric](record).forEach((part, index) =>
-        records.push({ id: `${record.metadata?.id}/${index}`, ...part }),
-      );
+      PARTS[metric](record).forEach((part, index) => {
+        const id = `${record.metadata?.id}/${index}`;
+        records.set(id, { id, ...part });
+      });
     pageToken = page.pageToken;
   } while (pageToken);
-  return records;
+  return [...records.values()];
 }
 
 export const healthStore: HealthStore = {

@@ -14,14 +14,9 @@ interface Night extends Span {
   asleepMs: number;
 }
 
-/** Pages can overlap. */
-const once = (records: HealthRecord[]): HealthRecord[] => [
-  ...new Map(records.map((record) => [record.id, record])).values(),
-];
-
 /** A zero, or a value that no body gives, is a missing reading. */
 const readings = (records: HealthRecord[], { min, max }: NumberLimit): HealthRecord[] =>
-  once(records).filter(({ value = 0 }) => value >= min && value <= max);
+  records.filter(({ value = 0 }) => value >= min && value <= max);
 
 const middleOf = ({ start, end }: Span): number => (start + end) / 2;
 
@@ -85,7 +80,7 @@ export function healthDays(records: DailyRecords, hrvKind: HrvKind, from: DayKey
 
 /** Other apps' workouts, oldest first. */
 export const importedWorkouts = (records: HealthRecord[]): ImportedWorkout[] =>
-  once(records)
+  records
     .filter(({ start, end, source }) => end > start && !source?.isOwn)
     .sort((a, b) => a.start - b.start)
     .map(({ id, start, end, source }) => ({

@@ -2,7 +2,7 @@ export default {
   title: 'Heart-rate devices',
   subtitle: 'A live pulse adds zones, TRIMP and calories to your sessions.',
   pulse: 'Heart rate',
-  noPulse: 'No pulse yet',
+  noPulse: 'No pulse',
   connected: 'Connected · {{bpm}} bpm',
   source: { label: 'Heart-rate source', none: 'None', strap: 'Chest strap', watch: 'Watch' },
   strap: {
