@@ -9,6 +9,9 @@ const SHORT_NAME = 'Taekwondo';
 const CRIMSON = '#A9151A';
 const FIGURE = './assets/images/figure.png';
 
+// A bundle has no watch target, whose plugin would warn each `npm start` about a missing Apple team.
+const isBundling = process.argv.includes('export');
+
 const android = (...names: string[]): string[] => names.map((name) => `android.permission.${name}`);
 
 const config: ExpoConfig = {
@@ -104,7 +107,7 @@ const config: ExpoConfig = {
         ],
       },
     ],
-    '@bacons/apple-targets',
+    ...(isBundling ? [] : ['@bacons/apple-targets']),
   ],
   experiments: { typedRoutes: true, reactCompiler: true },
 };
