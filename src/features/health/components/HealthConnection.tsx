@@ -12,13 +12,13 @@ import { useFormat } from '@/i18n';
 import { usePreference } from '@/infrastructure/preferences';
 import type { HealthStore } from '@/native/health-store';
 import { datedAt, dayOf } from '@/shared/domain/day';
-import { Badge } from '@/shared/ui/Badge';
 import { Button } from '@/shared/ui/Button';
 import { Section } from '@/shared/ui/layout';
 import { Notice } from '@/shared/ui/Notice';
 import { Row } from '@/shared/ui/Row';
 import { Screen } from '@/shared/ui/Screen';
 import { showToast } from '@/shared/ui/toast';
+import type { Tone } from '@/theme/palette';
 
 import { useHealthAccess } from '../hooks/useHealthAccess';
 import { usePendingExports } from '../hooks/usePendingExports';
@@ -46,6 +46,10 @@ export function HealthConnection({ store }: { store: HealthStore }): ReactElemen
     onError: () => showToast(t('devices.health.failed'), 'low'),
   });
   const synced = connected ? last : null;
+  const statusOf = (found: boolean): { detail: string; tone: Tone } =>
+    found
+      ? { detail: t('devices.health.found'), tone: 'good' }
+      : { detail: t('common.noData'), tone: 'info' };
 
   return (
     <Screen
@@ -78,14 +82,7 @@ export function HealthConnection({ store }: { store: HealthStore }): ReactElemen
             key={metric}
             icon={icon}
             title={t(`devices.health.metric.${metric}`)}
-            trailing={
-              synced &&
-              (synced.found.includes(metric) ? (
-                <Badge tone="good" label={t('devices.health.found')} />
-              ) : (
-                <Badge label={t('common.noData')} />
-              ))
-            }
+            {...(synced && statusOf(synced.found.includes(metric)))}
           />
         ))}
       </Section>
