@@ -1,9 +1,7 @@
 export { NextTest } from './components/NextTest';
 export { findDay } from './domain/calculateReadiness';
-export type { Advice, FormBand, Readiness, ReadinessDay, RecoveryBand } from './domain/readiness.types';
-export { ADVICE_TONES, FORM_TONES } from './domain/tones';
+export type { Readiness } from './domain/readiness.types';
 export { formBand } from './domain/trainingLoad';
-export { adviceSentence } from './domain/wording';
 export { useReadiness } from './hooks/useReadiness';
 export { useOwnerPhysiology } from './hooks/useOwnerPhysiology';
 export { CheckInScreen } from './screens/CheckInScreen';
