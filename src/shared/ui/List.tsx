@@ -12,7 +12,7 @@ export function List<T>(props: FlatListProps<T>): ReactElement {
     <FlatList
       tabIndex={0}
       initialNumToRender={10}
-      windowSize={7}
+      windowSize={5}
       ItemSeparatorComponent={Gap}
       contentContainerStyle={styles.rows}
       {...props}

@@ -6,6 +6,7 @@ import type { Athlete } from '@/shared/domain/person.types';
 import { useStored } from '@/shared/hooks/useStored';
 import { LoadedRecord } from '@/shared/ui/Loaded';
 
+/** The way into a Club screen: Premium only, and never falling back to the owner when the athlete is gone. */
 export function WithAthlete({
   id,
   children,

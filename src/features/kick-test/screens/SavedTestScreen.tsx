@@ -3,6 +3,7 @@ import Flag from 'lucide-react-native/icons/flag';
 import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { WithAthlete } from '@/features/club';
 import { HistoryGate } from '@/features/premium';
 import { repository } from '@/infrastructure/database';
 import { useStored } from '@/shared/hooks/useStored';
@@ -14,7 +15,6 @@ import { showToast } from '@/shared/ui/toast';
 
 import { NextAthlete } from '../components/result/NextAthlete';
 import { ResultLayout } from '../components/result/ResultLayout';
-import { WithAthlete } from '../components/WithAthlete';
 import { useReferences } from '../hooks/useReferences';
 
 export function SavedTestScreen(): ReactElement {

@@ -2,6 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
+import { WithAthlete } from '@/features/club';
 import { useProfile } from '@/features/profile';
 import { useOwnerPhysiology } from '@/features/readiness';
 import { resolvePhysiology } from '@/shared/domain/heartRate';
@@ -10,7 +11,6 @@ import type { Athlete } from '@/shared/domain/person.types';
 import { UnsavedResult } from '../components/result/UnsavedResult';
 import { Aborted } from '../components/run/Aborted';
 import { CameraStage, type CameraStageProps } from '../components/run/CameraStage';
-import { WithAthlete } from '../components/WithAthlete';
 import { useTestRunner } from '../hooks/useTestRunner';
 
 export function TestRunScreen(): ReactElement {

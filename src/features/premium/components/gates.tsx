@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import Lock from 'lucide-react-native/icons/lock';
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { DayKey } from '@/shared/domain/day';
@@ -35,9 +35,12 @@ function LockedScreen({ locked }: { locked: Locked }): ReactElement {
   );
 }
 
-/** Wraps a whole Club screen. */
+/** Wraps a whole Club screen. Once open it stays open, so that a lapse never costs a test under way. */
 export function PremiumGate({ children }: { children: ReactNode }): ReactNode {
-  return usePremium() ? children : <LockedScreen locked="club" />;
+  const premium = usePremium();
+  const [admitted, setAdmitted] = useState(premium);
+  if (premium && !admitted) setAdmitted(true);
+  return admitted ? children : <LockedScreen locked="club" />;
 }
 
 /** Wraps the whole screen of one of the owner's records, and hides it when its day is past the free window. */
