@@ -2,10 +2,11 @@ import type { Page } from '@playwright/test';
 
 import { aSession } from '../../src/test/records';
 import { button, expect, field, openTab, shown, test } from '../support/app';
+import { fakeStrap, pairStrap } from '../support/bluetooth';
 import { allowLocation, runOutdoors } from '../support/location';
 import { seed } from '../support/seed';
 import { expectSoundScreen } from '../support/soundScreen';
-import { choice, figure, finishWorkout, saveWorkout, startWorkout } from '../support/workout';
+import { choice, effort, figure, finishWorkout, saveWorkout, startWorkout } from '../support/workout';
 
 const NOW = Date.parse('2026-03-20T19:00+01:00');
 
@@ -26,7 +27,59 @@ test('check 2: a kyorugi session that is discarded leaves History empty', async 
   await expect(shown(page, 'No sessions yet')).toBeVisible();
 });
 
-test('check 12: an outdoor run in airplane mode gains distance and is saved', async ({ page, context }) => {
+for (const { bpm, sex, zone, trimp } of [
+  { bpm: 150, sex: 'male', zone: 'Z2', trimp: 16.74 },
+  { bpm: 151, sex: 'female', zone: 'Z3', trimp: 19.38 },
+] as const) {
+  test(`check 3: ten minutes of kibon at ${bpm} bpm are ${zone}, with the ${sex} TRIMP`, async ({ page }) => {
+    await fakeStrap(page, { bpm });
+    await seed(page, { profile: { sex } });
+    await button(page, 'Start workout').click();
+    await pairStrap(page);
+    await expectSoundScreen(page);
+    // From here only the test moves the clock, so that a slow machine cannot lengthen the session.
+    await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 5000);
+    await button(page, /^Kibon/).click();
+    for (let second = 0; second < 600; second += 10) await page.clock.fastForward(10_000);
+    await expect(figure(page, `${bpm} bpm, ${zone}`)).toBeVisible();
+    await button(page, 'Finish').click();
+    await page.clock.resume();
+    await saveWorkout(page);
+
+    await expect(figure(page, new RegExp(`^${zone} .*10:00 · 100%`))).toBeVisible();
+    const shownTrimp = /[\d.]+/.exec((await figure(page, /^TRIMP/).getAttribute('aria-label')) ?? '');
+    expect(Math.abs(Number(shownTrimp) / trimp - 1)).toBeLessThan(0.01);
+  });
+}
+
+test('a strap that drops out shows the banner, and the load falls back on the effort', async ({ page }) => {
+  const strap = await fakeStrap(page);
+  await seed(page);
+  await button(page, 'Start workout').click();
+  await pairStrap(page);
+  await button(page, /^Kibon/).click();
+  await expect(figure(page, '150 bpm')).toBeVisible();
+  await strap.drop();
+  await expect(page.getByRole('alert')).toBeVisible();
+  await expectSoundScreen(page);
+  await page.clock.fastForward('30:00');
+  await strap.comeBack();
+  await page.clock.runFor(6000);
+  await expect(figure(page, '150 bpm')).toBeVisible();
+  await finishWorkout(page);
+  await expect(figure(page, /^Load: 18/)).toBeVisible();
+});
+
+test('check 12: an outdoor run in airplane mode gains distance and is saved', async ({
+  page,
+  context,
+  faults,
+}) => {
+  const unreachable = new Set<string>();
+  context.on(
+    'console',
+    (message) => message.type() === 'error' && unreachable.add(message.location().url.split('/').pop() ?? ''),
+  );
   await seed(page);
   await allowLocation(page);
   await context.setOffline(true);
@@ -41,6 +94,10 @@ test('check 12: an outdoor run in airplane mode gains distance and is saved', as
   await expect(figure(page, 'Distance: 1.20 km')).toBeVisible();
   await button(page, 'Done').click();
   await expect(button(page, /^Outdoor run.*1\.20 km/)).toBeVisible();
+  // The browser asks for its tab icon again at each new address. The app itself asked for nothing.
+  unreachable.delete('favicon.ico');
+  expect([...unreachable]).toEqual([]);
+  faults.splice(0, Infinity, ...faults.filter((fault) => !fault.includes('ERR_INTERNET_DISCONNECTED')));
 });
 
 test('a refused location disables the outdoor run until it is allowed', async ({ page, context }) => {
@@ -86,7 +143,7 @@ test('poomsae needs an effort, survives a reload, and Back from its report leads
   await field(page, 'Notes').fill('Koryo, 12 times');
   await expectSoundScreen(page);
   await page.clock.fastForward('20:00');
-  await saveWorkout(page, '4 Somewhat hard');
+  await saveWorkout(page, 4);
   await expect(shown(page, 'Koryo, 12 times')).toBeVisible();
 
   await page.goBack();
@@ -102,12 +159,12 @@ test('the browser’s Back asks before discarding, also from the effort sheet', 
   await page.evaluate(() => history.back());
   await button(page, 'Keep session').click();
   await button(page, 'Finish').click();
-  await choice(page, '7 Very hard').click();
+  await effort(page, 7).click();
   await page.keyboard.press('Escape');
   await button(page, 'Keep session').click();
   await button(page, 'Resume').click();
   await button(page, 'Finish').click();
-  await expect(choice(page, '7 Very hard')).toBeChecked();
+  await expect(effort(page, 7)).toBeChecked();
   await page.evaluate(() => history.back());
   await button(page, 'Discard').click();
   await expect(button(page, 'Start workout')).toBeVisible();
@@ -119,7 +176,7 @@ test('a session left running overnight asks how long it really was', async ({ pa
   await startWorkout(page, 'Kibon');
   await page.clock.fastForward('14:00:00');
   await button(page, 'Finish').click();
-  await choice(page, '6 Harder').click();
+  await effort(page, 6).click();
   await button(page, 'Save session').click();
   await expect(shown(page, 'Duration is needed.')).toBeVisible();
   await field(page, 'Duration').fill('60');
@@ -183,7 +240,7 @@ test('a past session is logged on its day, and never in the future', async ({ pa
   await button(page, 'Log a past session').click();
   await choice(page, 'Kyorugi').click();
   await choice(page, '90').click();
-  await choice(page, '8 Severe').click();
+  await effort(page, 8).click();
   await field(page, 'Start time').fill('1830');
   await button(page, 'Save').click();
   await expect(shown(page, /has not ended yet/)).toBeVisible();

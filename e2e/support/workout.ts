@@ -7,6 +7,8 @@ export const figure = (page: Page, name: string | RegExp) => page.getByRole('gro
 
 export const choice = (page: Page, name: string) => page.getByRole('radio', { name, exact: true });
 
+export const effort = (page: Page, rpe: number) => page.getByRole('radio', { name: new RegExp(`^${rpe} `) });
+
 /** From Today to a running session. */
 export async function startWorkout(page: Page, type: string) {
   await button(page, 'Start workout').click();
@@ -15,13 +17,13 @@ export async function startWorkout(page: Page, type: string) {
 }
 
 /** From the effort sheet to the report. */
-export async function saveWorkout(page: Page, effort = '6 Harder') {
-  await choice(page, effort).click();
+export async function saveWorkout(page: Page, rpe = 6) {
+  await effort(page, rpe).click();
   await button(page, 'Save session').click();
   await expect(page).toHaveURL(/\/session\/.+fresh=1/);
 }
 
-export async function finishWorkout(page: Page, effort?: string) {
+export async function finishWorkout(page: Page) {
   await button(page, 'Finish').click();
-  await saveWorkout(page, effort);
+  await saveWorkout(page);
 }

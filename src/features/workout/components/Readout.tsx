@@ -1,10 +1,7 @@
-import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { AppText } from '@/shared/ui/AppText';
-import type { ColorName } from '@/theme/palette';
-
-export type ReadoutSize = 'medium' | 'large';
 
 interface Props {
   label: string;
@@ -12,37 +9,36 @@ interface Props {
   unit?: string;
   /** Read after the value, and shown under it. */
   note?: string;
-  size?: ReadoutSize;
-  color?: ColorName;
-  children?: ReactNode;
+  size?: keyof typeof sizes;
+  style?: StyleProp<ViewStyle>;
 }
 
 /** A live figure that reads at arm's length. */
-export function Readout({ label, value, unit, note, size = 'medium', color, children }: Props): ReactElement {
+export function Readout({ label, value, unit, note, size = 'medium', style }: Props): ReactElement {
   return (
     <View
       accessible
       role="group"
       aria-label={`${label}: ${[value, unit, note].filter(Boolean).join(' ')}`}
-      style={size === 'large' ? styles.centered : styles.share}
+      style={style}
     >
       <AppText kind="caption">{label}</AppText>
-      <AppText kind="display" color={color} style={size === 'medium' && styles.medium}>
+      <AppText kind="display" style={sizes[size]}>
         {value}
         {unit ? <AppText kind="tag" color="secondary">{` ${unit}`}</AppText> : null}
       </AppText>
       {note ? (
-        <AppText kind={size === 'large' ? 'button' : 'tag'} color={color ?? 'secondary'}>
+        <AppText kind="tag" color="secondary">
           {note}
         </AppText>
       ) : null}
-      {children}
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  centered: { alignItems: 'center' },
-  share: { flex: 1 },
-  medium: { fontSize: 36, lineHeight: 42 },
+const sizes = StyleSheet.create({
+  small: { fontSize: 30, lineHeight: 34 },
+  medium: { fontSize: 42, lineHeight: 48 },
+  large: { fontSize: 68, lineHeight: 78 },
+  huge: { fontSize: 150, lineHeight: 170 },
 });

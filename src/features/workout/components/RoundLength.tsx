@@ -9,7 +9,7 @@ import { Field } from '@/shared/ui/form/TextField';
 
 import { NumberSheet } from './NumberSheet';
 
-const PRESETS_SEC = [90, 120, 180];
+const PRESETS_SEC = [90, 120];
 
 /** In seconds, kept for the next session. */
 export const roundLength = definePreference<number | null>('roundLength', null);

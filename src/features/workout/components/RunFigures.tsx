@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { useFormat } from '@/i18n';
 import { paceText } from '@/shared/domain/clockText';
 import { KM, type Split } from '@/shared/domain/route';
+import { useWide } from '@/shared/hooks/useWide';
 import { HStack } from '@/shared/ui/layout';
 
 import { Readout } from './Readout';
@@ -18,17 +19,26 @@ interface Props {
 export function RunFigures({ whole, current }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
+  const size = useWide() ? 'large' : 'medium';
   return (
     <HStack style={styles.figures}>
-      <Readout label={t('workout.distance')} value={format.number(whole.metres / KM, 2)} unit="km" />
+      <Readout
+        label={t('workout.distance')}
+        value={format.number(whole.metres / KM, 2)}
+        unit="km"
+        size={size}
+        style={styles.half}
+      />
       <Readout
         label={t('workout.run.pace')}
         value={paceText(current?.seconds ?? 0, current?.metres ?? 0)}
         unit="/km"
+        size={size}
+        style={styles.half}
         note={t('workout.run.average', { pace: paceText(whole.seconds, whole.metres) })}
       />
     </HStack>
   );
 }
 
-const styles = StyleSheet.create({ figures: { alignItems: 'flex-start' } });
+const styles = StyleSheet.create({ figures: { alignItems: 'flex-start' }, half: { flex: 1 } });

@@ -78,7 +78,7 @@ export function TreadmillPanel({ workout }: { workout: Workout }): ReactElement 
             label={t('workout.treadmill.slower')}
             onPress={() => setSpeed(kmh - STEP_KMH)}
           />
-          <Readout size="large" label={`${label} (km/h)`} value={format.number(kmh, 1)} />
+          <Readout style={styles.speed} label={`${label} (km/h)`} value={format.number(kmh, 1)} />
           <StepButton
             icon={Plus}
             label={t('workout.treadmill.faster')}
@@ -113,9 +113,10 @@ export function TreadmillPanel({ workout }: { workout: Workout }): ReactElement 
 
 const styles = StyleSheet.create({
   stepper: { justifyContent: 'space-between' },
+  speed: { alignItems: 'center' },
   step: {
-    width: 64,
-    height: 84,
+    width: 72,
+    height: 72,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.control,

@@ -21,7 +21,7 @@ export interface Recording extends Dated {
   type: SessionType;
   durationMs: number;
   hrSource?: HrSource;
-  hrSamples?: HrSample[];
+  hrSamples?: readonly HrSample[];
   route?: RoutePoint[];
   rounds?: Round[];
   speedEntries?: SpeedEntry[];
@@ -39,7 +39,7 @@ export interface Debrief {
 export function sessionOf(recording: Recording, debrief: Debrief, physiology: Physiology): Session {
   const { id, type, startedAt, day, utcOffsetMin, durationMs, strengthSets = [] } = recording;
   const { rpe, notes, typedDistanceM } = debrief;
-  const untilEnd = <T extends { t: number }>(series: T[] = []): T[] =>
+  const untilEnd = <T extends { t: number }>(series: readonly T[] = []): T[] =>
     series.filter(({ t }) => t <= durationMs);
 
   const hrSamples = untilEnd(recording.hrSamples);

@@ -37,7 +37,7 @@ it('keeps the session after a failed write, and a retry saves it once', async ()
   await start('kibon');
   lock(3600);
   await press('Finish');
-  await press('6 Harder', 'radio');
+  await press(/^6 /, 'radio');
   await fireEvent.changeText(screen.getByLabelText('Notes'), ' Sharp today ');
   const save = jest.spyOn(repository.sessions, 'save').mockRejectedValueOnce(new Error('disk full'));
   await press('Save session');
@@ -57,7 +57,7 @@ it('field case 18: Finish and Save tapped twice write one session', async () => 
   await start('poomsae');
   await press('Finish');
   await press('Finish');
-  await press('0 Rest', 'radio');
+  await press(/^0 /, 'radio');
   const save = jest.spyOn(repository.sessions, 'save');
   const { onClick } = screen.getByRole('button', { name: 'Save session' }).props;
   const tap = () => onClick({ nativeEvent: {} });

@@ -14,7 +14,7 @@ import { OutdoorPanel } from '../components/OutdoorPanel';
 import { RoundsPanel } from '../components/RoundsPanel';
 import { StrengthPanel } from '../components/StrengthPanel';
 import { TreadmillPanel } from '../components/TreadmillPanel';
-import { Vitals } from '../components/Vitals';
+import { Elapsed, Pulse } from '../components/vitals';
 import { liveWorkout } from '../services/liveWorkout';
 import type { Workout } from '../store/workout.store';
 
@@ -42,6 +42,7 @@ function LiveSession({ workout }: { workout: Workout }): ReactElement {
     <Screen
       back={guard.ask}
       title={t(`common.sessionType.${type}`)}
+      action={Panel && <Elapsed workout={workout} />}
       footer={
         <Button
           kind={type === 'kyorugi' || type === 'strength' ? 'secondary' : 'primary'}
@@ -51,7 +52,8 @@ function LiveSession({ workout }: { workout: Workout }): ReactElement {
         />
       }
     >
-      <Vitals workout={workout} size={Panel ? 'medium' : 'large'} />
+      {!Panel && <Elapsed workout={workout} alone />}
+      <Pulse explainAbsence={!Panel} />
       {Panel && <Panel workout={workout} />}
       <EffortSheet workout={workout} guard={guard} />
     </Screen>

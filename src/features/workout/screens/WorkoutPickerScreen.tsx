@@ -2,7 +2,9 @@ import { router, useNavigation } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { HeartRatePicker } from '@/features/heart-rate';
 import { SESSION_TYPES, type SessionType } from '@/shared/domain/session.types';
+import { Field } from '@/shared/ui/form/TextField';
 import { Columns, VStack } from '@/shared/ui/layout';
 import { Row } from '@/shared/ui/Row';
 import { Screen } from '@/shared/ui/Screen';
@@ -21,7 +23,7 @@ export function WorkoutPickerScreen(): ReactElement {
     if (type === 'run_outdoor' && !(await request())) return;
     // A browser's prompt can be answered long after the athlete has moved on.
     if (!navigation.isFocused()) return;
-    openWorkout(type, 'none');
+    openWorkout(type);
     // The picker leaves the history, so that Back from the session or its report leads to Today.
     router.replace('/live');
   }
@@ -43,8 +45,15 @@ export function WorkoutPickerScreen(): ReactElement {
   });
 
   return (
-    <Screen back title={t('workout.picker.title')} subtitle={t('workout.picker.subtitle')}>
-      <Columns first={null} second={<VStack gap="sm">{types}</VStack>} />
+    <Screen back title={t('workout.picker.title')}>
+      <Columns
+        first={
+          <Field label={t('devices.source.label')}>
+            <HeartRatePicker />
+          </Field>
+        }
+        second={<VStack gap="sm">{types}</VStack>}
+      />
     </Screen>
   );
 }

@@ -1,4 +1,5 @@
 import { createFormat } from '@/i18n/format';
+import { datedAt } from '@/shared/domain/day';
 import { aPhysiology } from '@/test/records';
 import { inTimeZone } from '@/test/timeZone';
 import { placeAt } from '@/test/track';
@@ -9,11 +10,13 @@ import { createWorkout } from './workout.store';
 
 function started(type, startedAt = Date.parse('2026-03-10T00:30+09:00')) {
   let now = startedAt;
-  const workout = createWorkout({ id: 'id', type, hrSource: 'strap' }, () => now);
+  const hrSamples = [];
+  const workout = createWorkout({ id: 'id', type, ...datedAt(now), hrSource: 'strap', hrSamples }, () => now);
   const wait = (seconds) => (now += seconds * 1000);
   return {
     workout,
     wait,
+    beat: (bpm) => hrSamples.push({ t: now - startedAt, bpm }),
     elapsed: () => workout.elapsedMs(now),
     clock: () => workout.store.getState().clock,
     each(seconds, act) {
@@ -31,11 +34,11 @@ function started(type, startedAt = Date.parse('2026-03-10T00:30+09:00')) {
 }
 
 it('ends when Finish is first tapped, however long the sheet stays open', () => {
-  const { workout, wait, saved } = started('poomsae');
+  const { workout, wait, beat, saved } = started('poomsae');
   wait(3600);
   workout.finish();
   wait(300);
-  workout.addPulse(150);
+  beat(150);
   expect(saved()).toMatchObject({
     activeSec: 3600,
     load: 36,
@@ -56,8 +59,8 @@ it('goes on after Resume', () => {
 });
 
 it('takes its load from TRIMP with a pulse throughout', () => {
-  const { workout, each, saved } = started('kibon');
-  each(600, () => workout.addPulse(150));
+  const { beat, each, saved } = started('kibon');
+  each(600, () => beat(150));
   const session = saved();
   expect(session).toMatchObject({ zoneSec: [0, 600, 0, 0, 0], loadSource: 'trimp', hrSource: 'strap' });
   expect(session.load).toBeCloseTo(16.74, 2);

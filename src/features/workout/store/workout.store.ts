@@ -1,7 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { datedAt } from '@/shared/domain/day';
-import type { HrSample, HrSource } from '@/shared/domain/heartRate.types';
 import type { SessionType, SpeedEntry, StrengthSet } from '@/shared/domain/session.types';
 
 import { isUsableFix } from '../domain/gps/fixFilter';
@@ -26,7 +24,6 @@ export interface WorkoutState {
 /** One session from Start until it is saved or discarded. It lives only in memory. */
 export interface Workout {
   type: SessionType;
-  hrSource: HrSource;
   store: StoreApi<WorkoutState>;
   /** The session's time at an instant of the wall clock. It stands still once finished. */
   elapsedMs(now: number): number;
@@ -34,8 +31,6 @@ export interface Workout {
   setRoundLength(lengthSec: number | null): void;
   setSpeed(kmh: number): void;
   setSets(sets: StrengthSet[]): void;
-  /** A `bpm` of 0 marks a disconnect. */
-  addPulse(bpm: number): void;
   addFix(fix: Omit<Fix, 't'>): void;
   finish(): void;
   /** Takes back a Finish that was tapped by mistake. */
@@ -43,14 +38,12 @@ export interface Workout {
   recording(): Recording;
 }
 
+/** What is known at Start. `hrSamples` is the array that the heart-rate recorder goes on filling. */
+type Opening = Omit<Recording, 'durationMs'>;
+
 /** `readNow` is the wall clock, because a phone's monotonic one stops while it sleeps. */
-export function createWorkout(
-  identity: Pick<Recording, 'id' | 'type'> & { hrSource: HrSource },
-  readNow: () => number,
-): Workout {
-  const dated = datedAt(readNow());
-  // These grow with the session, so they stay out of the state that is copied on every change.
-  const hrSamples: HrSample[] = [];
+export function createWorkout(opening: Opening, readNow: () => number): Workout {
+  // The route grows with the session, so it stays out of the state that is copied on every change.
   const tracker = createRunTracker();
   const store = createStore<WorkoutState>(() => ({
     finishedMs: null,
@@ -64,7 +57,7 @@ export function createWorkout(
   let latestMs = 0;
   // A device clock that is set back must not put events out of order.
   const elapsedMs = (now: number): number =>
-    store.getState().finishedMs ?? Math.max(latestMs, now - dated.startedAt);
+    store.getState().finishedMs ?? Math.max(latestMs, now - opening.startedAt);
 
   function whileRunning(change: (state: WorkoutState, t: number) => Partial<WorkoutState>): void {
     if (store.getState().finishedMs !== null) return;
@@ -73,8 +66,7 @@ export function createWorkout(
   }
 
   return {
-    type: identity.type,
-    hrSource: identity.hrSource,
+    type: opening.type,
     store,
     elapsedMs,
     toggleRound: (lengthSec) => whileRunning(({ clock }, t) => ({ clock: toggleClock(clock, t, lengthSec) })),
@@ -82,11 +74,6 @@ export function createWorkout(
       whileRunning(({ clock }, t) => ({ clock: changeLength(clock, t, lengthSec) })),
     setSpeed: (kmh) => whileRunning((state, t) => ({ speedEntries: withSpeed(state.speedEntries, t, kmh) })),
     setSets: (strengthSets) => whileRunning(() => ({ strengthSets })),
-    addPulse: (bpm) =>
-      whileRunning((state, t) => {
-        hrSamples.push({ t, bpm });
-        return state;
-      }),
     addFix: (position) =>
       whileRunning((state, t) => {
         const fix = { ...position, t };
@@ -98,10 +85,8 @@ export function createWorkout(
     recording() {
       const { clock, speedEntries, strengthSets } = store.getState();
       return {
-        ...identity,
-        ...dated,
+        ...opening,
         durationMs: elapsedMs(readNow()),
-        hrSamples,
         route: tracker.route(),
         rounds: clock.done,
         speedEntries,

@@ -1,7 +1,6 @@
 export default {
   picker: {
     title: 'Start workout',
-    subtitle: 'Tap one and the clock runs.',
     detail: {
       kyorugi: 'Sparring and rounds',
       poomsae: 'Forms',
@@ -19,11 +18,7 @@ export default {
   minutes: 'min',
   seconds: 's',
   other: 'Other',
-  pulse: {
-    label: 'Heart rate',
-    waiting: 'Waiting for a pulse',
-    none: 'No heart-rate source. Load will come from the time and the effort that you rate at the end.',
-  },
+  noPulse: 'No heart-rate source. Load will come from the time and the effort that you rate at the end.',
   discard: {
     title: 'Discard session?',
     message: 'Nothing from this session has been saved, and it cannot be brought back.',

@@ -4,7 +4,6 @@ import type en from '../en/workout';
 export default {
   picker: {
     title: 'Empezar entrenamiento',
-    subtitle: 'Toca uno y el reloj arranca.',
     detail: {
       kyorugi: 'Combate y asaltos',
       poomsae: 'Formas',
@@ -22,11 +21,7 @@ export default {
   minutes: 'min',
   seconds: 's',
   other: 'Otra',
-  pulse: {
-    label: 'Pulso',
-    waiting: 'Esperando el pulso',
-    none: 'Sin pulsómetro. La carga saldrá del tiempo y del esfuerzo que indiques al final.',
-  },
+  noPulse: 'Sin pulsómetro. La carga saldrá del tiempo y del esfuerzo que indiques al final.',
   discard: {
     title: '¿Descartar la sesión?',
     message: 'No se ha guardado nada de esta sesión y no podrás recuperarla.',

@@ -4,7 +4,6 @@ import type en from '../en/workout';
 export default {
   picker: {
     title: 'Démarrer l’entraînement',
-    subtitle: 'Choisis, et le chrono part.',
     detail: {
       kyorugi: 'Combat et rounds',
       poomsae: 'Formes',
@@ -22,11 +21,7 @@ export default {
   minutes: 'min',
   seconds: 's',
   other: 'Autre',
-  pulse: {
-    label: 'Fréquence cardiaque',
-    waiting: 'En attente du pouls',
-    none: 'Pas de capteur cardiaque. La charge viendra de la durée et de l’effort que tu noteras à la fin.',
-  },
+  noPulse: 'Pas de capteur cardiaque. La charge viendra de la durée et de l’effort que tu noteras à la fin.',
   discard: {
     title: 'Abandonner la séance ?',
     message: 'Rien de cette séance n’a été enregistré, et tu ne pourras pas la récupérer.',

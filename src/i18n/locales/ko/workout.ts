@@ -4,7 +4,6 @@ import type en from '../en/workout';
 export default {
   picker: {
     title: '운동 시작',
-    subtitle: '하나를 누르면 바로 시간이 흘러요.',
     detail: {
       kyorugi: '스파링과 라운드 훈련',
       poomsae: '품새 수련',
@@ -22,11 +21,7 @@ export default {
   minutes: '분',
   seconds: '초',
   other: '기타',
-  pulse: {
-    label: '심박수',
-    waiting: '심박 신호 대기 중',
-    none: '심박 기기가 없어요. 훈련 부하는 운동 시간과 끝나고 고르는 운동 강도로 계산해요.',
-  },
+  noPulse: '심박 기기가 없어요. 훈련 부하는 운동 시간과 끝나고 고르는 운동 강도로 계산해요.',
   discard: {
     title: '훈련을 버릴까요?',
     message: '이 훈련은 아직 저장되지 않았고, 버리면 되돌릴 수 없어요.',

@@ -4,7 +4,6 @@ import type en from '../en/workout';
 export default {
   picker: {
     title: 'Bắt đầu tập',
-    subtitle: 'Chạm một mục là đồng hồ chạy.',
     detail: {
       kyorugi: 'Đấu tập theo hiệp',
       poomsae: 'Các bài quyền',
@@ -22,11 +21,8 @@ export default {
   minutes: 'phút',
   seconds: 'giây',
   other: 'Khác',
-  pulse: {
-    label: 'Nhịp tim',
-    waiting: 'Đang chờ nhịp tim',
-    none: 'Không có thiết bị đo nhịp tim. Tải tập luyện sẽ tính từ thời gian và mức gắng sức bạn chấm lúc kết thúc.',
-  },
+  noPulse:
+    'Không có thiết bị đo nhịp tim. Tải tập luyện sẽ tính từ thời gian và mức gắng sức bạn chấm lúc kết thúc.',
   discard: {
     title: 'Bỏ buổi tập?',
     message: 'Buổi tập này chưa được lưu và sẽ không thể lấy lại.',
