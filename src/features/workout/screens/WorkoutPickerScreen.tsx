@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { HeartRatePicker } from '@/features/heart-rate';
 import { SESSION_TYPES, type SessionType } from '@/shared/domain/session.types';
 import { Field } from '@/shared/ui/form/TextField';
-import { Columns, VStack } from '@/shared/ui/layout';
+import { VStack } from '@/shared/ui/layout';
 import { Row } from '@/shared/ui/Row';
 import { Screen } from '@/shared/ui/Screen';
 import { SESSION_ICONS } from '@/shared/ui/sessionIcons';
@@ -45,15 +45,11 @@ export function WorkoutPickerScreen(): ReactElement {
   });
 
   return (
-    <Screen back title={t('workout.picker.title')}>
-      <Columns
-        first={
-          <Field label={t('devices.source.label')}>
-            <HeartRatePicker />
-          </Field>
-        }
-        second={<VStack gap="sm">{types}</VStack>}
-      />
+    <Screen back width="form" title={t('workout.picker.title')}>
+      <Field label={t('devices.source.label')}>
+        <HeartRatePicker />
+      </Field>
+      <VStack gap="sm">{types}</VStack>
     </Screen>
   );
 }
