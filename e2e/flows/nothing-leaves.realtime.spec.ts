@@ -31,7 +31,8 @@ test('from a plain static server, onboarding, a test, a session and the exports 
   await skipToResult(page);
   expect((await exportPdf(page)).text).toContain('Total kicks');
   await button(page, /^Save/).click();
-  await button(page, /^Done$/).click();
+  await expect(button(page, 'Delete test')).toBeVisible();
+  await button(page, 'Back').click();
 
   await openTab(page, 'Today');
   await button(page, 'Start workout').click();
