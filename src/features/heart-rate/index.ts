@@ -7,7 +7,6 @@ export { recordHeartRate, type HeartRateRecording } from './services/recordHeart
 export {
   chooseHeartRateSource,
   currentHeartRateSource,
-  holdHeartRate,
   onHeartRate,
   useHeartRate,
 } from './store/connection.store';

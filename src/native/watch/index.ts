@@ -1,7 +1,7 @@
 import { readWatchMessage, type PhoneMessage, type WatchMessage } from './protocol';
 import { transport } from './transport';
 
-export type { PhoneMessage, WatchMessage };
+export type { WatchMessage };
 
 export const hasWatchApp = (): boolean => transport !== null;
 
