@@ -25,6 +25,10 @@
           background: #000;
         }
       }
+      /* A tab behind the open one keeps its place, but takes no layout time and no keyboard focus. */
+      [aria-hidden='true']:has(main) {
+        content-visibility: hidden;
+      }
     </style>
   </head>
   <body>

@@ -8,6 +8,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { StorageGate } from '@/features/backup';
 import { DemoBanner } from '@/features/demo';
 import { showPreferredLanguage } from '@/features/profile';
+import { deviceDatabase } from '@/infrastructure/database/device/deviceDatabase';
 import { loadPreferences } from '@/infrastructure/preferences';
 import { queryClient } from '@/infrastructure/query';
 import { listenBeforeRouter } from '@/shared/hooks/useBrowserBack';
@@ -19,6 +20,9 @@ import { RootStack } from '../navigation/RootStack';
 
 void SplashScreen.preventAutoHideAsync();
 listenBeforeRouter();
+
+// Opens the database while the fonts load. StorageGate asks again, and shows any fault.
+deviceDatabase.open().catch(() => undefined);
 
 // The app works with the system font and default settings, so neither failure holds it back.
 const prepared = Promise.allSettled([loadFonts(), loadPreferences()]).then(showPreferredLanguage);

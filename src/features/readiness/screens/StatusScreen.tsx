@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import ChartLine from 'lucide-react-native/icons/chart-line';
-import { useState, type ReactElement } from 'react';
+import { useDeferredValue, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { DayKey } from '@/shared/domain/day';
@@ -9,6 +9,7 @@ import { EmptyState } from '@/shared/ui/EmptyState';
 import { Columns } from '@/shared/ui/layout';
 import { Loaded } from '@/shared/ui/Loaded';
 import { Screen } from '@/shared/ui/Screen';
+import { Staged } from '@/shared/ui/Staged';
 
 import { MetricCard } from '../components/MetricCard';
 import { PeriodChoice, PeriodPager, type Page } from '../components/PeriodPicker';
@@ -69,15 +70,17 @@ function Charts({ readiness: { days, today } }: { readiness: Readiness }): React
 function Cards({ days, shown }: { days: Readiness['days']; shown: readonly DayKey[] }): ReactElement {
   // One day for all the charts, so that a poor night can be read against that morning's pulse.
   const [chosen, setChosen] = useState<DayKey | null>(null);
+  // Seven charts take longer than a tap may. They follow a new period or a save without holding anything up.
+  const [drawnDays, drawnShown] = [useDeferredValue(days), useDeferredValue(shown)];
   const card = (metric: Metric): ReactElement => (
-    <MetricCard metric={metric} days={days} shown={shown} chosen={chosen} onChoose={setChosen} />
+    <MetricCard metric={metric} days={drawnDays} shown={drawnShown} chosen={chosen} onChoose={setChosen} />
   );
   return (
-    <>
+    <Staged>
       {card('recovery')}
       <Columns first={card('load')} second={card('form')} />
       <Columns first={card('sleep')} second={card('hrv')} />
       <Columns first={card('restingHr')} second={card('vo2')} />
-    </>
+    </Staged>
   );
 }

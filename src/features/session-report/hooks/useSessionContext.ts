@@ -8,6 +8,8 @@ import type { Reading } from '@/shared/ui/Loaded';
 import type { SessionContext, TrainingState } from '../domain/context.types';
 
 const WEEK_DAYS = 7;
+/** Enough to find what is usual. Only a personal best needs every earlier session. */
+const RECENT_SESSIONS = 100;
 
 function trainingOn(day: DayKey, { days, today, schedule }: Readiness): TrainingState {
   const weekTo = (last: DayKey): number =>
@@ -28,8 +30,9 @@ async function readWithHistory(id: string): Promise<Omit<SessionContext, 'traini
   const session = await repository.sessions.get(id);
   if (!session) return null;
   const until = session.startedAt - 1;
+  const hasBests = session.distanceM || session.rounds || session.volumeKg;
   const [earlier, lifted] = await Promise.all([
-    repository.sessions.list({ type: session.type, until }),
+    repository.sessions.list({ type: session.type, until, limit: hasBests ? undefined : RECENT_SESSIONS }),
     session.strengthSets.length ? repository.sessions.strengthSets({ until }) : [],
   ]);
   return { session, earlier, earlierSets: lifted.flatMap(({ sets }) => sets) };
