@@ -9,6 +9,7 @@ import { StorageGate } from '@/features/backup';
 import { DemoBanner } from '@/features/demo';
 import { showPreferredLanguage } from '@/features/profile';
 import { deviceDatabase } from '@/infrastructure/database/device/deviceDatabase';
+import { warmUpSchemas } from '@/infrastructure/database/records/schemas';
 import { loadPreferences } from '@/infrastructure/preferences';
 import { queryClient } from '@/infrastructure/query';
 import { listenBeforeRouter } from '@/shared/hooks/useBrowserBack';
@@ -27,6 +28,8 @@ deviceDatabase.open().catch(() => undefined);
 // The app works with the system font and default settings, so neither failure holds it back.
 const prepared = Promise.allSettled([loadFonts(), loadPreferences()]).then(showPreferredLanguage);
 
+const AFTER_START_MS = 3000;
+
 export function RootLayout(): ReactElement | null {
   const palette = usePalette();
   const base = useIsDark() ? DarkTheme : DefaultTheme;
@@ -37,6 +40,8 @@ export function RootLayout(): ReactElement | null {
       setReady(true);
       SplashScreen.hide();
     });
+    const timer = setTimeout(() => warmUpSchemas(), AFTER_START_MS);
+    return () => clearTimeout(timer);
   }, []);
 
   if (!ready) return null;

@@ -152,3 +152,6 @@ export const RECORD_SCHEMAS: { [Kind in keyof ArchiveRecords]: z.ZodType<Archive
     excluded: z.boolean(),
   }),
 };
+
+/** Loading zod and compiling a schema takes tens of milliseconds, which the first save should not wait for. */
+export const warmUpSchemas = (): void => void RECORD_SCHEMAS.sessions.safeParse({});
