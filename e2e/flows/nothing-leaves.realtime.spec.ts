@@ -5,7 +5,7 @@ import { exportPdf } from '../support/pdf';
 
 test.use({
   launchOptions: fakeCamera(),
-  baseURL: async ({}, run) => {
+  baseURL: async ({ browserName: _browser }, run) => {
     const server = await serveWeb('dist', { isolated: false });
     await run(server.url);
     server.close();

@@ -3,7 +3,7 @@ import { test as base, expect, type BrowserContext, type Page } from '@playwrigh
 export { expect };
 
 /** Collects what must never happen: an error in the console, or a request that leaves loopback. */
-export function watchForFaults(context: BrowserContext) {
+function watchForFaults(context: BrowserContext) {
   const faults: string[] = [];
   context.on('console', (message) => message.type() === 'error' && faults.push(`console: ${message.text()}`));
   context.on('weberror', (error) => faults.push(`uncaught: ${error.error().stack}`));

@@ -5,7 +5,7 @@ import type { LoadSource } from './session.types';
 /** With heart rate over less of a session than this, TRIMP alone would understate it. */
 export const FULL_COVERAGE = 0.8;
 
-export const rpeLoad = (rpe: number, durationMs: number): number => (rpe * (durationMs / MINUTE_MS)) / 10;
+const rpeLoad = (rpe: number, durationMs: number): number => (rpe * (durationMs / MINUTE_MS)) / 10;
 
 export function sessionLoad(
   { trimp, coverage }: Pick<HeartRateFigures, 'trimp' | 'coverage'>,

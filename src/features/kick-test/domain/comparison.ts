@@ -15,7 +15,7 @@ export interface Change {
 }
 
 /** In total kicks. Null where a count cannot carry a verdict: it is zero, or the camera lost part of a test. */
-export function changeFrom(reference: KickTestSummary, test: KickTestSummary): Change | null {
+function changeFrom(reference: KickTestSummary, test: KickTestSummary): Change | null {
   if (reference.flagged || test.flagged || reference.totalKicks === 0 || test.totalKicks === 0) return null;
   const kicks = test.totalKicks - reference.totalKicks;
   const pct = (100 * kicks) / reference.totalKicks;

@@ -8,7 +8,7 @@ export const CADENCE_WINDOW_MS = 15_000;
 export const kicksOfSet = (kicks: readonly Kick[], set: SetIndex): Kick[] =>
   kicks.filter(({ t }) => isInSet(t, set));
 
-export const counted = (kicks: readonly Kick[]): Kick[] => kicks.filter(({ tooLow }) => !tooLow);
+const counted = (kicks: readonly Kick[]): Kick[] => kicks.filter(({ tooLow }) => !tooLow);
 
 /** The camera's count in each third of a set. */
 export function cadenceOf(kicks: readonly Kick[], set: SetIndex): number[] {

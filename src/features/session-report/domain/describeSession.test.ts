@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { formatFor, i18n } from '@/i18n';
 import { aSession, steadyHeartRate } from '@/test/records';
