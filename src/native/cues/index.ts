@@ -11,7 +11,8 @@ export const stopSpeaking = (): void => void Speech.stop().catch(ignore);
 /** Cuts off whatever is being said, because a queued cue would come late. */
 export function speak(text: string, language: string): void {
   stopSpeaking();
-  Speech.speak(text, { language });
+  // In the app's own audio session, iOS would obey the silent switch and stop the athlete's music for good.
+  Speech.speak(text, { language, useApplicationAudioSession: false });
 }
 
 const BUZZES = {
