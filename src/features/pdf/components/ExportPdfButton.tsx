@@ -10,7 +10,7 @@ import { Button } from '@/shared/ui/Button';
 import { showToast } from '@/shared/ui/toast';
 
 import { reportHtml, reportName } from '../domain/reportHtml';
-import { PRINT_FONT_CSS, printReport } from '../native/printer';
+import { PRINTER_CSS, printReport } from '../native/printer';
 
 /** `notes` end the PDF. On screen they have their own editable card. */
 export function ExportPdfButton({ report, notes }: { report: Report; notes?: string | null }): ReactElement {
@@ -26,7 +26,7 @@ export function ExportPdfButton({ report, notes }: { report: Report; notes?: str
       : report.sections;
     const html = reportHtml(
       { ...report, sections },
-      { language, fontCss: PRINT_FONT_CSS, noData: t('common.noData'), footer: t('pdf.madeWith') },
+      { language, fontCss: PRINTER_CSS, noData: t('common.noData'), footer: t('pdf.madeWith') },
     );
     await printReport(html, reportName(report)).catch(() => showToast(t('pdf.failed'), 'low'));
     setBusy(false);

@@ -2,7 +2,7 @@ import { fontUrl } from '@/theme/fonts.web';
 
 const FAMILIES = ['Regular', 'Bold'];
 
-export const PRINT_FONT_CSS = FAMILIES.map(
+export const PRINTER_CSS = FAMILIES.map(
   (family) => `@font-face { font-family: ${family}; src: url(${fontUrl(`Pretendard-${family}`)}); }`,
 ).join('');
 
