@@ -9,6 +9,13 @@ const common = {
   roots: ['<rootDir>/src', '<rootDir>/scripts'],
 };
 
+const phone = {
+  ...common,
+  resolver: 'react-native-worklets/jest/resolver',
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/src/test/setup.ts'],
+};
+
 module.exports = {
   testTimeout: 60_000,
   projects: [
@@ -19,14 +26,7 @@ module.exports = {
       testEnvironment: 'node',
       transform: { '\\.[jt]sx?$': expo.transform['\\.[jt]sx?$'] },
     },
-    {
-      ...common,
-      displayName: 'app',
-      testMatch: ['**/*.test.tsx'],
-      preset: 'jest-expo',
-      resolver: 'react-native-worklets/jest/resolver',
-      setupFiles: ['react-native-gesture-handler/jestSetup'],
-      setupFilesAfterEnv: ['<rootDir>/src/test/setup.ts'],
-    },
+    { ...phone, displayName: 'app', preset: 'jest-expo', testMatch: ['**/*.test.tsx'] },
+    { ...phone, displayName: 'android', preset: 'jest-expo/android', testMatch: ['**/routes/app.test.tsx'] },
   ],
 };

@@ -1,10 +1,11 @@
 import type { LucideIcon } from 'lucide-react-native';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import type { ReactElement, ReactNode } from 'react';
+import { createContext, use, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FullWindowOverlay } from 'react-native-screens';
 
 import { useWide } from '@/shared/hooks/useWide';
 import { maxWidth, radius, space } from '@/theme/metrics';
@@ -28,6 +29,8 @@ interface Props {
   children?: ReactNode;
 }
 
+const InSheet = createContext(false);
+
 /**
  * At the bottom of a phone and centred on a tablet. iOS cannot show two sibling modals, so a sheet that opens
  * over another must be among that one's children.
@@ -44,11 +47,15 @@ export function Sheet({
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const wide = useWide();
+  // When two stacked modals close at once, iOS dismisses only the upper, and the lower then swallows every touch.
+  const overlaid = use(InSheet) && Platform.OS === 'ios';
   if (!visible) return null;
 
-  return (
+  const modal = (
     <Modal
       isVisible
+      coverScreen={!overlaid}
+      onModalWillShow={() => overlaid && Keyboard.dismiss()}
       aria-label={title}
       animationIn="fadeInUp"
       animationInTiming={160}
@@ -88,13 +95,18 @@ export function Sheet({
               <AppText kind="heading">{title}</AppText>
               {message ? <AppText color="secondary">{message}</AppText> : null}
             </VStack>
-            {children}
+            <InSheet value>{children}</InSheet>
           </ScrollView>
           {footer && <View style={styles.footer}>{footer}</View>}
         </View>
       </KeyboardAvoidingView>
       <ToastHost />
     </Modal>
+  );
+  return overlaid ? (
+    <FullWindowOverlay unstable_accessibilityContainerViewIsModal>{modal}</FullWindowOverlay>
+  ) : (
+    modal
   );
 }
 
