@@ -6,15 +6,16 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PremiumOffer, usePremium } from '@/features/premium';
-import { useFormat, useLanguage } from '@/i18n';
-import { repository, type AthleteOverview } from '@/infrastructure/database';
-import { useStored } from '@/shared/hooks/useStored';
+import { useFormat } from '@/i18n';
+import type { AthleteOverview } from '@/infrastructure/database';
 import { Button } from '@/shared/ui/Button';
 import { EmptyState } from '@/shared/ui/EmptyState';
 import { List } from '@/shared/ui/List';
 import { Loaded } from '@/shared/ui/Loaded';
 import { Row } from '@/shared/ui/Row';
 import { Screen } from '@/shared/ui/Screen';
+
+import { useAthletes } from '../hooks/useAthletes';
 
 function AthleteRow({
   athlete: { id, alias, birthYear, testCount, lastTestDay },
@@ -38,11 +39,7 @@ function AthleteRow({
 
 function Athletes(): ReactElement {
   const { t } = useTranslation();
-  const language = useLanguage();
-  const athletes = useStored(['athletes', language], async () => {
-    const { compare } = new Intl.Collator(language, { numeric: true });
-    return (await repository.athletes.list()).sort((a, b) => compare(a.alias, b.alias));
-  });
+  const athletes = useAthletes();
   return (
     <Loaded query={athletes}>
       {(list) => (

@@ -352,3 +352,9 @@ describe('days', () => {
     expect(schedule.nextTestDay).toBe('2026-10-31');
   });
 });
+
+it('blames a short night rather than a form that is still in the ready range', () => {
+  const morning = { hrvMs: null, hrvBaseline: null, restingHr: null, restingBaseline: null };
+  expect(weakestInput({ ...morning, sleepMin: 330, openingTsb: -4.4 })).toBe('sleep');
+  expect(weakestInput({ ...morning, sleepMin: 420, openingTsb: -20 })).toBe('form');
+});

@@ -86,8 +86,9 @@ export function isFromLoadOnly(day: Morning): boolean {
   return parts.length === 1 && parts[0].input === 'form';
 }
 
-/** The input that pulls the score furthest under green. */
+/** The input that costs the most points against an ordinary morning: a full night, and the rest at baseline. */
 export function weakestInput(day: Morning): RecoveryInput | undefined {
-  const shortfall = (part: RecoveryPart): number => (RECOVERY_EDGES.good - part.score) * part.weight;
+  const shortfall = ({ input, score, weight }: RecoveryPart): number =>
+    ((input === 'sleep' ? 100 : SCORE_AT_BASELINE) - score) * weight;
   return recoveryParts(day).sort((a, b) => shortfall(b) - shortfall(a))[0]?.input;
 }

@@ -2,9 +2,8 @@ import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { repository } from '@/infrastructure/database';
+import { useAthletes } from '@/features/club';
 import { useToday } from '@/shared/hooks/useNow';
-import { useStored } from '@/shared/hooks/useStored';
 import { Button } from '@/shared/ui/Button';
 import { VStack } from '@/shared/ui/layout';
 import { Row } from '@/shared/ui/Row';
@@ -15,7 +14,7 @@ export function NextAthlete({ afterId }: { afterId: string }): ReactElement | nu
   const { t } = useTranslation();
   const today = useToday();
   const [choosing, setChoosing] = useState(false);
-  const athletes = useStored(['athletesToTest'], () => repository.athletes.list()).data ?? [];
+  const athletes = useAthletes().data ?? [];
   const others = athletes
     .filter(({ id }) => id !== afterId)
     .sort((a, b) => Number(a.lastTestDay === today) - Number(b.lastTestDay === today));
