@@ -100,7 +100,7 @@ export const strapRadio: StrapRadio = {
       await manager().startDeviceScan([HEART_RATE_SERVICE], null, (error, device) =>
         device && !error ? report(device) : onEnd('failed'),
       );
-      // A strap that another app on this phone is using no longer advertises.
+      // A strap that another app on this phone is using no longer advertises. Only iOS lists those here.
       (await manager().connectedDevices([HEART_RATE_SERVICE])).forEach(report);
     }
 

@@ -99,3 +99,14 @@ it('leaves nothing behind when the data is deleted during a read', async () => {
   expect(await stored()).toMatchObject({ healthDays: [], importedWorkouts: [] });
   expect(lastSync.get()).toBeNull();
 });
+
+it('keeps no note of a read when the data is deleted while it is being stored', async () => {
+  holding({ restingHr: [halfHour('r', 1)] });
+  const { merge } = repository.health;
+  jest.spyOn(repository.health, 'merge').mockImplementationOnce(async (read) => {
+    await Promise.all([merge(read), clearPreferences().then(repository.archive.wipe)]);
+  });
+  await importHealth(store);
+  expect((await stored()).healthDays).toEqual([]);
+  expect(lastSync.get()).toBeNull();
+});

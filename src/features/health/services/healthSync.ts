@@ -45,6 +45,8 @@ export async function importHealth(store: HealthStore, { full = false } = {}): P
   // A refused or shortened read looks like deleted workouts, so only days after one that came are trusted.
   const replaceWorkouts = workouts.length ? { from: shiftDay(workouts[0].day, 1) } : undefined;
   await repository.health.merge({ days, workouts, replaceWorkouts });
+  // A deletion that began meanwhile takes the rows. A note of this read would cost the next one its history.
+  if (!(await isWanted())) return;
   const found = Object.entries({ sleep, hrv, restingHr, vo2, workouts }).filter(([, list]) => list.length);
   lastSync.set({ at: now, found: found.map(([metric]) => metric as HealthMetric) });
   await refreshStored();
