@@ -3,6 +3,7 @@ import { median, roundTo } from '@/shared/domain/numbers';
 
 import { type KickerBody, kickPowerW, legLengthM } from './anatomy';
 import type { Measurement } from './measure';
+import type { Speed } from './peakSpeed';
 
 export interface MeasuredKick {
   kick: Kick;
@@ -27,9 +28,17 @@ function sharedLegPx(own: Measurement, neighbours: Measurement[]): number {
   return (own.legPx + (median(scales) ?? own.legPx)) / 2;
 }
 
-function isSpike(speed: number, neighbours: Measurement[]): boolean {
+/**
+ * A spike is read again from the kick's own sustained speed, with the peak standing as far above that as it does in
+ * the kicks around it. Null if it is a spike even so.
+ */
+function soundPeak({ peak, sustained }: Speed, neighbours: Measurement[]): number | null {
   const speeds = neighbours.flatMap((other) => other.speed ?? []);
-  return speeds.length > NEIGHBOURS.kicks && speed > SPIKE * (median(speeds) ?? speed);
+  if (speeds.length <= NEIGHBOURS.kicks) return peak;
+  const limit = SPIKE * (median(speeds.map((speed) => speed.peak)) ?? peak);
+  if (peak <= limit) return peak;
+  const reread = sustained * (median(speeds.map((speed) => speed.peak / speed.sustained)) ?? 1);
+  return reread <= limit ? reread : null;
 }
 
 /** The kicks like this one around it, itself included. Low attempts are a kind of their own. */
@@ -49,9 +58,9 @@ export function withFigures(all: MeasuredKick[], body: KickerBody): Kick[] {
     const neighbours = neighboursOf(all, at);
     const metres = (legLengthM(body) * measurement.legPx) / sharedLegPx(measurement, neighbours);
     const heightCm = height === null ? null : roundTo(100 * height * metres, 1);
-    if (speed === null || isSpike(speed, neighbours))
-      return { ...kick, heightCm, doubt: doubt ?? 'lostFoot' };
-    const velocityMs = roundTo(speed * metres, 2);
+    const peak = speed && soundPeak(speed, neighbours);
+    if (peak === null) return { ...kick, heightCm, doubt: doubt ?? 'lostFoot' };
+    const velocityMs = roundTo(peak * metres, 2);
     return { ...kick, velocityMs, heightCm, powerW: roundTo(kickPowerW(body, velocityMs, riseMs), 1) };
   });
 }

@@ -3,7 +3,7 @@ import { median } from '@/shared/domain/numbers';
 
 import { STANDING } from './anatomy';
 import { legPath } from './legPath';
-import { peakSpeed } from './peakSpeed';
+import { peakSpeed, type Speed } from './peakSpeed';
 import type { Pose } from './poseHistory';
 import { FOOT_SPEED, footOffTime, middleOf, traceRise } from './rise';
 import { legPixels } from './skeleton';
@@ -12,7 +12,7 @@ import { createView } from './view';
 
 /** One kick in leg lengths and seconds, at the scale that its own frames gave. A null figure has a `doubt`. */
 export interface Measurement {
-  speed: number | null;
+  speed: Speed | null;
   height: number | null;
   riseMs: number;
   doubt: Doubt | null;
@@ -71,6 +71,6 @@ export function measureKick(poses: Pose[], topT: number, leg: Leg): Measurement 
   const unseen = stepsMs(rise.frames).some(
     (ms, i) => ms > LONGEST_GAP_MS && frames[i + 1].lift > STANDING.knee,
   );
-  const sound = !unseen && frames[0].lift < STANDING.knee && speed < FOOT_SPEED.fastest && riseMs > 0;
+  const sound = !unseen && frames[0].lift < STANDING.knee && speed.peak < FOOT_SPEED.fastest && riseMs > 0;
   return sound ? { speed, height, riseMs, doubt: null, legPx, standingY } : withheld('lostFoot', height);
 }

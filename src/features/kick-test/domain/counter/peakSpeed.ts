@@ -68,8 +68,15 @@ function withoutLurches(steps: Step[], acceleration: number): Step[] {
   return pools.flatMap((pool) => pool.steps.map((step) => ({ ...step, speed: pool.level + ramp(step) })));
 }
 
-/** The peak speed along `path` up to the time `until`, in leg lengths a second. */
-export function peakSpeed(seconds: number[], path: Point[], until: number): number {
+/** In leg lengths a second. */
+export interface Speed {
+  peak: number;
+  /** The best mean over a longer window: lower than the peak, and less moved by one misplaced frame. */
+  sustained: number;
+}
+
+/** The speed along `path` up to the time `until`. */
+export function peakSpeed(seconds: number[], path: Point[], until: number): Speed {
   const seen = path.slice(1).map((point, i) => {
     const chord = between(path[i], point);
     const arc = chord * (1 + Math.min(1, chord / 2 / SWING_RADIUS) ** 2 / 6);
@@ -85,5 +92,5 @@ export function peakSpeed(seconds: number[], path: Point[], until: number): numb
   // The foot is still gaining speed through the window, so its end is half a window's gain above its mean.
   const { speed, runUp } = fastestWindow(steps, PEAK_WINDOW_S, until);
   const acceleration = speed ** 2 / (2 * Math.max(runUp, SHORTEST_RUN_UP));
-  return speed + (acceleration * PEAK_WINDOW_S) / 2;
+  return { peak: speed + (acceleration * PEAK_WINDOW_S) / 2, sustained };
 }

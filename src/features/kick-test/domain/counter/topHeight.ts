@@ -4,7 +4,7 @@ import { endOnShare, type LegPath } from './legPath';
 import { middleOf, type RiseFrame } from './rise';
 import type { View } from './view';
 
-/** Keypoints cannot tell a low camera tilted up from a level one, so the lens is taken to be where the checklist asks. */
+/** Keypoints show the lens's height too roughly to help, so it is taken to be where the checklist asks. */
 const LENS_HEIGHT = STANDING.hip;
 /** The toe's landmark above the floor, in leg lengths. */
 const TOE_HEIGHT = 0.02;
@@ -20,10 +20,10 @@ function floorUnder({ standing: { ankle, toe } }: RiseFrame, view: View) {
 export function topHeight(frames: RiseFrame[], path: LegPath, topAt: number, view: View): number {
   const floor = middleOf(frames.slice(Math.max(0, topAt - 2)), (frame) => floorUnder(frame, view));
 
-  /** The row is the unsmoothed one, since smoothing rounds off the top. */
+  /** The ankle's height if it lies on the line of sight to `part`. Unsmoothed, since smoothing rounds off the top. */
   function heightOf(part: keyof LegPath, at: number) {
     const apparent = floor - view.place(frames[at].kicking[part]).y;
-    return LENS_HEIGHT + ((apparent - LENS_HEIGHT) * path[part][at].z) / view.range;
+    return LENS_HEIGHT + ((apparent - LENS_HEIGHT) * path.ankle[at].z) / view.range;
   }
 
   const seen = heightOf('ankle', topAt);
@@ -31,6 +31,6 @@ export function topHeight(frames: RiseFrame[], path: LegPath, topAt: number, vie
     topAt + 1 < frames.length
       ? vertex(heightOf('ankle', topAt - 1), seen, heightOf('ankle', topAt + 1))
       : seen;
-  // The model draws a covered ankle too low. A shin that points at a hip-high lens is level, so the knee stands in.
+  // The model draws a covered ankle too low. A shin that points at the lens lies on the line of sight to the knee.
   return endOnShare(frames[topAt].kicking, view) > END_ON ? Math.max(top, heightOf('knee', topAt)) : top;
 }
