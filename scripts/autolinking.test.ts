@@ -1,0 +1,29 @@
+import { execFileSync } from 'node:child_process';
+import path from 'node:path';
+
+const root = path.resolve(__dirname, '..');
+
+function linked(platform) {
+  const ask = (command) =>
+    JSON.parse(
+      execFileSync(
+        process.execPath,
+        ['node_modules/expo/bin/autolinking', command, '-p', platform, '--json'],
+        {
+          cwd: root,
+          encoding: 'utf8',
+        },
+      ),
+    );
+  return [
+    ...Object.keys(ask('react-native-config').dependencies),
+    ...ask('resolve').modules.map(({ packageName }) => packageName),
+  ];
+}
+
+it('links on iOS alone the two libraries that would break the Android build', () => {
+  const iosOnly = ['expo-widgets', 'react-native-watch-connectivity'];
+  const iosOnlyOn = (platform) => linked(platform).filter((name) => iosOnly.includes(name));
+  expect(iosOnlyOn('ios').sort()).toEqual(iosOnly);
+  expect(iosOnlyOn('android')).toEqual([]);
+});
