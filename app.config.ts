@@ -101,6 +101,8 @@ const config: ExpoConfig = {
             minHeight: '110dp',
             targetCellWidth: 2,
             targetCellHeight: 2,
+            // Android caps the memory of a widget's pictures, and this one has two.
+            maxResizeHeight: '250dp',
             resizeMode: 'horizontal|vertical',
             updatePeriodMillis: 30 * 60_000,
           },

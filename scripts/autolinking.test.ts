@@ -1,4 +1,5 @@
 import { execFileSync } from 'node:child_process';
+import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
 const root = path.resolve(__dirname, '..');
@@ -26,4 +27,14 @@ it('links on iOS alone the two libraries that would break the Android build', ()
   const iosOnlyOn = (platform) => linked(platform).filter((name) => iosOnly.includes(name));
   expect(iosOnlyOn('ios').sort()).toEqual(iosOnly);
   expect(iosOnlyOn('android')).toEqual([]);
+});
+
+it("keeps the Android widget's picture from other apps", () => {
+  const manifest = path.join(
+    root,
+    'node_modules/react-native-android-widget/android/src/main/AndroidManifest.xml',
+  );
+  expect(readFileSync(manifest, 'utf8').match(/android:exported="\w+"/g)).toEqual([
+    'android:exported="false"',
+  ]);
 });

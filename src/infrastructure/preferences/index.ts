@@ -15,8 +15,9 @@ export async function loadPreferences(): Promise<void> {
 }
 
 export async function clearPreferences(): Promise<void> {
-  await AsyncStorage.multiRemove(await ownKeys());
+  // Memory first, so that nothing still running acts on a setting and writes another meanwhile.
   useValues.setState({}, true);
+  await AsyncStorage.multiRemove(await ownKeys());
 }
 
 export interface Preference<T> {
