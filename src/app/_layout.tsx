@@ -1,1 +1,1 @@
-export { RootLayout as default, CrashScreen as ErrorBoundary } from '@/routes';
+export { AppRoot as default, CrashScreen as ErrorBoundary } from '@/routes';

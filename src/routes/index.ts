@@ -1,4 +1,4 @@
 export { MainStack, mainStackSettings } from './navigation/MainStack';
 export { MainTabs } from './navigation/MainTabs';
 export { CrashScreen } from './startup/CrashScreen';
-export { RootLayout } from './startup/RootLayout';
+export { AppRoot } from './startup/AppRoot';

@@ -5,7 +5,7 @@ import type { ComponentType } from 'react';
 
 import '@/i18n';
 import { ProfileProvider } from '@/features/profile';
-import { queryClient } from '@/infrastructure/query';
+import { storedReads } from '@/infrastructure/query';
 import type { Profile } from '@/shared/domain/person.types';
 import { ToastHost } from '@/shared/ui/toast';
 
@@ -14,9 +14,9 @@ export async function renderScreens(
   screens: Record<string, ComponentType>,
   { url = '/', profile = null as Profile | null } = {},
 ) {
-  queryClient.clear();
+  storedReads.clear();
   const Layout = () => (
-    <QueryClientProvider client={queryClient}>
+    <QueryClientProvider client={storedReads}>
       <ProfileProvider profile={profile}>
         <Stack screenOptions={{ headerShown: false }} />
       </ProfileProvider>

@@ -1,7 +1,7 @@
 import { QueryClient } from '@tanstack/react-query';
 
 // Everything is local: nothing waits for a network, and data goes stale only through a write.
-export const queryClient = new QueryClient({
+export const storedReads = new QueryClient({
   defaultOptions: {
     queries: { networkMode: 'always', staleTime: Infinity, retry: false, structuralSharing: false },
     mutations: { networkMode: 'always' },
@@ -10,6 +10,6 @@ export const queryClient = new QueryClient({
 
 /** Call after a write. Open screens read again, and no other screen can start from what was cached. */
 export function refreshStored(): Promise<void> {
-  queryClient.removeQueries({ type: 'inactive' });
-  return queryClient.invalidateQueries();
+  storedReads.removeQueries({ type: 'inactive' });
+  return storedReads.invalidateQueries();
 }

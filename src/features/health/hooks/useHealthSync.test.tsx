@@ -4,7 +4,7 @@ import { AppState } from 'react-native';
 
 import { repository } from '@/infrastructure/database';
 import { clearPreferences } from '@/infrastructure/preferences';
-import { queryClient, refreshStored } from '@/infrastructure/query';
+import { storedReads, refreshStored } from '@/infrastructure/query';
 import { healthStore as store } from '@/native/health-store';
 import { DAY_MS, MINUTE_MS } from '@/shared/domain/day';
 import { aProfile, aSession } from '@/test/records';
@@ -18,8 +18,8 @@ jest.mock('@/infrastructure/database', () => ({
 }));
 jest.mock('@/native/health-store', () => ({ healthStore: { hrvKind: 'rmssd' } }));
 
-const wrapper = ({ children }) => <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>;
-const launch = () => (queryClient.clear(), renderHook(useHealthSync, { wrapper }));
+const wrapper = ({ children }) => <QueryClientProvider client={storedReads}>{children}</QueryClientProvider>;
+const launch = () => (storedReads.clear(), renderHook(useHealthSync, { wrapper }));
 const stored = () => repository.readiness.inputs();
 const queued = async () => (await repository.health.pendingExports()).map(({ id }) => id);
 const holding = (records) => store.read.mockImplementation(async (metric) => records[metric] ?? []);
@@ -30,7 +30,7 @@ function halfHour(id, daysAgo, isOwn = false) {
 }
 
 beforeEach(async () => {
-  queryClient.setQueryDefaults([], { gcTime: Infinity });
+  storedReads.setQueryDefaults([], { gcTime: Infinity });
   Object.assign(store, { read: jest.fn(async () => []), writeWorkout: jest.fn(async () => {}) });
   await clearPreferences();
   await repository.archive.wipe();

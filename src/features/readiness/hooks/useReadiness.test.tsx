@@ -4,7 +4,7 @@ import * as fc from 'fast-check';
 
 import { ProfileProvider } from '@/features/profile';
 import { repository } from '@/infrastructure/database';
-import { queryClient, refreshStored } from '@/infrastructure/query';
+import { storedReads, refreshStored } from '@/infrastructure/query';
 import { DAY_MS, dayOf, shiftDay } from '@/shared/domain/day';
 import { aHealthDay, aKickTest, anAthlete, anImportedWorkout, aProfile, aSession } from '@/test/records';
 
@@ -20,7 +20,7 @@ jest.mock('@/infrastructure/database', () => ({
 const ago = (days) => shiftDay('2026-03-12', -days);
 const profile = aProfile({ hrRest: null });
 const wrapper = ({ children }) => (
-  <QueryClientProvider client={queryClient}>
+  <QueryClientProvider client={storedReads}>
     <ProfileProvider profile={profile}>{children}</ProfileProvider>
   </QueryClientProvider>
 );
@@ -45,7 +45,7 @@ async function expectStoredIsCurrent(dayCount) {
 
 beforeEach(async () => {
   jest.useFakeTimers({ now: Date.parse('2026-03-12T23:58') });
-  queryClient.clear();
+  storedReads.clear();
   await repository.archive.wipe();
   await repository.profile.save(profile);
   await repository.tests.save(aKickTest({ day: ago(2) }));

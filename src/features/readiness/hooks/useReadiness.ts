@@ -2,7 +2,7 @@ import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query'
 import { useEffect } from 'react';
 
 import { repository } from '@/infrastructure/database';
-import { queryClient } from '@/infrastructure/query';
+import { storedReads } from '@/infrastructure/query';
 import type { DayKey } from '@/shared/domain/day';
 import { useToday } from '@/shared/hooks/useNow';
 import { useStored } from '@/shared/hooks/useStored';
@@ -22,10 +22,10 @@ const PREVIEW_KEY = ['readinessPreview'];
 
 async function calculate(today: DayKey): Promise<Readiness> {
   const profileHr = (await repository.profile.get())?.hrRest ?? null;
-  const atLaunch = queryClient.getQueriesData({ queryKey: [KEY] }).every(([, data]) => !data);
+  const atLaunch = storedReads.getQueriesData({ queryKey: [KEY] }).every(([, data]) => !data);
   if (atLaunch) {
     const recent = await repository.readiness.inputs({ from: previewStart(today) });
-    queryClient.setQueryData(PREVIEW_KEY, previewReadiness(recent, profileHr, today));
+    storedReads.setQueryData(PREVIEW_KEY, previewReadiness(recent, profileHr, today));
   }
   return calculateReadiness(await repository.readiness.inputs(), profileHr, today);
 }

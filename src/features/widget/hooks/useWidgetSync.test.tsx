@@ -3,7 +3,7 @@ import { act, renderHook, waitFor } from '@testing-library/react-native';
 
 import { showLanguage } from '@/i18n';
 import { repository } from '@/infrastructure/database';
-import { queryClient } from '@/infrastructure/query';
+import { storedReads } from '@/infrastructure/query';
 import { dayOf } from '@/shared/domain/day';
 import { aCheckIn, aProfile } from '@/test/records';
 import { palettes } from '@/theme/palette';
@@ -16,12 +16,12 @@ jest.mock('@/infrastructure/database', () => ({
 }));
 jest.mock('../native/homeWidget', () => ({ showOnHomeScreen: jest.fn(async () => {}) }));
 
-const wrapper = ({ children }) => <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>;
+const wrapper = ({ children }) => <QueryClientProvider client={storedReads}>{children}</QueryClientProvider>;
 const shown = () => showOnHomeScreen.mock.lastCall?.[0].current;
 
 async function launch() {
-  queryClient.clear();
-  queryClient.setQueryDefaults([], { gcTime: Infinity });
+  storedReads.clear();
+  storedReads.setQueryDefaults([], { gcTime: Infinity });
   showOnHomeScreen.mockClear();
   showLanguage('en');
   await repository.profile.save(aProfile());

@@ -11,7 +11,7 @@ import { showPreferredLanguage } from '@/features/profile';
 import { deviceDatabase } from '@/infrastructure/database/device/deviceDatabase';
 import { warmUpSchemas } from '@/infrastructure/database/records/schemas';
 import { loadPreferences } from '@/infrastructure/preferences';
-import { queryClient } from '@/infrastructure/query';
+import { storedReads } from '@/infrastructure/query';
 import { listenBeforeRouter } from '@/shared/hooks/useBrowserBack';
 import { ToastHost } from '@/shared/ui/toast';
 import { loadFonts } from '@/theme/fonts';
@@ -30,7 +30,7 @@ const prepared = Promise.allSettled([loadFonts(), loadPreferences()]).then(showP
 
 const AFTER_START_MS = 3000;
 
-export function RootLayout(): ReactElement | null {
+export function AppRoot(): ReactElement | null {
   const palette = usePalette();
   const base = useIsDark() ? DarkTheme : DefaultTheme;
   const [ready, setReady] = useState(false);
@@ -50,7 +50,7 @@ export function RootLayout(): ReactElement | null {
       <ThemeProvider
         value={{ ...base, colors: { ...base.colors, primary: palette.accent, background: palette.ground } }}
       >
-        <QueryClientProvider client={queryClient}>
+        <QueryClientProvider client={storedReads}>
           <StatusBar style="auto" />
           <DemoBanner />
           <StorageGate>
