@@ -12,8 +12,14 @@ import { showToast } from '@/shared/ui/toast';
 import { reportHtml, reportName } from '../domain/reportHtml';
 import { PRINTER_CSS, printReport } from '../native/printer';
 
-/** `notes` end the PDF. On screen they have their own editable card. */
-export function ExportPdfButton({ report, notes }: { report: Report; notes?: string | null }): ReactElement {
+interface Props {
+  report: Report;
+  /** They end the PDF. On screen they have their own editable card. */
+  notes?: string | null;
+  disabled?: boolean;
+}
+
+export function ExportPdfButton({ report, notes, disabled }: Props): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const { premium, run } = usePremiumAction();
@@ -38,6 +44,7 @@ export function ExportPdfButton({ report, notes }: { report: Report; notes?: str
       icon={premium ? FileDown : Lock}
       label={t('pdf.export')}
       busy={busy}
+      disabled={disabled}
       onPress={() => run(exportPdf)}
     />
   );

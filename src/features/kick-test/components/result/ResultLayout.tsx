@@ -31,7 +31,8 @@ export function ResultLayout({ test, alias, notice, setsAction, footer, children
   const references = useReferences(test);
   // Drawn without its comparisons until they are read, and if they cannot be: an unsaved result must stay in view.
   const report = describeResult(test, references.data ?? null, { t, format }, alias);
-  const exportButton = <ExportPdfButton report={report} notes={test.notes} />;
+  // Exported any sooner, the PDF would lack the comparison and the remarks.
+  const exportButton = <ExportPdfButton report={report} notes={test.notes} disabled={references.isPending} />;
   const cards = (evidence: boolean) =>
     report.sections
       .filter((section) => section.evidence === evidence)
