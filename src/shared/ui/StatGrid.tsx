@@ -7,8 +7,6 @@ import { space } from '@/theme/metrics';
 
 import { AppText } from './AppText';
 
-export type { Stat };
-
 export function StatGrid({ stats, columns = 2 }: { stats: readonly Stat[]; columns?: number }): ReactElement {
   const { t } = useTranslation();
   return (
