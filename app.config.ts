@@ -3,8 +3,8 @@ import type { ExpoConfig } from 'expo/config';
 import prompts from './plugins/permissionPrompts.json';
 import widget from './src/features/widget/native/widget.json';
 
-const APP_ID = 'org.taekwondotracker.app';
-const APP_GROUP = `group.${APP_ID}`;
+const STORE_IDENTITY = 'org.taekwondotracker.app';
+const APP_GROUP = `group.${STORE_IDENTITY}`;
 const SHORT_NAME = 'Taekwondo';
 const CRIMSON = '#A9151A';
 const FIGURE = './assets/images/figure.png';
@@ -26,7 +26,7 @@ const config: ExpoConfig = {
   // Android words its own prompts.
   locales: Object.fromEntries(Object.entries(prompts).map(([language, ios]) => [language, { ios }])),
   ios: {
-    bundleIdentifier: APP_ID,
+    bundleIdentifier: STORE_IDENTITY,
     appleTeamId: process.env.APPLE_TEAM_ID,
     supportsTablet: true,
     infoPlist: {
@@ -38,7 +38,7 @@ const config: ExpoConfig = {
     },
   },
   android: {
-    package: APP_ID,
+    package: STORE_IDENTITY,
     adaptiveIcon: { backgroundColor: CRIMSON, foregroundImage: FIGURE, monochromeImage: FIGURE },
     allowBackup: false,
     permissions: android(
@@ -83,7 +83,7 @@ const config: ExpoConfig = {
     [
       'expo-widgets',
       {
-        bundleIdentifier: `${APP_ID}.widgets`,
+        bundleIdentifier: `${STORE_IDENTITY}.widgets`,
         groupIdentifier: APP_GROUP,
         widgets: [
           { ...widget, displayName: SHORT_NAME, description: '', supportedFamilies: ['systemSmall'] },

@@ -15,6 +15,13 @@ const throughIndex = (feature) => ({
   message: 'A feature is reached only through its index.ts.',
 });
 
+const DEVICE = '^(react|expo|zustand|@tanstack/|@/infrastructure|@/shared/(ui|hooks))';
+const pure = (files, regex, message) => ({
+  files,
+  ignores: ['**/*.test.*'],
+  rules: { 'no-restricted-imports': ['error', { patterns: [{ regex, message }] }] },
+});
+
 const top = ['app', 'routes', 'features'];
 const lucideBarrel = { name: 'lucide-react-native', allowTypeImports: true, message: 'Import icons/NAME.' };
 
@@ -43,28 +50,29 @@ module.exports = defineConfig([
         {
           zones: [
             below('features', ['app', 'routes']),
-            ...['shared', 'native', 'infrastructure', 'theme', 'i18n'].map((layer) => below(layer, top)),
+            ...['engine', 'shared', 'native', 'infrastructure', 'theme', 'i18n'].map((layer) =>
+              below(layer, top),
+            ),
             ...readdirSync(`${__dirname}/src/features`).map(throughIndex),
-          ],
-        },
-      ],
-    },
-  },
-  {
-    files: ['src/**/domain/**'],
-    ignores: ['**/*.test.*'],
-    rules: {
-      'no-restricted-imports': [
-        'error',
-        {
-          patterns: [
             {
-              regex: '^(react|expo|zustand|@tanstack/|@/infrastructure|@/shared/(ui|hooks))',
-              message: 'domain/ is pure TypeScript: no React, no device, no storage.',
+              target: './src/!(engine)/**',
+              from: './src/engine',
+              except: ['./index.ts'],
+              message: 'The engine is reached only through its index.ts.',
             },
           ],
         },
       ],
     },
   },
+  pure(
+    ['src/**/presentation/**'],
+    DEVICE,
+    'presentation/ is pure TypeScript: no React, no device, no storage.',
+  ),
+  pure(
+    ['src/**/domain/**', 'src/engine/**'],
+    `${DEVICE}|^(i18next|@/i18n|@/theme)|/presentation/`,
+    'Rules are pure TypeScript: no React, no device, no storage, and no words, colours or charts.',
+  ),
 ]);

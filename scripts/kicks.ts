@@ -1,4 +1,4 @@
-import { createKickCounter } from '@/features/kick-test/domain/counter';
+import { createKickCounter } from '@/engine';
 
 import { readOptions, USAGE } from './kicks/options';
 import { kicksAsJson, kicksAsTable } from './kicks/print';

@@ -3,7 +3,7 @@ import { parseArgs } from 'node:util';
 import { z } from 'zod';
 
 import { createRunTracker } from '@/features/workout/domain/runTracker';
-import { clockText, NO_VALUE, paceText } from '@/shared/domain/clockText';
+import { clockText, NO_VALUE, paceText } from '@/shared/presentation/clockText';
 import { analyseHeartRate } from '@/shared/domain/heartRate';
 import type { Physiology } from '@/shared/domain/heartRate.types';
 import { LIMITS } from '@/shared/domain/limits';

@@ -1,6 +1,6 @@
 import { parseArgs } from 'node:util';
 
-import type { KickerBody } from '@/features/kick-test/domain/counter';
+import type { KickerBody } from '@/engine';
 import { LIMITS } from '@/shared/domain/limits';
 
 import { numberOption, onlyFile } from '../lib/commandInput';

@@ -1,5 +1,6 @@
-import { setFigures } from '@/features/kick-test/domain/counter';
-import type { Doubt, Kick } from '@/shared/domain/kickTest.types';
+import { setFigures } from '@/engine';
+import type { Doubt } from '@/shared/domain/doubt';
+import type { Kick } from '@/shared/domain/kickTest.types';
 
 const DOUBT_TEXT: Record<Doubt, string> = {
   fewFrames: 'too few frames',

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { LANDMARK_COUNT, type PoseFrame } from '@/features/kick-test/domain/pose.types';
+import { LANDMARK_COUNT, type PoseFrame } from '@/engine';
 
 import { readJsonFile } from '../lib/commandInput';
 

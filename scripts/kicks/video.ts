@@ -1,6 +1,4 @@
-import type { PoseFrame } from '@/features/kick-test/domain/pose.types';
-import { createBodyFinder } from '@/features/kick-test/pose/bodyFinder';
-import { createTracker } from '@/features/kick-test/pose/tracker';
+import { createBodyFinder, createTracker, type PoseFrame } from '@/engine';
 import { loadNetworks } from './videoNetworks';
 import { picturesOf } from './videoPictures';
 

@@ -1,8 +1,7 @@
 import { existsSync, readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { join, resolve } from 'node:path';
-import { compileNetwork, type LiteRtFactory, type LiteRtWasm } from '@/features/kick-test/pose/liteRtNetwork';
-import type { Network, Networks } from '@/features/kick-test/pose/tracking.types';
+import { compileNetwork, type LiteRtFactory, type LiteRtWasm, type Network, type Networks } from '@/engine';
 
 const ASSETS = join(__dirname, '../../public/pose');
 

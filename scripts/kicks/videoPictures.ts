@@ -2,8 +2,7 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { resolve } from 'node:path';
 import { createInterface } from 'node:readline';
-import { rgbaPicture } from '@/features/kick-test/pose/picture';
-import type { Picture } from '@/features/kick-test/pose/tracking.types';
+import { type Picture, rgbaPicture } from '@/engine';
 
 /** The model sees 256 pixels a side, so more than this would only add aliasing. */
 const MAX_SIDE = 960;

@@ -2,7 +2,8 @@
 import * as fc from 'fast-check';
 
 import { dayFromNumber } from '@/shared/domain/day';
-import { DOUBTS, LEGS } from '@/shared/domain/kickTest.types';
+import { DOUBTS } from '@/shared/domain/doubt';
+import { LEGS } from '@/shared/domain/kickTest.types';
 import { LIMITS, type NumberLimit } from '@/shared/domain/limits';
 import { LANGUAGES, SEXES } from '@/shared/domain/person.types';
 import { SESSION_TYPES } from '@/shared/domain/session.types';

@@ -1,4 +1,4 @@
 export { BackupReminder } from './components/BackupReminder';
-export { StorageGate } from './components/StorageGate';
+export { StorageFaultScreen } from './screens/StorageFaultScreen';
 export { RestoreScreen } from './screens/RestoreScreen';
 export { YourDataScreen } from './screens/YourDataScreen';

@@ -5,7 +5,6 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
-import { StorageGate } from '@/features/backup';
 import { DemoBanner } from '@/features/demo';
 import { showPreferredLanguage } from '@/features/profile';
 import { deviceDatabase } from '@/infrastructure/database/device/deviceDatabase';
@@ -18,6 +17,7 @@ import { loadFonts } from '@/theme/fonts';
 import { useIsDark, usePalette } from '@/theme/usePalette';
 
 import { RootStack } from '../navigation/RootStack';
+import { StorageGate } from './StorageGate';
 
 void SplashScreen.preventAutoHideAsync();
 listenBeforeRouter();

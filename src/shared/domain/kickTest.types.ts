@@ -1,4 +1,5 @@
 import type { Dated } from './day';
+import type { Doubt } from './doubt';
 import type { HrSample, Physiology } from './heartRate.types';
 import type { Body } from './person.types';
 
@@ -7,10 +8,6 @@ export type Leg = (typeof LEGS)[number];
 
 export const POSE_MODELS = ['full', 'lite'] as const;
 export type PoseModel = (typeof POSE_MODELS)[number];
-
-/** Why a figure was withheld instead of printed. */
-export const DOUBTS = ['fewFrames', 'badAngle', 'lostFoot'] as const;
-export type Doubt = (typeof DOUBTS)[number];
 
 export interface Kick {
   /** Time of the top. In a stored test, ms from the start of set 1. */

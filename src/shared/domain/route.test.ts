@@ -1,8 +1,8 @@
 import { fixAt, laps, track } from '@/test/track';
 
-import { paceText } from './clockText';
+import { paceText } from '../presentation/clockText';
 import { metresBetween, routeDistance, sessionSplits, treadmillDistance } from './route';
-import { fitRoute, routeDrawing, tilesUnder } from './routeDrawing';
+import { fitRoute, routeDrawing, tilesUnder } from '../presentation/routeDrawing';
 
 const rounded = (splits) => splits.map(({ metres, seconds }) => [Math.round(metres), Math.round(seconds)]);
 const run = { route: [], speedEntries: [], distanceM: null, activeSec: 0 };

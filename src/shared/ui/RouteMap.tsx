@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 
-import { fitRoute, routeDrawing, tilesUnder } from '@/shared/domain/routeDrawing';
+import { fitRoute, routeDrawing, tilesUnder } from '@/shared/presentation/routeDrawing';
 import type { RoutePoint } from '@/shared/domain/session.types';
 import { radius } from '@/theme/metrics';
 import { usePalette } from '@/theme/usePalette';

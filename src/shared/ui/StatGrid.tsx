@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { Stat } from '@/shared/domain/report.types';
+import type { Stat } from '@/shared/presentation/report.types';
 import { space } from '@/theme/metrics';
 
 import { AppText } from './AppText';

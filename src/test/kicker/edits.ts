@@ -1,4 +1,4 @@
-import { LANDMARK_STRIDE, type PoseFrame } from '../../features/kick-test/domain/pose.types';
+import { LANDMARK_STRIDE, type PoseFrame } from '../../engine';
 
 type Landmark = number[];
 

@@ -1,4 +1,4 @@
-import { LANDMARK_STRIDE } from '../../features/kick-test/domain/pose.types';
+import { LANDMARK_STRIDE } from '../../engine';
 import { LEFT } from './figure';
 import type { Random } from './random';
 

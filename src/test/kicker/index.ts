@@ -1,5 +1,4 @@
-import type { KickerBody } from '../../features/kick-test/domain/counter';
-import type { PoseFrame } from '../../features/kick-test/domain/pose.types';
+import type { KickerBody, PoseFrame } from '../../engine';
 import type { Leg } from '../../shared/domain/kickTest.types';
 import { type Camera, type CameraOptions, createCamera } from './camera';
 import { type Faults, spoil } from './faults';

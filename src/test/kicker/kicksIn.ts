@@ -1,5 +1,4 @@
-import { createKickCounter, type KickerBody } from '../../features/kick-test/domain/counter';
-import type { PoseFrame } from '../../features/kick-test/domain/pose.types';
+import { createKickCounter, type KickerBody, type PoseFrame } from '../../engine';
 import { createKicker, type KickerOptions } from './index';
 
 /** What the counter makes of these frames, low attempts included. */

@@ -1,4 +1,4 @@
-import { rgbaPicture } from '@/features/kick-test/pose/picture';
+import { rgbaPicture } from '@/engine';
 
 /** The generated kicker's RGB pictures as a camera's RGBA ones. Each has a buffer of its own. */
 export function pictureFromRgb({ rgb, width, height }: { rgb: Uint8Array; width: number; height: number }) {

@@ -8,14 +8,14 @@ import { readBackup, type Backup } from '../services/readBackup';
 import { restoreBackup } from '../services/transfer';
 import { useTask } from './useTask';
 
-type Step =
+type RestoreStage =
   | { name: 'choose' }
   | { name: 'review'; fileName: string; backup: Backup }
   | { name: 'done'; added: RecordCounts };
 
 /** Choose a file, see what it holds, restore it. `makeRoom` runs just before anything is written. */
 export function useRestore(makeRoom?: () => Promise<void>) {
-  const [step, setStep] = useState<Step>({ name: 'choose' });
+  const [step, setStep] = useState<RestoreStage>({ name: 'choose' });
   const { run, progress, failure } = useTask();
 
   async function choose() {

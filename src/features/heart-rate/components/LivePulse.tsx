@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { NO_VALUE } from '@/shared/domain/clockText';
+import { NO_VALUE } from '@/shared/presentation/clockText';
 import { zoneOf, ZONES } from '@/shared/domain/heartRate';
 import type { Physiology } from '@/shared/domain/heartRate.types';
 import { AppText } from '@/shared/ui/AppText';

@@ -2,12 +2,12 @@ import CameraOff from 'lucide-react-native/icons/camera-off';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { CameraFault } from '@/engine';
 import { Button } from '@/shared/ui/Button';
 import { VStack } from '@/shared/ui/layout';
 import { Notice } from '@/shared/ui/Notice';
 import { Sheet } from '@/shared/ui/Sheet';
 
-import type { CameraFault } from '../domain/pose.types';
 import { openCameraSettings } from '../native/cameraPermission';
 
 export function CameraFaultNotice({ fault, onRetry }: { fault: CameraFault; onRetry(): void }): ReactElement {

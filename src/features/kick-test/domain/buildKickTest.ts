@@ -1,10 +1,10 @@
+import { COUNTER_VERSION, setFigures } from '@/engine';
 import type { Dated } from '@/shared/domain/day';
 import { ageAt, analyseHeartRate, baseVo2Max } from '@/shared/domain/heartRate';
 import { type Kick, type KickTest, LEGS, type TestSet } from '@/shared/domain/kickTest.types';
 import { sum } from '@/shared/domain/numbers';
 import { sessionLoad } from '@/shared/domain/sessionLoad';
 
-import { COUNTER_VERSION, setFigures } from './counter';
 import { kicksOfSet, legFigures } from './evidence';
 import { ADULT_AGE, asymmetry, estimateVo2, fatigueIndex, heartRateRecovery } from './metrics';
 import { type PerSet, perSet, SETS, TEST_MS } from './protocol';

@@ -1,6 +1,6 @@
+import { setFigures } from '@/engine';
 import type { Kick, Leg } from '@/shared/domain/kickTest.types';
 
-import { setFigures } from './counter';
 import { isInSet, SET_MS, type SetIndex, setStart } from './protocol';
 
 export const CADENCE_WINDOW_MS = 15_000;

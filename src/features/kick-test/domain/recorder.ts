@@ -1,9 +1,7 @@
+import { createFeetCheck, createKickCounter, type KickerBody, type PoseFrame } from '@/engine';
 import type { Kick } from '@/shared/domain/kickTest.types';
 
-import { createKickCounter, type KickerBody } from './counter';
-import { newSkeleton, readSkeleton, SEEN } from './counter/skeleton';
 import { type Cue, cueDue, isCoaching } from './cues';
-import type { PoseFrame } from './pose.types';
 import {
   COUNTDOWN_MS,
   isInSet,
@@ -14,7 +12,7 @@ import {
   type Step,
   stepAt,
 } from './protocol';
-import { type Sighting, type TrackingQuality, trackingQuality } from './trackingQuality';
+import { type AnalysedFrame, type TrackingQuality, trackingQuality } from './trackingQuality';
 
 /** How long "Higher" shows after a low attempt. */
 const LOW_SHOWN_MS = 1200;
@@ -49,18 +47,14 @@ export interface Recorder {
 export function createRecorder(body: KickerBody, createdAt: number): Recorder {
   const startsAt = createdAt + COUNTDOWN_MS;
   const counter = createKickCounter(body);
-  const skeleton = newSkeleton();
-  const sightings: Sighting[] = [];
+  const showsFeet = createFeetCheck();
+  const sightings: AnalysedFrame[] = [];
 
   const counts = perSet(() => 0);
   let seenAt = -Infinity;
   let lowAt = -Infinity;
   let advancedTo = -Infinity;
   let wasLost = false;
-
-  // Someone so near that their feet are out of the picture cannot be counted either.
-  const showsFeet = (frame: PoseFrame) =>
-    readSkeleton(frame, skeleton) && Math.max(skeleton.left.ankle.seen, skeleton.right.ankle.seen) >= SEEN;
 
   function tally({ t: topAt, tooLow }: Kick) {
     const t = topAt - startsAt;

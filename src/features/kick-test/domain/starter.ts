@@ -1,4 +1,4 @@
-import type { Framing, FramingProblem } from './counter';
+import type { Framing, FramingProblem } from '@/engine';
 
 export type Guidance = FramingProblem | 'turnSideOn' | 'holdStill';
 

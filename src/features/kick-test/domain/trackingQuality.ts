@@ -6,7 +6,7 @@ import { isInSet, LOST_AFTER_MS, SET_MS, setEnd, type SetIndex, setStart } from 
 export type TrackingQuality = Pick<TestSet, 'trackedPct' | 'longestHoleMs' | 'fps'>;
 
 /** One analysed frame, with `t` from the start of set 1. */
-export interface Sighting {
+export interface AnalysedFrame {
   t: number;
   seen: boolean;
 }
@@ -19,7 +19,7 @@ export const isPoorlyTracked = ({ trackedPct, longestHoleMs }: TrackingQuality):
   trackedPct < MIN_TRACKED_PCT || longestHoleMs >= LOST_AFTER_MS;
 
 /** Weighted by time, not by frames: a search for a lost athlete yields fewer frames than tracking does. */
-export function trackingQuality(sightings: readonly Sighting[], set: SetIndex): TrackingQuality {
+export function trackingQuality(sightings: readonly AnalysedFrame[], set: SetIndex): TrackingQuality {
   const inside = (t: number) => clamp(t, setStart(set), setEnd(set));
   let trackedMs = 0;
   let longestHoleMs = 0;

@@ -1,6 +1,6 @@
 import { Linking } from 'react-native';
 import { VisionCamera } from 'react-native-vision-camera';
-import type { CameraPermission } from '../domain/pose.types';
+import type { CameraPermission } from '@/engine';
 
 export async function getCameraPermission(): Promise<CameraPermission> {
   const status = VisionCamera.cameraPermissionStatus;

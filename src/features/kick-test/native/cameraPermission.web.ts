@@ -1,4 +1,4 @@
-import type { CameraPermission } from '../domain/pose.types';
+import type { CameraPermission } from '@/engine';
 
 export async function getCameraPermission(): Promise<CameraPermission> {
   try {

@@ -2,6 +2,7 @@ import { randomUUID } from 'expo-crypto';
 import type { StoreApi } from 'zustand';
 import { shallow } from 'zustand/shallow';
 
+import { type CameraStatus, createFramingCheck, type PoseFrame } from '@/engine';
 import { type HeartRateRecording, recordHeartRate } from '@/features/heart-rate';
 import { i18n } from '@/i18n';
 import { buzz, speak, stopSpeaking } from '@/native/cues';
@@ -9,9 +10,7 @@ import { datedAt } from '@/shared/domain/day';
 import type { PoseModel } from '@/shared/domain/kickTest.types';
 
 import { buildKickTest, type Subject } from '../domain/buildKickTest';
-import { createFramingCheck } from '../domain/counter';
 import type { Cue } from '../domain/cues';
-import type { CameraStatus, PoseFrame } from '../domain/pose.types';
 import { COUNTDOWN_MS } from '../domain/protocol';
 import { createRecorder, type Recorder } from '../domain/recorder';
 import { createStarter, guidanceOf, type Starter } from '../domain/starter';
@@ -103,7 +102,7 @@ export function createTestRunner(): TestRunner {
     if (!placing) return;
     const next = placing.starter(performance.now(), framing, model.settled);
     if (next === 'start') begin(placing.subject);
-    else if (next) speak(i18n.t(`kickTest.guidance.${next}`), i18n.language);
+    else if (next) speak(i18n.t(`measuring.guidance.${next}`), i18n.language);
   }
 
   function disarm() {

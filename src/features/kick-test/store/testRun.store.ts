@@ -1,8 +1,8 @@
 import { createStore, type StoreApi } from 'zustand';
 
+import type { CameraStatus } from '@/engine';
 import type { KickTest } from '@/shared/domain/kickTest.types';
 
-import type { CameraStatus } from '../domain/pose.types';
 import type { Live } from '../domain/recorder';
 import type { Guidance } from '../domain/starter';
 

@@ -5,11 +5,11 @@ import { useTranslation } from 'react-i18next';
 
 import { usePremiumAction } from '@/features/premium';
 import { useLanguage } from '@/i18n';
-import type { Report } from '@/shared/domain/report.types';
+import type { Report } from '@/shared/presentation/report.types';
 import { Button } from '@/shared/ui/Button';
 import { showToast } from '@/shared/ui/toast';
 
-import { reportHtml, reportName } from '../domain/reportHtml';
+import { reportHtml, reportName } from '../presentation/reportHtml';
 import { PRINTER_CSS, printReport } from '../native/printer';
 
 interface Props {

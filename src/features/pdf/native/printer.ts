@@ -5,7 +5,7 @@ import { Platform } from 'react-native';
 
 import { exportFile } from '@/infrastructure/files/exportCache';
 
-import { PAGE } from '../domain/page';
+import { PAGE } from '../presentation/page';
 
 // The print view can read no file of the app's. Both systems' own fonts cover all five languages.
 const FONT_CSS = 'h1, h2, b, strong, td + td { font-weight: bold !important; }';

@@ -17,8 +17,8 @@ import { space } from '@/theme/metrics';
 import { usePalette } from '@/theme/usePalette';
 
 import type { Advice, Readiness } from '../domain/readiness.types';
-import { ADVICE_TONES } from '../domain/tones';
-import { adviceSentence, planSentence } from '../domain/wording';
+import { ADVICE_TONES } from '../presentation/tones';
+import { adviceSentence, planSentence } from '../presentation/wording';
 import { RecoveryRing } from './RecoveryRing';
 
 const ICONS: Record<Advice, LucideIcon> = { kyorugi: SESSION_ICONS.kyorugi, light: Feather, test: Zap };

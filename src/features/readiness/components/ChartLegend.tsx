@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { LegendItem } from '@/shared/domain/charts/marker';
+import type { LegendItem } from '@/shared/presentation/charts/marker';
 import { Legend } from '@/shared/ui/charts/Legend';
 
-import { CHART_COLORS, TONE_MARKERS } from '../domain/dayChart';
-import type { DayPoint, Level, Metric } from '../domain/statusSeries';
-import { LEVEL_TONES, markColor } from '../domain/tones';
-import { levelText } from '../domain/wording';
+import { CHART_COLORS, TONE_MARKERS } from '../presentation/dayChart';
+import type { DayPoint, Level, Metric } from '../presentation/statusSeries';
+import { LEVEL_TONES, markColor } from '../presentation/tones';
+import { levelText } from '../presentation/wording';
 
 const LEVELS = Object.keys(LEVEL_TONES) as Level[];
 

@@ -8,8 +8,8 @@ import { useFormat } from '@/i18n';
 import { Row } from '@/shared/ui/Row';
 
 import type { ReadinessDay } from '../domain/readiness.types';
-import { readMetric } from '../domain/statusSeries';
-import { metricText } from '../domain/wording';
+import { readMetric } from '../presentation/statusSeries';
+import { metricText } from '../presentation/wording';
 
 /** Asks for the check-in until the morning has readings, from either source, and then shows them. */
 export function CheckInRow({ today }: { today: ReadinessDay }): ReactElement {

@@ -6,8 +6,8 @@ import type { DayKey } from '@/shared/domain/day';
 import { DrawingView, WithWidth } from '@/shared/ui/charts/DrawingView';
 import { usePalette } from '@/theme/usePalette';
 
-import { dayChart, dayIndexAt, type DayChartLayout } from '../domain/dayChart';
-import type { DayPoint, Metric } from '../domain/statusSeries';
+import { dayChart, dayIndexAt, type DayChartLayout } from '../presentation/dayChart';
+import type { DayPoint, Metric } from '../presentation/statusSeries';
 import { DayScrubber } from './DayScrubber';
 
 interface Props {

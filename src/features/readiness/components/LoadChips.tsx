@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useFormat } from '@/i18n';
-import { NO_VALUE } from '@/shared/domain/clockText';
+import { NO_VALUE } from '@/shared/presentation/clockText';
 import { AppText } from '@/shared/ui/AppText';
 import { Badge } from '@/shared/ui/Badge';
 import { HStack, VStack } from '@/shared/ui/layout';
@@ -13,10 +13,10 @@ import type { Tone } from '@/theme/palette';
 import { usePalette } from '@/theme/usePalette';
 
 import type { ReadinessDay } from '../domain/readiness.types';
-import { FORM_TONES } from '../domain/tones';
+import { FORM_TONES } from '../presentation/tones';
 import { formBand, SETTLING_DAYS } from '../domain/trainingLoad';
 import { fitnessTrend, type FitnessTrend } from '../domain/trends';
-import { LOAD_DIGITS } from '../domain/wording';
+import { LOAD_DIGITS } from '../presentation/wording';
 import { LoadSheet, SHORT_NAMES, type LoadFigure } from './LoadSheet';
 
 const TREND_TONES: Record<FitnessTrend, Tone> = { rising: 'good', steady: 'info', falling: 'fair' };

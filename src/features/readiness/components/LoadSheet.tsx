@@ -10,7 +10,7 @@ import { HStack, VStack } from '@/shared/ui/layout';
 import { Sheet } from '@/shared/ui/Sheet';
 
 import type { FormBand } from '../domain/readiness.types';
-import { FORM_TONES } from '../domain/tones';
+import { FORM_TONES } from '../presentation/tones';
 import { ATL_DAYS, CTL_DAYS, FORM_EDGES } from '../domain/trainingLoad';
 
 export const SHORT_NAMES = { fatigue: 'ATL', fitness: 'CTL', form: 'TSB' } as const;

@@ -15,9 +15,9 @@ import { Tappable } from '@/shared/ui/Tappable';
 import { space } from '@/theme/metrics';
 
 import type { ReadinessDay } from '../domain/readiness.types';
-import { seriesOf, type DayPoint, type Metric } from '../domain/statusSeries';
-import { LEVEL_TONES } from '../domain/tones';
-import { levelText, LOAD_DIGITS, metricText } from '../domain/wording';
+import { seriesOf, type DayPoint, type Metric } from '../presentation/statusSeries';
+import { LEVEL_TONES } from '../presentation/tones';
+import { levelText, LOAD_DIGITS, metricText } from '../presentation/wording';
 import { ChartLegend } from './ChartLegend';
 import { DayChart } from './DayChart';
 

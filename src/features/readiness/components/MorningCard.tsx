@@ -9,9 +9,9 @@ import { Badge } from '@/shared/ui/Badge';
 import { Card, HStack } from '@/shared/ui/layout';
 
 import type { ReadinessDay } from '../domain/readiness.types';
-import { readMetric } from '../domain/statusSeries';
-import { LEVEL_TONES } from '../domain/tones';
-import { levelText, metricText } from '../domain/wording';
+import { readMetric } from '../presentation/statusSeries';
+import { LEVEL_TONES } from '../presentation/tones';
+import { levelText, metricText } from '../presentation/wording';
 import { CheckInButton } from './CheckInButton';
 import { RecoveryRing } from './RecoveryRing';
 

@@ -6,7 +6,7 @@ import { useFormat } from '@/i18n';
 import { Row } from '@/shared/ui/Row';
 
 import type { Readiness } from '../domain/readiness.types';
-import { nextTestText } from '../domain/wording';
+import { nextTestText } from '../presentation/wording';
 
 /** When the retest falls and why, or the offer of a first test. */
 export function NextTest({ readiness, onPress }: { readiness: Readiness; onPress?(): void }): ReactElement {

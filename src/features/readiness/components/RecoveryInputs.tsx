@@ -25,10 +25,10 @@ import {
   wholePoints,
   type RecoveryPart,
 } from '../domain/recovery';
-import { readMetric } from '../domain/statusSeries';
-import { markColor } from '../domain/tones';
+import { readMetric } from '../presentation/statusSeries';
+import { markColor } from '../presentation/tones';
 import { BASELINE_DAYS, BASELINE_READINGS } from '../domain/usualRange';
-import { metricText } from '../domain/wording';
+import { metricText } from '../presentation/wording';
 
 const ICONS: Record<RecoveryInput, LucideIcon> = {
   hrv: Activity,

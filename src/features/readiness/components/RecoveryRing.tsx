@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useFormat } from '@/i18n';
-import { NO_VALUE } from '@/shared/domain/clockText';
+import { NO_VALUE } from '@/shared/presentation/clockText';
 import { AppText } from '@/shared/ui/AppText';
 import { Ring } from '@/shared/ui/charts/Ring';
 import { Tappable } from '@/shared/ui/Tappable';
@@ -12,7 +12,7 @@ import { usePalette } from '@/theme/usePalette';
 
 import type { ReadinessDay } from '../domain/readiness.types';
 import { isFromLoadOnly, recoveryBand } from '../domain/recovery';
-import { markColor } from '../domain/tones';
+import { markColor } from '../presentation/tones';
 
 const SIZE = 132;
 

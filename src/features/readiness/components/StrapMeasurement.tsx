@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 
 import { HeartRateBanner, HeartRatePicker, useHeartRate, useHeartRateHold } from '@/features/heart-rate';
 import { buzz, useStayAwake } from '@/native/cues';
-import { clockText, NO_VALUE } from '@/shared/domain/clockText';
+import { clockText, NO_VALUE } from '@/shared/presentation/clockText';
 import { AppText } from '@/shared/ui/AppText';
 import { Button } from '@/shared/ui/Button';
 import { Ring } from '@/shared/ui/charts/Ring';

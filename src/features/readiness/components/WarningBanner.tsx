@@ -7,7 +7,7 @@ import { Notice } from '@/shared/ui/Notice';
 
 import type { ReadinessDay } from '../domain/readiness.types';
 import { RAISED_BPM } from '../domain/restingHr';
-import { metricText } from '../domain/wording';
+import { metricText } from '../presentation/wording';
 
 export function WarningBanner({ day }: { day: ReadinessDay }): ReactElement | null {
   const { t } = useTranslation();

@@ -16,8 +16,8 @@ import { StrapMeasurement } from '../components/StrapMeasurement';
 import { WithDay } from '../components/WithDay';
 import { checkInForm, readCheckIn, type CheckInForm } from '../domain/checkInForm';
 import type { Readiness, ReadinessDay, ReadingSource } from '../domain/readiness.types';
-import { readMetric, type Metric } from '../domain/statusSeries';
-import { metricText } from '../domain/wording';
+import { readMetric, type Metric } from '../presentation/statusSeries';
+import { metricText } from '../presentation/wording';
 
 const AS_TYPED = { shouldDirty: true, shouldValidate: true };
 

@@ -14,7 +14,7 @@ import { Staged } from '@/shared/ui/Staged';
 import { MetricCard } from '../components/MetricCard';
 import { PeriodChoice, PeriodPager, type Page } from '../components/PeriodPicker';
 import type { Readiness } from '../domain/readiness.types';
-import { PERIOD_DAYS, periodDays, type Metric } from '../domain/statusSeries';
+import { PERIOD_DAYS, periodDays, type Metric } from '../presentation/statusSeries';
 import { useReadiness } from '../hooks/useReadiness';
 
 export function StatusScreen(): ReactElement {

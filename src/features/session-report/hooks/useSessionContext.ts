@@ -5,7 +5,7 @@ import { sum } from '@/shared/domain/numbers';
 import { useStored } from '@/shared/hooks/useStored';
 import type { Reading } from '@/shared/ui/Loaded';
 
-import type { SessionContext, TrainingState } from '../domain/context.types';
+import type { SessionContext, TrainingState } from '../presentation/context.types';
 
 const WEEK_DAYS = 7;
 /** Enough to find what is usual. Only a personal best needs every earlier session. */

@@ -6,7 +6,7 @@ import { ExportPdfButton } from '@/features/pdf';
 import { HistoryGate } from '@/features/premium';
 import { useFormat } from '@/i18n';
 import { repository } from '@/infrastructure/database';
-import type { ReportSection } from '@/shared/domain/report.types';
+import type { ReportSection } from '@/shared/presentation/report.types';
 import { Button } from '@/shared/ui/Button';
 import { Card, Columns } from '@/shared/ui/layout';
 import { LoadedRecord } from '@/shared/ui/Loaded';
@@ -15,8 +15,8 @@ import { ReportCard } from '@/shared/ui/report/ReportCard';
 import { RouteMap } from '@/shared/ui/RouteMap';
 import { Screen } from '@/shared/ui/Screen';
 
-import type { SessionContext } from '../domain/context.types';
-import { describeSession, ROUTE_HEIGHT } from '../domain/describeSession';
+import type { SessionContext } from '../presentation/context.types';
+import { describeSession, ROUTE_HEIGHT } from '../presentation/describeSession';
 import { useSessionContext } from '../hooks/useSessionContext';
 
 const cards = (sections: ReportSection[]): ReactElement[] =>

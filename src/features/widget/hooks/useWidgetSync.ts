@@ -5,7 +5,7 @@ import { useReadiness } from '@/features/readiness';
 import { i18n, useFormat } from '@/i18n';
 import { repository } from '@/infrastructure/database';
 
-import { emptyPlan, widgetPlan } from '../domain/widgetPlan';
+import { emptyPlan, widgetPlan } from '../presentation/widgetPlan';
 import { showOnHomeScreen } from '../native/homeWidget';
 
 /** A widget that cannot be drawn must not disturb the app. */

@@ -15,7 +15,7 @@ import { i18n } from '@/i18n';
 import { definePreference, loadPreferences } from '@/infrastructure/preferences';
 import { space } from '@/theme/metrics';
 
-import { cardAt, emptyPlan, type Scheme, type WidgetCard, type WidgetPlan } from '../domain/widgetPlan';
+import { cardAt, emptyPlan, type Scheme, type WidgetCard, type WidgetPlan } from '../presentation/widgetPlan';
 import { name } from './widget.json';
 
 const storedPlan = definePreference<WidgetPlan | null>('widget.plan', null);

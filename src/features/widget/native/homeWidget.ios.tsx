@@ -12,7 +12,7 @@ import {
 import { createWidget, type WidgetEnvironment } from 'expo-widgets';
 import type { ReactElement } from 'react';
 
-import { cardAt, type WidgetCard, type WidgetPlan } from '../domain/widgetPlan';
+import { cardAt, type WidgetCard, type WidgetPlan } from '../presentation/widgetPlan';
 import { name } from './widget.json';
 
 /** The widget extension runs this function's text, so it can use nothing from outside itself but SwiftUI. */

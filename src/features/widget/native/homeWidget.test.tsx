@@ -3,7 +3,7 @@ import { buildWidgetTree } from 'react-native-android-widget/src/api/build-widge
 
 import { formatFor, i18n } from '@/i18n';
 
-import { widgetPlan } from '../domain/widgetPlan';
+import { widgetPlan } from '../presentation/widgetPlan';
 import * as android from './homeWidget.android';
 
 const mockWidget = { updateTimeline: jest.fn() };

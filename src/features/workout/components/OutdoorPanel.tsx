@@ -4,7 +4,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
-import { paceText } from '@/shared/domain/clockText';
+import { paceText } from '@/shared/presentation/clockText';
 import { AppText } from '@/shared/ui/AppText';
 import { Badge } from '@/shared/ui/Badge';
 import { Card, Columns } from '@/shared/ui/layout';

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { definePreference, usePreference } from '@/infrastructure/preferences';
-import { clockText } from '@/shared/domain/clockText';
+import { clockText } from '@/shared/presentation/clockText';
 import { LIMITS } from '@/shared/domain/limits';
 import { Choices } from '@/shared/ui/Choices';
 import { Field } from '@/shared/ui/form/TextField';

@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
 import { buzz } from '@/native/cues';
-import { clockText } from '@/shared/domain/clockText';
+import { clockText } from '@/shared/presentation/clockText';
 import { useWide } from '@/shared/hooks/useWide';
 import { AppText } from '@/shared/ui/AppText';
 import { Icon } from '@/shared/ui/Icon';

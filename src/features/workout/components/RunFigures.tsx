@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useFormat } from '@/i18n';
-import { paceText } from '@/shared/domain/clockText';
+import { paceText } from '@/shared/presentation/clockText';
 import { KM, type Split } from '@/shared/domain/route';
 import { useWide } from '@/shared/hooks/useWide';
 import { HStack } from '@/shared/ui/layout';

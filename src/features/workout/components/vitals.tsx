@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { HeartRateBanner, LivePulse, useHeartRate } from '@/features/heart-rate';
 import { useOwnerPhysiology } from '@/features/readiness';
-import { clockText } from '@/shared/domain/clockText';
+import { clockText } from '@/shared/presentation/clockText';
 import { useWide } from '@/shared/hooks/useWide';
 import { AppText } from '@/shared/ui/AppText';
 import { space } from '@/theme/metrics';

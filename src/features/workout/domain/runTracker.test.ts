@@ -1,4 +1,4 @@
-import { paceText } from '@/shared/domain/clockText';
+import { paceText } from '@/shared/presentation/clockText';
 import { routeDistance } from '@/shared/domain/route';
 import { createRandom } from '@/test/kicker/random';
 import { fixAt, laps, track } from '@/test/track';

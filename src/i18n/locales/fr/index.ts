@@ -4,6 +4,7 @@ import data from './data';
 import devices from './devices';
 import history from './history';
 import kickTest from './kickTest';
+import measuring from './measuring';
 import pdf from './pdf';
 import premium from './premium';
 import profile from './profile';
@@ -20,6 +21,7 @@ export default {
   club,
   settings,
   kickTest,
+  measuring,
   workout,
   report,
   pdf,

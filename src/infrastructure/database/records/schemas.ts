@@ -6,7 +6,8 @@
 import { z } from 'zod';
 import { isDayKey } from '@/shared/domain/day';
 import { HR_SOURCES } from '@/shared/domain/heartRate.types';
-import { DOUBTS, LEGS, POSE_MODELS } from '@/shared/domain/kickTest.types';
+import { DOUBTS } from '@/shared/domain/doubt';
+import { LEGS, POSE_MODELS } from '@/shared/domain/kickTest.types';
 import { LIMITS, TEXT_LIMITS, type NumberLimit } from '@/shared/domain/limits';
 import { LANGUAGES, SEXES } from '@/shared/domain/person.types';
 import { LOAD_SOURCES, SESSION_TYPES } from '@/shared/domain/session.types';

@@ -2,7 +2,7 @@ import { useLayoutEffect, useRef, useState, type ReactElement, type ReactNode } 
 import { View } from 'react-native';
 import Svg, { Circle, Line, Path, Rect, Text } from 'react-native-svg';
 
-import { svgAttributes, type Drawing } from '@/shared/domain/charts/drawing';
+import { svgAttributes, type Drawing } from '@/shared/presentation/charts/drawing';
 import { font } from '@/theme/fonts';
 import { usePalette } from '@/theme/usePalette';
 

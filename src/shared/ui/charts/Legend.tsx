@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { legendSwatch, type LegendItem } from '@/shared/domain/charts/marker';
+import { legendSwatch, type LegendItem } from '@/shared/presentation/charts/marker';
 import { space } from '@/theme/metrics';
 
 import { AppText } from '../AppText';

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ringDrawing } from '@/shared/domain/charts/ring';
+import { ringDrawing } from '@/shared/presentation/charts/ring';
 import type { ColorName } from '@/theme/palette';
 
 import { DrawingView } from './DrawingView';

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 
-import type { ReportBlock, ReportSection } from '@/shared/domain/report.types';
+import type { ReportBlock, ReportSection } from '@/shared/presentation/report.types';
 
 import { AppText } from '../AppText';
 import { Chart } from '../charts/DrawingView';

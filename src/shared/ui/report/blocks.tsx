@@ -5,7 +5,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Bar, Remark, ReportBlock } from '@/shared/domain/report.types';
+import type { Bar, Remark, ReportBlock } from '@/shared/presentation/report.types';
 import { space } from '@/theme/metrics';
 import { usePalette } from '@/theme/usePalette';
 

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import { Camera, useFrameOutput } from 'react-native-vision-camera';
-import { CAMERA_FORMAT } from '../../domain/pose.types';
+import { CAMERA_FORMAT } from '@/engine';
 import { createFrameWorklet } from '../../native/phone/frameWorklet';
 import { startPhoneFeed, type PhoneCamera } from '../../native/phone/phoneFeed';
 import type { CameraFeedProps } from './poseCamera.types';

@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import type { CameraStatus, PoseFrame } from '@/engine';
 import { palettes } from '@/theme/palette';
-import type { CameraStatus, PoseFrame } from '../../domain/pose.types';
 import { CameraFeed } from './CameraFeed';
 import type { CameraFeedProps, PoseCameraProps } from './poseCamera.types';
 import { Skeleton, type SkeletonHandle } from './Skeleton';

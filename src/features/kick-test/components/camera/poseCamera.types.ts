@@ -1,6 +1,5 @@
 import type { StyleProp, ViewStyle } from 'react-native';
-import type { CameraFacing, CameraPhase, CameraStatus, PoseFrame } from '../../domain/pose.types';
-import type { Spot } from '../../pose/tracking.types';
+import type { CameraFacing, CameraPhase, CameraStatus, PoseFrame, Spot } from '@/engine';
 
 export interface PoseCameraProps {
   facing: CameraFacing;

@@ -1,4 +1,4 @@
-import { LANDMARK_STRIDE } from '../../domain/pose.types';
+import { LANDMARK_STRIDE } from '@/engine';
 
 /** Runs of BlazePose landmarks: the arms through the shoulders, the trunk, and each leg down to its toes. */
 const LIMBS = [

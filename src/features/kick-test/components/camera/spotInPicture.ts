@@ -1,4 +1,4 @@
-import type { Spot } from '../../pose/tracking.types';
+import type { Spot } from '@/engine';
 
 export interface Size {
   width: number;

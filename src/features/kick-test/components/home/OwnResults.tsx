@@ -13,7 +13,7 @@ import { Card, Section } from '@/shared/ui/layout';
 import { Loaded } from '@/shared/ui/Loaded';
 import { TestRow } from '@/shared/ui/recordRows';
 
-import { trendDrawing } from '../../domain/trendDrawing';
+import { trendDrawing } from '../../presentation/trendDrawing';
 
 /** As many as a phone has room to label. */
 const TREND_TESTS = 8;

@@ -8,7 +8,7 @@ import { Card, HStack, VStack } from '@/shared/ui/layout';
 import { radius, space } from '@/theme/metrics';
 import { usePalette } from '@/theme/usePalette';
 
-import { placementDrawing } from '../../domain/placementDrawing';
+import { placementDrawing } from '../../presentation/placementDrawing';
 import { STEPS } from '../../domain/protocol';
 
 const TIPS = ['stand', 'angle', 'repeat'] as const;

@@ -9,7 +9,7 @@ import { Loaded } from '@/shared/ui/Loaded';
 import { ReportCard } from '@/shared/ui/report/ReportCard';
 import { Screen } from '@/shared/ui/Screen';
 
-import { describeResult } from '../../domain/result/describeResult';
+import { describeResult } from '../../presentation/describeResult';
 import { useReferences } from '../../hooks/useReferences';
 
 interface Props {

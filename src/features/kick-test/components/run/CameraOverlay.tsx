@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
+import type { CameraFacing } from '@/engine';
 import { HeartRateBanner } from '@/features/heart-rate';
 import { AppText } from '@/shared/ui/AppText';
 import { IconButton } from '@/shared/ui/Button';
@@ -14,7 +15,6 @@ import { HStack } from '@/shared/ui/layout';
 import { radius, space } from '@/theme/metrics';
 import { usePalette } from '@/theme/usePalette';
 
-import type { CameraFacing } from '../../domain/pose.types';
 import type { TestRunner } from '../../services/testRunner';
 import { StageText } from './StageText';
 

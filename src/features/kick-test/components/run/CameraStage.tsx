@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 
+import type { CameraFacing, CameraPhase } from '@/engine';
 import { useHeartRateHold } from '@/features/heart-rate';
 import { definePreference, usePreference } from '@/infrastructure/preferences';
 import { useStayAwake } from '@/native/cues';
@@ -12,7 +13,6 @@ import { ConfirmSheet } from '@/shared/ui/Sheet';
 import { usePalette } from '@/theme/usePalette';
 
 import type { Subject } from '../../domain/buildKickTest';
-import type { CameraFacing, CameraPhase } from '../../domain/pose.types';
 import type { TestRunner } from '../../services/testRunner';
 import type { RunState } from '../../store/testRun.store';
 import { PoseCamera } from '../camera/PoseCamera';

@@ -79,7 +79,7 @@ function FramingRow({ runner }: { runner: TestRunner }): ReactElement {
     state.guidance === 'notSteady' ? 'holdStill' : state.guidance,
   );
   const framed = !starting && guidance === 'holdStill';
-  const advice = starting ? t('kickTest.camera.starting') : t(`kickTest.guidance.${guidance}`);
+  const advice = starting ? t('kickTest.camera.starting') : t(`measuring.guidance.${guidance}`);
   return (
     <Row
       icon={framed ? CircleCheck : ScanLine}

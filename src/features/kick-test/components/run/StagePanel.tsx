@@ -37,7 +37,7 @@ export function StagePanel({ runner, onAbort }: Props): ReactElement {
         ) : (
           <View aria-live="polite" style={styles.guidance}>
             <StageText size={wide ? 48 : 42} color={guidance === 'holdStill' ? 'stageGood' : 'stageWarn'}>
-              {t(`kickTest.guidance.${guidance}`)}
+              {t(`measuring.guidance.${guidance}`)}
             </StageText>
           </View>
         )}

@@ -2,7 +2,7 @@ import Heart from 'lucide-react-native/icons/heart';
 import type { ReactElement } from 'react';
 
 import { useHeartRate } from '@/features/heart-rate';
-import { NO_VALUE } from '@/shared/domain/clockText';
+import { NO_VALUE } from '@/shared/presentation/clockText';
 import { Icon } from '@/shared/ui/Icon';
 import { HStack } from '@/shared/ui/layout';
 

@@ -1,6 +1,4 @@
-import type { CameraFacing } from '../../domain/pose.types';
-import { startPoseFeed, type FeedListener } from '../../pose/poseFeed';
-import type { Spot } from '../../pose/tracking.types';
+import { type CameraFacing, type FeedListener, type Spot, startPoseFeed } from '@/engine';
 import { browserSetups, startPoseWorker } from './poseWorker';
 import { closeWebcam, openWebcam } from './webcam';
 

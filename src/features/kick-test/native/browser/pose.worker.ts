@@ -1,9 +1,15 @@
 // scripts/assets/pose.mjs bundles this into public/pose/, beside the models and LiteRT's wasm.
 import { supportsFeature } from '@litertjs/core';
-import { createBodyFinder } from '../../pose/bodyFinder';
-import { compileNetwork, type LiteRtFactory, type LiteRtWasm } from '../../pose/liteRtNetwork';
-import { createTracker } from '../../pose/tracker';
-import type { Network, Networks, PoseDetector } from '../../pose/tracking.types';
+import {
+  compileNetwork,
+  createBodyFinder,
+  createTracker,
+  type LiteRtFactory,
+  type LiteRtWasm,
+  type Network,
+  type Networks,
+  type PoseDetector,
+} from '@/engine';
 import { readPixels } from './readPixels';
 import type { BrowserSetup, FrameRequest, WorkerReply, WorkerRequest } from './worker.types';
 

@@ -1,5 +1,4 @@
-import { rgbaPicture } from '../../pose/picture';
-import type { Picture } from '../../pose/tracking.types';
+import { type Picture, rgbaPicture } from '@/engine';
 
 const RGBA: VideoFrameCopyToOptions = { format: 'RGBA' };
 

@@ -1,4 +1,4 @@
-import { CAMERA_FORMAT, type CameraFacing, type CameraFault } from '../../domain/pose.types';
+import { CAMERA_FORMAT, type CameraFacing, type CameraFault } from '@/engine';
 
 const FAULTS: Record<string, CameraFault> = {
   NotAllowedError: 'denied',

@@ -1,6 +1,5 @@
+import type { CameraPhase, PoseFrame, Spot } from '@/engine';
 import type { PoseModel } from '@/shared/domain/kickTest.types';
-import type { CameraPhase, PoseFrame } from '../../domain/pose.types';
-import type { Spot } from '../../pose/tracking.types';
 
 export interface BrowserSetup {
   model: PoseModel;

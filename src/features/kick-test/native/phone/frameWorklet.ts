@@ -2,11 +2,16 @@ import { Platform } from 'react-native';
 import type { TfliteModel } from 'react-native-fast-tflite';
 import type { Frame } from 'react-native-vision-camera';
 import { scheduleOnRN } from 'react-native-worklets';
-import type { CameraPhase } from '../../domain/pose.types';
-import { createBodyFinder } from '../../pose/bodyFinder';
-import { pictureOf } from '../../pose/picture';
-import { createTracker } from '../../pose/tracker';
-import type { Network, Networks, PoseDetector, Spot } from '../../pose/tracking.types';
+import {
+  type CameraPhase,
+  createBodyFinder,
+  createTracker,
+  type Network,
+  type Networks,
+  pictureOf,
+  type PoseDetector,
+  type Spot,
+} from '@/engine';
 
 /** `frame.orientation` says how the pixels lie. This many clockwise quarter turns stand them up. */
 const QUARTER_TURNS = { up: 0, left: 1, down: 2, right: 3 };

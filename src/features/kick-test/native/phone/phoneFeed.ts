@@ -1,7 +1,12 @@
 import type { TfliteModel } from 'react-native-fast-tflite';
 import { getDefaultCameraDevice, VisionCamera, type CameraDevice } from 'react-native-vision-camera';
-import { LANDMARK_COUNT, LANDMARK_STRIDE, type CameraFacing } from '../../domain/pose.types';
-import { startPoseFeed, type FeedListener } from '../../pose/poseFeed';
+import {
+  type CameraFacing,
+  type FeedListener,
+  LANDMARK_COUNT,
+  LANDMARK_STRIDE,
+  startPoseFeed,
+} from '@/engine';
 import { getCameraPermission } from '../cameraPermission';
 import type { WorkletLink, WorkletResult } from './frameWorklet';
 import { loadModel, phoneSetups } from './phoneModels';

@@ -1,0 +1,24 @@
+import { DOUBTS } from '@/shared/domain/doubt';
+import { type Kick, type TestSet } from '@/shared/domain/kickTest.types';
+import { mean } from '@/shared/domain/numbers';
+
+type SetFigures = Pick<TestSet, 'avgVelocityMs' | 'avgPowerW' | 'impactHeightCm' | 'doubt'>;
+
+/** Means over the counted kicks. A mean of under half of them would describe the camera's luck, so it is withheld. */
+export function setFigures(kicks: readonly Kick[]): SetFigures {
+  const counted = kicks.filter((kick) => !kick.tooLow);
+  const meanOf = (figure: 'velocityMs' | 'powerW' | 'heightCm') => {
+    const values = counted.flatMap((kick) => kick[figure] ?? []);
+    return values.length * 2 >= counted.length ? mean(values) : null;
+  };
+  const figures = {
+    avgVelocityMs: meanOf('velocityMs'),
+    avgPowerW: meanOf('powerW'),
+    impactHeightCm: meanOf('heightCm'),
+  };
+
+  const timesOf = (doubt: Kick['doubt']) => counted.filter((kick) => kick.doubt === doubt).length;
+  const commonest = DOUBTS.reduce((a, b) => (timesOf(b) > timesOf(a) ? b : a));
+  const withheld = Object.values(figures).includes(null) && timesOf(commonest) > 0;
+  return { ...figures, doubt: withheld ? commonest : null };
+}

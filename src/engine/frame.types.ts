@@ -1,0 +1,28 @@
+export const LANDMARK_COUNT = 33;
+/** x, y, z, visibility. */
+export const LANDMARK_STRIDE = 4;
+
+/** What the device knows of its own camera, for the upright, unmirrored picture. Null where it does not know. */
+export interface Lens {
+  /** Positive when the lens looks up. */
+  pitchDeg: number | null;
+  /** Positive when the camera is turned clockwise, as seen from behind it. */
+  rollDeg: number | null;
+  /** Across the picture's longer side. */
+  fovDeg: number | null;
+}
+
+/** The athlete in one camera frame. The picture is upright and never mirrored, whatever the preview shows. */
+export interface PoseFrame {
+  /** Capture time in ms. From a live camera it is on the `performance.now()` clock of the app's main thread. */
+  t: number;
+  width: number;
+  height: number;
+  /**
+   * BlazePose's 33 landmarks in pixels, unsmoothed, or null when the athlete was not found.
+   * The buffer may be reused for the next frame: copy what you keep.
+   */
+  points: Float32Array | null;
+  /** A webcam and a video file have none. */
+  lens?: Lens;
+}

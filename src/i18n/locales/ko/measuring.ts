@@ -1,0 +1,23 @@
+import type { Translation } from '../../translation.types';
+import type en from '../en/measuring';
+
+export default {
+  guidance: {
+    noBody: '화면 안으로 들어오세요',
+    feetCut: '발이 보이게 뒤로 가세요',
+    headCut: '머리가 보이게 뒤로 가세요',
+    tooNear: '뒤로 가세요',
+    tooFar: '가까이 오세요',
+    offCentre: '가운데로 오세요',
+    noRoom: '찰 공간을 더 남기세요',
+    slowCamera: '카메라가 느려요. 더 밝게 하세요',
+    notSteady: '겨루기 자세로 멈추세요',
+    turnSideOn: '옆으로 서면 속도가 더 정확해요',
+    holdStill: '좋아요. 그대로 계세요',
+  },
+  doubt: {
+    fewFrames: '프레임이 부족해요. 더 밝게 하세요.',
+    badAngle: '카메라 쪽으로 찼어요. 옆에서 찍으세요.',
+    lostFoot: '발이 너무 자주 가려졌어요.',
+  },
+} satisfies Translation<typeof en>;
