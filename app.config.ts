@@ -51,7 +51,13 @@ const config: ExpoConfig = {
       'health.READ_HEALTH_DATA_HISTORY',
       'health.WRITE_EXERCISE',
     ),
-    blockedPermissions: android('READ_EXTERNAL_STORAGE', 'WRITE_EXTERNAL_STORAGE', 'SYSTEM_ALERT_WINDOW'),
+    blockedPermissions: android(
+      'READ_EXTERNAL_STORAGE',
+      'WRITE_EXTERNAL_STORAGE',
+      'SYSTEM_ALERT_WINDOW',
+      // expo-sensors declares it for its step counter. Gravity needs no permission.
+      'ACTIVITY_RECOGNITION',
+    ),
   },
   web: { output: 'single', favicon: './assets/images/mark.png' },
   plugins: [
@@ -60,13 +66,13 @@ const config: ExpoConfig = {
     './plugins/withAndroidHardware',
     'expo-router',
     ['expo-splash-screen', { backgroundColor: CRIMSON, image: FIGURE, imageWidth: 240 }],
-    ['expo-build-properties', { android: { minSdkVersion: 26 } }],
+    // Built with Xcode 27, an app that has no scene crashes at launch.
+    ['expo-build-properties', { android: { minSdkVersion: 26 }, ios: { enableSceneSupport: true } }],
     [
       'expo-location',
       {
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
       },
     ],
     ['react-native-fast-tflite', { enableAndroidGpuLibraries: true }],

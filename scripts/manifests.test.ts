@@ -1,3 +1,4 @@
+import plist from '@expo/plist';
 import { execFileSync } from 'node:child_process';
 import { cpSync, existsSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
 import { tmpdir } from 'node:os';
@@ -21,6 +22,7 @@ const MAIN = 'android/app/src/main';
 let project;
 const read = (file) => readFileSync(path.resolve(project, file), 'utf8');
 const all = (text, pattern) => [...text.matchAll(pattern)].map((match) => match[1]);
+const infoPlist = () => plist.parse(read(`${APP}/Info.plist`));
 const plistKeys = (file) => all(read(file), /<key>(.*?)<\/key>/g);
 
 beforeAll(() => {
@@ -94,6 +96,20 @@ describe('Android', () => {
       ]);
   });
 
+  it('lets other apps open only the screen and Health Connect’s link to it', () => {
+    const tags = all(read(`${MAIN}/AndroidManifest.xml`), /(<[^>]*android:exported="true"[^>]*>)/g);
+    expect(tags.flatMap((tag) => all(tag, /android:name="(.*?)"/g))).toEqual([
+      '.MainActivity',
+      'ViewPermissionUsageActivity',
+    ]);
+  });
+
+  it('needs no hardware that a tablet may lack', () => {
+    const features = all(read(`${MAIN}/AndroidManifest.xml`), /(<uses-feature[^>]*>)/g);
+    expect(features.filter((tag) => tag.includes('required="false"'))).toHaveLength(5);
+    expect(features).toHaveLength(5);
+  });
+
   it('has the widget, which redraws with the app closed', () => {
     expect(read(`${MAIN}/AndroidManifest.xml`)).toContain('<receiver android:name=".widget.TodayWidget"');
     expect(read(`${MAIN}/res/xml/widgetprovider_todaywidget.xml`)).toContain('updatePeriodMillis="1800000"');
@@ -101,10 +117,19 @@ describe('Android', () => {
 });
 
 describe('iOS', () => {
-  const PROMPTS = ['BluetoothAlways', 'Camera', 'HealthShare', 'HealthUpdate', 'LocationWhenInUse'];
+  // App Store Connect wants a text for whatever a library links: the microphone's prompt is never shown.
+  const PROMPTS = [
+    'BluetoothAlways',
+    'Camera',
+    'HealthShare',
+    'HealthUpdate',
+    'LocationWhenInUse',
+    'Microphone',
+    'Motion',
+  ];
   const promptsIn = (file) => all(read(file), /NS(\w+)UsageDescription/g).sort();
 
-  it('has only the prompts that the app shows, each in five languages', () => {
+  it('has only the prompts that the app needs, each in five languages', () => {
     // The development client adds this one, and takes it out again in a release build.
     expect(promptsIn(`${APP}/Info.plist`).filter((name) => name !== 'LocalNetwork')).toEqual(PROMPTS);
     expect(read(`${APP}.xcodeproj/project.pbxproj`)).toContain('Strip Local Network Keys for Release');
@@ -116,6 +141,27 @@ describe('iOS', () => {
     );
   });
 
+  it('words each prompt itself, with no library’s default', () => {
+    expect(infoPlist()).toMatchObject(JSON.parse(read('plugins/permissionPrompts.json')).en);
+  });
+
+  it('starts in a scene, as the iOS 27 SDK demands', () => {
+    const scenes = infoPlist().UIApplicationSceneManifest.UISceneConfigurations;
+    expect(scenes.UIWindowSceneSessionRoleApplication).toMatchObject([
+      { UISceneDelegateClassName: 'EXExpoAppSceneDelegate' },
+    ]);
+    expect(read(`${APP}/AppDelegate.swift`)).toContain('ExpoReactNativeFactoryProvider');
+    expect(read(`${APP}/AppDelegate.swift`)).not.toContain('UIWindow(frame');
+  });
+
+  it('runs in the background only for a live session, and shows its files to no computer', () => {
+    const info = infoPlist();
+    expect(info.UIBackgroundModes).toEqual(['bluetooth-central']);
+    expect(info.NSAppTransportSecurity.NSAllowsArbitraryLoads).toBe(false);
+    for (const key of ['UIFileSharingEnabled', 'BGTaskSchedulerPermittedIdentifiers'])
+      expect(info).not.toHaveProperty(key);
+  });
+
   it('is entitled to health data and the widget’s group, and not to push or iCloud', () => {
     expect(plistKeys(`${APP}/TaekwondoTrainingTracker.entitlements`)).toEqual([
       'com.apple.developer.healthkit',
@@ -125,9 +171,9 @@ describe('iOS', () => {
 
   it('keeps the database, the settings and the widget’s card out of iCloud', () => {
     expect(read(`${APP}/AppDelegate.swift`)).toMatch(
-      /"SQLite"[^]*"group\.[^]*isExcludedFromBackup = true[^]*startReactNative/,
+      /"SQLite"[^]*"group\.[^]*isExcludedFromBackup = true[^]*ExpoReactNativeFactory\(/,
     );
-    expect(read(`${APP}/Info.plist`)).toMatch(/RCTAsyncStorageExcludeFromBackup<\/key>\s*<true/);
+    expect(infoPlist().RCTAsyncStorageExcludeFromBackup).toBe(true);
   });
 
   it('embeds the widget and the watch app', () => {
