@@ -4,23 +4,18 @@ import path from 'node:path';
 
 const root = path.resolve(__dirname, '..');
 
-function linked(platform) {
-  const ask = (command) =>
-    JSON.parse(
-      execFileSync(
-        process.execPath,
-        ['node_modules/expo/bin/autolinking', command, '-p', platform, '--json'],
-        {
-          cwd: root,
-          encoding: 'utf8',
-        },
-      ),
-    );
-  return [
-    ...Object.keys(ask('react-native-config').dependencies),
-    ...ask('resolve').modules.map(({ packageName }) => packageName),
-  ];
-}
+const ask = (command, platform) =>
+  JSON.parse(
+    execFileSync(process.execPath, ['node_modules/expo/bin/autolinking', command, '-p', platform, '--json'], {
+      cwd: root,
+      encoding: 'utf8',
+    }),
+  );
+
+const linked = (platform) => [
+  ...Object.keys(ask('react-native-config', platform).dependencies),
+  ...ask('resolve', platform).modules.map(({ packageName }) => packageName),
+];
 
 it('links on iOS alone the two libraries that would break the Android build', () => {
   const iosOnly = ['expo-widgets', 'react-native-watch-connectivity'];
@@ -37,4 +32,11 @@ it("keeps the Android widget's picture from other apps", () => {
   expect(readFileSync(manifest, 'utf8').match(/android:exported="\w+"/g)).toEqual([
     'android:exported="false"',
   ]);
+});
+
+it('names no pod like the Apple framework whose headers it needs', () => {
+  const { podspecPath } = ask('react-native-config', 'ios').dependencies['react-native-watch-connectivity']
+    .platforms.ios;
+  expect(path.basename(podspecPath)).toBe('RNWatchConnectivity.podspec');
+  expect(readFileSync(podspecPath, 'utf8')).toMatch(/s\.name += "RNWatchConnectivity"/);
 });
