@@ -1,4 +1,4 @@
-import { format } from 'date-fns/format';
+import { utcOffsetAt } from './timeZone';
 
 /** A calendar day as `yyyy-MM-dd`. Keys sort in date order and belong to no time zone. */
 export type DayKey = string;
@@ -15,13 +15,25 @@ export const MINUTE_MS = 60_000;
 export const DAY_MS = 86_400_000;
 
 /** The device's local day at an instant. */
-export const dayOf = (instant: number): DayKey => format(instant, 'yyyy-MM-dd');
+export const dayOf = (instant: number): DayKey => datedAt(instant).day;
 
-export const datedAt = (startedAt: number): Dated => ({
+/** On the device's clock, unless the offset of another place is given. */
+export const datedAt = (startedAt: number, utcOffsetMin = utcOffsetAt(startedAt)): Dated => ({
   startedAt,
-  day: dayOf(startedAt),
-  utcOffsetMin: 0 - new Date(startedAt).getTimezoneOffset(),
+  day: dayFromNumber(Math.floor((startedAt + utcOffsetMin * MINUTE_MS) / DAY_MS)),
+  utcOffsetMin,
 });
+
+/**
+ * When the device's clock shows so many minutes past a day's midnight. Of a time that a clock change repeats, it is
+ * the first. One that a change skips is moved on by that change.
+ */
+export function instantAt(day: DayKey, minutes = 0): number {
+  const shown = Date.parse(day) + minutes * MINUTE_MS;
+  const [before, after] = [shown - DAY_MS, shown + DAY_MS].map(utcOffsetAt);
+  const holds = (offset: number): boolean => utcOffsetAt(shown - offset * MINUTE_MS) === offset;
+  return shown - (holds(before) || !holds(after) ? before : after) * MINUTE_MS;
+}
 
 /** Days since 1970-01-01. Day arithmetic runs in UTC, where no clock ever changes. */
 export const dayNumber = (day: DayKey): number => Date.parse(day) / DAY_MS;

@@ -1,3 +1,4 @@
+import { dayOf } from './day';
 import type { HrSample, Physiology, Zone, ZoneSeconds } from './heartRate.types';
 import { clamp } from './numbers';
 import type { Body } from './person.types';
@@ -16,7 +17,7 @@ const LOWEST_VO2 = 15;
 
 type Range = Pick<Physiology, 'hrRest' | 'hrMax'>;
 
-export const ageAt = (birthYear: number, now: number): number => new Date(now).getFullYear() - birthYear;
+export const ageAt = (birthYear: number, now: number): number => Number(dayOf(now).slice(0, 4)) - birthYear;
 
 /** VO₂max in ml/kg/min from Jackson's non-exercise equation, at activity level 7. */
 export function baseVo2Max(body: Body, now: number): number {
