@@ -13,6 +13,7 @@ export interface ConnectionListener {
 /** Listens to a source until the result is called, and reopens it whenever it drops or falls silent. */
 export function keepConnected(source: HeartRateSource, listener: ConnectionListener): () => void {
   let endAttempt: (() => void) | undefined;
+  let attemptedAt = 0;
   let silence: ReturnType<typeof setTimeout> | undefined;
   let retries: ReturnType<typeof setInterval> | undefined;
 
@@ -34,7 +35,14 @@ export function keepConnected(source: HeartRateSource, listener: ConnectionListe
   }
 
   function handle(event: HeartRateEvent): void {
-    if (event.type === 'disconnect') return lose(event.fault ?? 'disconnect');
+    if (event.type === 'disconnect') {
+      // Behind a locked screen no timer may run, so the event itself dials again, unless a dial has only just failed.
+      const isDue = Date.now() - attemptedAt >= RETRY_MS;
+      if (isDue) stopTimers();
+      lose(event.fault ?? 'disconnect');
+      if (isDue) attempt();
+      return;
+    }
     // A fresh link gets the full wait too: a strap needs some seconds to find a pulse.
     awaitSample();
     if (event.type === 'sample') listener.onReading({ t: event.t, bpm: event.bpm, rrMs: event.rrMs });
@@ -42,6 +50,7 @@ export function keepConnected(source: HeartRateSource, listener: ConnectionListe
 
   function attempt(): void {
     endAttempt?.();
+    attemptedAt = Date.now();
     let isCurrent = true;
     const close = source.open((event) => isCurrent && handle(event));
     endAttempt = () => {

@@ -94,6 +94,27 @@ it('marks a disconnect once, and leaves even a short one out of the zones', () =
   expect(finish().inZones).toBe(20);
 });
 
+it('dials a dropped strap again and again while a locked phone runs no timers', () => {
+  const sleep = (seconds) => jest.setSystemTime(Date.now() + seconds * 1000);
+  beatFor(10);
+  emit({ type: 'disconnect' });
+  // Android gives a dial up after half a minute.
+  sleep(30);
+  emit({ type: 'disconnect' });
+  sleep(8);
+  beat();
+  expect(mockAttempts.map(({ at }) => at / 1000)).toEqual([0, 10, 40]);
+  expect(useHeartRate.getState()).toMatchObject({ status: 'live', bpm: 150 });
+});
+
+it('waits its 5 s after a dial that fails at once', () => {
+  beatFor(10);
+  emit({ type: 'disconnect' });
+  emit({ type: 'disconnect', fault: 'off' });
+  wait(5);
+  expect(mockAttempts.map(({ at }) => at / 1000)).toEqual([0, 10, 15]);
+});
+
 it('gives a strap that has just reconnected time to find a pulse, and ignores the old link', () => {
   emit({ type: 'disconnect' });
   wait(5);
