@@ -4,6 +4,7 @@ import { shareAsync } from 'expo-sharing';
 import { files } from '.';
 
 const mockDisk = new Map<string, string>();
+const mockHandles = { open: 0, freeBytes: 0 };
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
@@ -19,12 +20,25 @@ jest.mock('expo-file-system', () => {
     get size() {
       return mockDisk.get(this.uri).length;
     }
-    create() {}
+    create() {
+      if (this.uri.includes('.')) mockDisk.set(this.uri, '');
+    }
     delete() {
       if (!this.exists) throw new Error('The library throws for a path that does not exist.');
       this.paths().forEach((path) => mockDisk.delete(path));
     }
-    write = (text, { append }) => mockDisk.set(this.uri, ((append && mockDisk.get(this.uri)) || '') + text);
+    open() {
+      if (!this.exists) throw new Error('iOS opens no handle on a file that does not exist.');
+      mockHandles.open++;
+      return {
+        writeBytes: (bytes) => {
+          if (bytes.length > mockHandles.freeBytes) throw new Error('No space left');
+          mockHandles.freeBytes -= bytes.length;
+          mockDisk.set(this.uri, mockDisk.get(this.uri) + Buffer.from(bytes).toString());
+        },
+        close: () => mockHandles.open--,
+      };
+    }
     text = async () => mockDisk.get(this.uri);
   }
   return { File: Entry, Directory: Entry, Paths: { cache: 'cache' } };
@@ -32,23 +46,22 @@ jest.mock('expo-file-system', () => {
 
 beforeEach(() => {
   mockDisk.clear();
+  mockHandles.freeBytes = Infinity;
   jest.clearAllMocks();
 });
 
 it('shares a file of all its pieces, with nothing of an earlier export in it', async () => {
   mockDisk.set('cache/exports/a.json', 'old').set('cache/exports/report.pdf', 'old');
-  await files.exportText('a.json', 'application/json', (append) => ['[1,', '2]'].forEach(append));
-  expect([...mockDisk]).toEqual([['cache/exports/a.json', '[1,2]']]);
+  await files.exportText('a.json', 'application/json', (append) => ['[1,', '"태권도"]'].forEach(append));
+  expect([...mockDisk]).toEqual([['cache/exports/a.json', '[1,"태권도"]']]);
   expect(shareAsync).toHaveBeenCalledWith('cache/exports/a.json', { mimeType: 'application/json' });
 });
 
-it('neither shares nor keeps a file that failed halfway', async () => {
-  const exporting = files.exportText('a.json', 'application/json', (append) => {
-    append('[1,');
-    throw new Error('No space left');
-  });
+it('neither shares nor keeps a file that filled the disk halfway', async () => {
+  mockHandles.freeBytes = 4;
+  const exporting = files.exportText('a.json', 'application/json', (append) => ['[1,', '2]'].forEach(append));
   await expect(exporting).rejects.toThrow('No space left');
-  expect(mockDisk.size).toBe(0);
+  expect([mockDisk.size, mockHandles.open]).toEqual([0, 0]);
   expect(shareAsync).not.toHaveBeenCalled();
 });
 

@@ -8,11 +8,23 @@ import type { Files } from './files.types';
 /** expo-print and expo-document-picker leave their copies in folders of their own. */
 const CACHE_FOLDERS = [EXPORT_FOLDER, 'Print', 'DocumentPicker'];
 
+/** Through a handle, whose errors can be caught. On a full iPhone, `write` with `append` ends the app instead. */
+async function writePieces(file: File, produce: Parameters<Files['exportText']>[2]): Promise<void> {
+  file.create();
+  const handle = file.open();
+  const encoder = new TextEncoder();
+  try {
+    await produce((text) => handle.writeBytes(encoder.encode(text)));
+  } finally {
+    handle.close();
+  }
+}
+
 export const files: Files = {
   async exportText(name, mimeType, produce) {
     const file = exportFile(name);
     try {
-      await produce((text) => file.write(text, { append: true }));
+      await writePieces(file, produce);
     } catch (error) {
       if (file.exists) file.delete();
       throw error;
