@@ -1,5 +1,4 @@
 // What the worklet stand-in takes from `node:vm`. A release evaluates each worklet's stored code just so.
 export const createContext = (): null => null;
 
-// eslint-disable-next-line no-eval
 export const runInContext = (code: string): unknown => (0, eval)(code);
