@@ -1,3 +1,5 @@
+import { createRandom } from '@/test/kicker/random';
+
 import { measureMorningPulse } from './morningPulse';
 
 /** A minute of breathing-paced beats. */
@@ -33,6 +35,26 @@ it('measures resting heart rate and RMSSD', () => {
 it("keeps the wide swings of a trained athlete's slow heart", () => {
   const slow = breathing(1450, 260);
   expect(measureMorningPulse(packetsOf(slow, 41)).hrvMs).toBe(Math.round(trueRmssd(slow)));
+});
+
+it.each([3, 4, 6, 9])(
+  'keeps wide swings that come every %i beats, unevenly as a real heart’s do',
+  (period) => {
+    const { normal } = createRandom(period);
+    const beats = Array.from(
+      { length: 46 },
+      (_, beat) => 1300 + 150 * Math.sin((beat * 2 * Math.PI) / period) + normal(30),
+    );
+    expectNear(measureMorningPulse(packetsOf(beats, 46)), beats);
+  },
+);
+
+it.each([0.08, 0.15])('gives no HRV for beats with %f of random error', (error) => {
+  const outcomes = Array.from({ length: 50 }, (_, seed) => {
+    const { normal } = createRandom(seed);
+    return measureMorningPulse(packetsOf(calm.map((rr) => rr * (1 + normal(error))))).outcome;
+  });
+  expect(outcomes.filter((outcome) => outcome === 'noisy').length).toBeGreaterThanOrEqual(48);
 });
 
 it('rejects a missed, a doubled and a premature beat', () => {

@@ -14,6 +14,10 @@ const NEIGHBOURS = 5;
 const TOLERANCE = { typicalTimes: 5, least: 0.15, most: 0.35 };
 const LEAST_CLEAN_SHARE = 0.8;
 const LEAST_PAIRS = 20;
+/** A variation above this share of the beat is a heart's only if it has a rhythm. */
+const WIDE_VARIATION = 0.07;
+/** Slow waves make a beat resemble the next, and breathing makes it the opposite of the next but one. */
+const RHYTHM = { leastWithNext: 0.35, mostWithNextButOne: -0.35 };
 
 export interface PulsePacket {
   t: number;
@@ -66,6 +70,18 @@ function cleanFlags(intervals: readonly number[]): boolean[] {
   );
 }
 
+/** A strap's errors are random, where a heart swings in waves. */
+function hasRhythm(intervals: readonly number[]): boolean {
+  const usual = mean(intervals) ?? 0;
+  const swings = intervals.map((rrMs) => rrMs - usual);
+  const likeness = (lag: number): number =>
+    sum(swings.slice(lag).map((swing, index) => swing * swings[index]));
+  return (
+    likeness(1) >= RHYTHM.leastWithNext * likeness(0) ||
+    likeness(2) <= RHYTHM.mostWithNextButOne * likeness(0)
+  );
+}
+
 /** Only neighbours that are both clean are compared: bridging a dropped beat would inflate the result. */
 function rmssd(beats: readonly Beat[]): number | null {
   const clean = cleanFlags(beats.map((beat) => beat.rrMs));
@@ -75,6 +91,8 @@ function rmssd(beats: readonly Beat[]): number | null {
   if (squares.length < LEAST_PAIRS || clean.filter(Boolean).length < LEAST_CLEAN_SHARE * beats.length)
     return null;
   const value = Math.round(Math.sqrt(mean(squares) ?? 0));
+  const intervals = beats.flatMap(({ rrMs }, index) => (clean[index] ? rrMs : []));
+  if (value > WIDE_VARIATION * (mean(intervals) ?? 0) && !hasRhythm(intervals)) return null;
   return value >= LIMITS.hrvMs.min && value <= LIMITS.hrvMs.max ? value : null;
 }
 
