@@ -32,8 +32,6 @@ const config: ExpoConfig = {
     infoPlist: {
       ...prompts.en,
       CFBundleAllowMixedLocalizations: true,
-      // The strap goes on recording while the screen is locked.
-      UIBackgroundModes: ['bluetooth-central'],
       RCTAsyncStorageExcludeFromBackup: true,
     },
   },
@@ -64,6 +62,8 @@ const config: ExpoConfig = {
     // A plugin's changes are applied after those of the plugins below it, so ours come first.
     ['./plugins/withDataOnDevice', { appGroup: APP_GROUP }],
     './plugins/withAndroidHardware',
+    './plugins/withLiveSession',
+    ['expo-audio', { recordAudioAndroid: false, enableBackgroundPlayback: false }],
     'expo-router',
     ['expo-splash-screen', { backgroundColor: CRIMSON, image: FIGURE, imageWidth: 240 }],
     // Built with Xcode 27, an app that has no scene crashes at launch.
@@ -73,6 +73,7 @@ const config: ExpoConfig = {
       {
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
+        androidForegroundServiceIcon: FIGURE,
       },
     ],
     ['react-native-fast-tflite', { enableAndroidGpuLibraries: true }],

@@ -69,7 +69,14 @@ describe('Android', () => {
       'BLUETOOTH_CONNECT',
       'BLUETOOTH_SCAN',
       'CAMERA',
+      'FOREGROUND_SERVICE',
+      'FOREGROUND_SERVICE_CONNECTED_DEVICE',
+      'FOREGROUND_SERVICE_LOCATION',
+      'FOREGROUND_SERVICE_MEDIA_PLAYBACK',
+      'MODIFY_AUDIO_SETTINGS',
+      'RECEIVE_BOOT_COMPLETED',
       'VIBRATE',
+      'WAKE_LOCK',
       'health.READ_EXERCISE',
       'health.READ_HEALTH_DATA_HISTORY',
       'health.READ_HEART_RATE_VARIABILITY',
@@ -102,6 +109,20 @@ describe('Android', () => {
       '.MainActivity',
       'ViewPermissionUsageActivity',
     ]);
+  });
+
+  it('has the services of a live session, with their icon, and never asks for location in the background', () => {
+    const manifest = read(`${MAIN}/AndroidManifest.xml`);
+    const services = all(
+      manifest + read(`${modules}/expo-location/android/src/main/AndroidManifest.xml`),
+      /foregroundServiceType="(.*?)"/g,
+    );
+    expect(services).toEqual(['connectedDevice|mediaPlayback', 'location']);
+    expect(manifest).toMatch(/<service[^>]*RNBackgroundActionsTask[^>]*stopWithTask="true"/);
+    expect(manifest).not.toContain('BACKGROUND_LOCATION');
+    expect(
+      existsSync(path.join(project, MAIN, 'res/drawable-mdpi/location_foreground_service_icon.png')),
+    ).toBe(true);
   });
 
   it('needs no hardware that a tablet may lack', () => {
@@ -156,7 +177,7 @@ describe('iOS', () => {
 
   it('runs in the background only for a live session, and shows its files to no computer', () => {
     const info = infoPlist();
-    expect(info.UIBackgroundModes).toEqual(['bluetooth-central']);
+    expect(info.UIBackgroundModes).toEqual(['audio', 'bluetooth-central', 'location']);
     expect(info.NSAppTransportSecurity.NSAllowsArbitraryLoads).toBe(false);
     for (const key of ['UIFileSharingEnabled', 'BGTaskSchedulerPermittedIdentifiers'])
       expect(info).not.toHaveProperty(key);
