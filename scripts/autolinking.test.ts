@@ -1,5 +1,5 @@
 import { execFileSync } from 'node:child_process';
-import { readFileSync } from 'node:fs';
+import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
 const root = path.resolve(__dirname, '..');
@@ -39,4 +39,9 @@ it('names no pod like the Apple framework whose headers it needs', () => {
     .platforms.ios;
   expect(path.basename(podspecPath)).toBe('RNWatchConnectivity.podspec');
   expect(readFileSync(podspecPath, 'utf8')).toMatch(/s\.name += "RNWatchConnectivity"/);
+});
+
+it('compiles each patched Expo module for Android, where a prebuilt one would lack the patch', () => {
+  const patched = readdirSync(path.join(root, 'patches')).flatMap((name) => /^expo-[^+]+/.exec(name) ?? []);
+  expect(ask('resolve', 'android').configuration.buildFromSource).toEqual(patched);
 });

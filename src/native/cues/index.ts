@@ -3,10 +3,15 @@ import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import * as Speech from 'expo-speech';
 import { useEffect, useId } from 'react';
 
-// Each of these can reject or hang, and none matters enough to stop a workout. Nothing waits for them.
-const ignore = (): void => undefined;
+import { logError } from '@/infrastructure/errorLog';
 
-export const stopSpeaking = (): void => void Speech.stop().catch(ignore);
+// Each of these can reject or hang, and none matters enough to stop a workout. Nothing waits for them.
+const report =
+  (place: `cues.${string}`) =>
+  (error: unknown): void =>
+    logError(place, error);
+
+export const stopSpeaking = (): void => void Speech.stop().catch(report('cues.speech'));
 
 /** Cuts off whatever is being said, because a queued cue would come late. */
 export function speak(text: string, language: string): void {
@@ -21,13 +26,12 @@ const BUZZES = {
   done: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success),
 };
 
-export const buzz = (kind: keyof typeof BUZZES): void => void BUZZES[kind]().catch(ignore);
+export const buzz = (kind: keyof typeof BUZZES): void => void BUZZES[kind]().catch(report('cues.buzz'));
 
 export function useStayAwake(): void {
   const tag = useId();
   useEffect(() => {
-    const held = activateKeepAwakeAsync(tag);
-    held.catch(ignore);
-    return () => void held.then(() => deactivateKeepAwake(tag)).catch(ignore);
+    const isHeld = activateKeepAwakeAsync(tag).then(() => true, report('cues.stayAwake'));
+    return () => void isHeld.then((is) => is && deactivateKeepAwake(tag)).catch(report('cues.stayAwake'));
   }, [tag]);
 }

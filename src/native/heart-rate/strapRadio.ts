@@ -2,6 +2,8 @@ import { toByteArray } from 'base64-js';
 import { PermissionsAndroid, Platform } from 'react-native';
 import { BleManager, State, type Device, type Subscription } from 'react-native-ble-plx';
 
+import { logError } from '@/infrastructure/errorLog';
+
 import type { BluetoothFault, HeartRateSource, StrapRadio } from './heartRateSource.types';
 import { HEART_RATE_MEASUREMENT, HEART_RATE_SERVICE, readPacket } from './packet';
 
@@ -14,7 +16,6 @@ const STATE_FAULTS: Partial<Record<State, BluetoothFault>> = {
 
 // The library keeps one instance. Making it raises the iOS prompt, so it waits for the first use.
 const manager = (): BleManager => new BleManager();
-const ignore = (): void => undefined;
 
 /** Only a scan asks: a retry every few seconds must never raise a prompt. */
 async function isPermitted(purpose: 'scan' | 'connect'): Promise<boolean> {
@@ -76,11 +77,16 @@ const source = (strapId: string): HeartRateSource => ({
       );
     }
 
-    listen().catch(() => emit({ type: 'disconnect' }));
+    listen().catch((error: unknown) => {
+      // A dial that the next retry has cancelled is no fault.
+      if (isOpen) logError('strap.connect', error);
+      emit({ type: 'disconnect' });
+    });
     return () => {
       isOpen = false;
       subscriptions.forEach((subscription) => subscription.remove());
-      if (hasDialled) released = manager().cancelDeviceConnection(strapId).catch(ignore);
+      // This rejects whenever the strap has already gone, which is what was wanted.
+      if (hasDialled) released = Promise.allSettled([manager().cancelDeviceConnection(strapId)]);
     };
   },
 });
@@ -91,6 +97,10 @@ export const strapRadio: StrapRadio = {
     let isWanted = true;
     let hasStarted = false;
     const report = ({ id, name, localName }: Device): void => onFound({ id, name: localName ?? name });
+    function fail(error: unknown): void {
+      logError('strap.scan', error);
+      onEnd('failed');
+    }
 
     async function start(): Promise<void> {
       const fault = await radioFault('scan');
@@ -98,16 +108,19 @@ export const strapRadio: StrapRadio = {
       if (fault) return onEnd(fault);
       hasStarted = true;
       await manager().startDeviceScan([HEART_RATE_SERVICE], null, (error, device) =>
-        device && !error ? report(device) : onEnd('failed'),
+        device && !error ? report(device) : fail(error),
       );
       // A strap that another app on this phone is using no longer advertises. Only iOS lists those here.
       (await manager().connectedDevices([HEART_RATE_SERVICE])).forEach(report);
     }
 
-    start().catch(() => onEnd('failed'));
+    start().catch(fail);
     return () => {
       isWanted = false;
-      if (hasStarted) manager().stopDeviceScan().catch(ignore);
+      if (hasStarted)
+        manager()
+          .stopDeviceScan()
+          .catch((error: unknown) => logError('strap.scan', error));
     };
   },
   source,

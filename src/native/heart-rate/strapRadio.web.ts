@@ -1,3 +1,5 @@
+import { logError } from '@/infrastructure/errorLog';
+
 import type { BluetoothFault, HeartRateSource, StrapRadio } from './heartRateSource.types';
 import { HEART_RATE_MEASUREMENT, HEART_RATE_SERVICE, readPacket } from './packet';
 
@@ -40,7 +42,10 @@ const source = (strapId: string): HeartRateSource => ({
       await measurement.startNotifications();
     }
 
-    listen().catch(() => emit({ type: 'disconnect' }));
+    listen().catch((error: unknown) => {
+      if (!signal.aborted) logError('strap.connect', error);
+      emit({ type: 'disconnect' });
+    });
     return () => attempt.abort();
   },
 });
@@ -58,10 +63,12 @@ export const strapRadio: StrapRadio = {
       onFound({ id: device.id, name: device.name ?? null });
     }
 
-    choose().catch(({ name }: DOMException) => {
+    choose().catch((error: DOMException) => {
+      const { name } = error;
       // Closing the browser's list is reported as "not found".
-      if (name === 'NotFoundError') onEnd();
-      else onEnd(name === 'SecurityError' || name === 'NotAllowedError' ? 'refused' : 'failed');
+      if (name === 'NotFoundError') return onEnd();
+      logError('strap.scan', error);
+      onEnd(name === 'SecurityError' || name === 'NotAllowedError' ? 'refused' : 'failed');
     });
     // A page cannot close that list.
     return () => undefined;

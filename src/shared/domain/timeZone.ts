@@ -41,7 +41,7 @@ let currentOffsets = (): Offsets => engineOffsets;
 export const utcOffsetAt: Offsets = (instant) => currentOffsets()(instant);
 
 /** Call at launch. The engine's own offsets serve for as long as the zone is the one that it started in. */
-export function followTimeZone(readZone: () => string | null): void {
+export function followTimeZone(readZone: () => string | null, onError: (error: unknown) => void): void {
   let zone = readZone();
   let offsets = engineOffsets;
   currentOffsets = () => {
@@ -50,7 +50,8 @@ export function followTimeZone(readZone: () => string | null): void {
       zone = now;
       try {
         offsets = offsetsIn(now);
-      } catch {
+      } catch (error) {
+        onError(error);
         // A zone that the engine cannot name must not stop the app from telling the day.
         offsets = engineOffsets;
       }
