@@ -17,17 +17,11 @@ jest.mock('@/infrastructure/database/device/deviceDatabase', () => ({
   deviceDatabase: { open: async () => {}, onDamage: () => () => {} },
 }));
 jest.mock('react-native-ble-plx', () => ({ State: {} }));
-jest.mock('react-native-fast-tflite', () => ({ loadTensorflowModel: async () => ({ dispose() {} }) }));
 jest.mock('react-native-vision-camera', () => ({
   Camera: () => null,
   VisionCamera: { cameraPermissionStatus: 'authorized' },
-  getDefaultCameraDevice: async () => ({}),
-  useFrameOutput: () => ({}),
 }));
-jest.mock('@/features/kick-test/native/phone/phoneModels', () => ({
-  phoneSetups: () => [{ model: 'full', delegates: [] }],
-  loadModel: async () => ({ dispose() {} }),
-}));
+jest.mock('@/features/kick-test/components/camera/CameraFeed', () => ({ CameraFeed: () => null }));
 
 let app;
 
