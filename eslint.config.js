@@ -45,6 +45,14 @@ module.exports = defineConfig([
     rules: {
       'import/no-cycle': ['error', { ignoreExternal: true }],
       '@typescript-eslint/no-restricted-imports': ['error', { paths: [lucideBarrel] }],
+      // Hermes keeps the time zone that it was launched in.
+      'no-restricted-properties': [
+        'error',
+        ...['getHours', 'getMinutes', 'getDate', 'getDay', 'getMonth', 'getFullYear'].map((property) => ({
+          property,
+          message: 'Use shared/domain/day.',
+        })),
+      ],
       'import/no-restricted-paths': [
         'error',
         {
@@ -62,6 +70,24 @@ module.exports = defineConfig([
             },
           ],
         },
+      ],
+    },
+  },
+  {
+    files: ['src/**/{screens,components,ui}/**'],
+    ignores: ['**/*.test.*'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        ...[
+          ['@/infrastructure/database', 'repository'],
+          ['@/shared/hooks/useStored', 'useStored'],
+          ['@/shared/hooks/useWrite', 'useWrite'],
+        ].map(([name, used]) => ({
+          name,
+          importNames: [used],
+          message: "Call the feature's query or mutation hook.",
+        })),
       ],
     },
   },

@@ -1,3 +1,4 @@
+import './src/native/time-zone';
 import 'expo-router/entry';
 
 import './src/features/widget/native/backgroundTask';

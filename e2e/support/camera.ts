@@ -1,7 +1,8 @@
 import type { LaunchOptions, Page } from '@playwright/test';
 
 import { chromiumOptions } from '../../scripts/lib/chromium';
-import { COUNTDOWN_MS, REST_MS, SET_MS, TEST_MS } from '../../src/features/kick-test/domain/protocol';
+import { COUNTDOWN_MS, testMs } from '../../src/features/kick-test/domain/timetable';
+import { MAIN_PROTOCOL } from '../../src/shared/domain/protocol';
 import { createKicker } from '../../src/test/kicker';
 import { kickerVideo, type VideoOptions } from '../../src/test/kicker/video';
 import { button, expect } from './app';
@@ -27,15 +28,18 @@ export async function startTest(page: Page) {
 }
 
 /** Waits for the unsaved result. By default, for as long as the protocol takes. */
-export const expectResult = (page: Page, timeout = COUNTDOWN_MS + TEST_MS + 15_000) =>
+export const expectResult = (page: Page, timeout = COUNTDOWN_MS + testMs(MAIN_PROTOCOL) + 15_000) =>
   expect(button(page, 'Correct the count')).toBeVisible({ timeout });
 
 /** With the real model, where the count does not matter: the monotonic clock jumps past the end of the test. */
 export async function skipToResult(page: Page) {
-  await page.evaluate((jump) => {
-    const now = performance.now.bind(performance);
-    performance.now = () => now() + jump;
-  }, COUNTDOWN_MS + TEST_MS);
+  await page.evaluate(
+    (jump) => {
+      const now = performance.now.bind(performance);
+      performance.now = () => now() + jump;
+    },
+    COUNTDOWN_MS + testMs(MAIN_PROTOCOL),
+  );
   await expectResult(page, 15_000);
 }
 
@@ -52,7 +56,7 @@ export async function tableRow(page: Page, name: string) {
 export async function replayKicks(page: Page, sets: number[]) {
   const script = [
     { stand: COUNTDOWN_MS },
-    ...sets.flatMap((kicks) => [{ kicks, overMs: SET_MS }, { stand: REST_MS }]),
+    ...sets.flatMap((kicks) => [{ kicks, overMs: MAIN_PROTOCOL.setMs }, { stand: MAIN_PROTOCOL.restMs }]),
   ];
   const fps = 25;
   const frames = createKicker({ script, fps }).frames();
@@ -80,7 +84,7 @@ export const playTo = (page: Page, ms: number, { away = false } = {}) =>
 /** With `replayKicks`: from the checklist to the unsaved result. */
 export async function replayTest(page: Page) {
   await startTest(page);
-  await playTo(page, TEST_MS);
+  await playTo(page, testMs(MAIN_PROTOCOL));
   await expectResult(page, 15_000);
 }
 

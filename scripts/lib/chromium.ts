@@ -33,3 +33,6 @@ export const chromiumOptions = (args: string[] = []): LaunchOptions => ({
   executablePath: findBrowser() ?? installBrowser(),
   args: ['--disable-quic', ...args],
 });
+
+/** A region that writes English as the United States does, and weighs in kilograms. */
+export const METRIC_ENGLISH = 'en-PH';

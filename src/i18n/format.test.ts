@@ -32,3 +32,39 @@ it('never rounds a duration to 60 of a smaller unit', () => {
   ]);
   expect(inLanguage('ko').duration(3900)).toBe('1시간 5분');
 });
+
+it('writes dates as the region does, in the chosen language', () => {
+  const dateIn = (language, region) =>
+    formatFor(language, { region, units: 'metric' }).day('2027-01-02', 'date');
+  expect([dateIn('en', 'GB'), dateIn('en', 'US'), dateIn('fr', 'US')]).toEqual([
+    '2 Jan 2027',
+    'Jan 2, 2027',
+    '2 janv. 2027',
+  ]);
+});
+
+it('shows stored metric values in either system', () => {
+  const figures = (units) => {
+    const format = formatFor('en', { region: 'US', units });
+    return [format.measure('weight', 72.5), format.stature(175.26), format.measure('distance', 5000, 2)];
+  };
+  expect(figures('metric')).toEqual(['72.5 kg', '175.26 cm', '5.00 km']);
+  expect(figures('imperial')).toEqual(['159.8 lb', '5 ft 9 in', '3.11 mi']);
+});
+
+it("rounds a half up, even where the engine's formatter would round it to even", () => {
+  const { NumberFormat } = Intl;
+  const halfEven = jest
+    .spyOn(Intl, 'NumberFormat')
+    .mockImplementation(
+      (locale, options) => new NumberFormat(locale, { ...options, roundingMode: 'halfEven' }),
+    );
+  const format = formatFor('en', { region: 'NZ', units: 'metric' });
+  expect([format.number(72.5), format.signed(-0.25, 1), format.percent(12.5), format.typed(0.125)]).toEqual([
+    '73',
+    '−0.3',
+    '13%',
+    '0.13',
+  ]);
+  halfEven.mockRestore();
+});

@@ -1,6 +1,15 @@
 import type { TFunction } from 'i18next';
 
 import { MINUTE_MS, type Dated, type DayKey } from '@/shared/domain/day';
+import { roundTo } from '@/shared/domain/numbers';
+import {
+  feetAndInches,
+  inUnit,
+  unitOf,
+  type Quantity,
+  type Unit,
+  type UnitSystem,
+} from '@/shared/domain/units';
 
 const DAY_STYLES = {
   /** Wednesday, January 6 */
@@ -30,9 +39,17 @@ export interface Format {
   time(record: Pick<Dated, 'startedAt' | 'utcOffsetMin'>): string;
   /** "45 s", "32 min", "1 h 5 min". */
   duration(seconds: number): string;
+  units: UnitSystem;
+  unit(quantity: Quantity): Unit;
+  /** A stored value in the user's unit: with exactly this many decimals, or else as it would be typed. */
+  amount(quantity: Quantity, stored: number, digits?: number): string;
+  /** The same, with the unit: "72.5 kg", "159.8 lb". */
+  measure(quantity: Quantity, stored: number, digits?: number): string;
+  /** A person's height: "175 cm", "5 ft 9 in". */
+  stature(cm: number): string;
 }
 
-export function createFormat(locale: string, t: TFunction): Format {
+export function createFormat(locale: string, units: UnitSystem, t: TFunction): Format {
   // Building an Intl formatter costs far more than using one.
   const numbers = new Map<string, Intl.NumberFormat>();
   const dates = new Map<string, Intl.DateTimeFormat>();
@@ -53,20 +70,38 @@ export function createFormat(locale: string, t: TFunction): Format {
     minimumFractionDigits: digits,
     maximumFractionDigits: digits,
   });
-  const isShownAsZero = (value: number, digits: number): boolean => Math.abs(value) < 0.5 / 10 ** digits;
+  // Hermes on iOS would round a half to the even neighbour, so no formatter is left anything to round.
+  const size = (value: number, digits: number): number => roundTo(Math.abs(value), digits);
 
   function number(value: number, digits = 0): string {
-    const sign = value < 0 && !isShownAsZero(value, digits) ? '−' : '';
-    return sign + formatNumber(Math.abs(value), `number${digits}`, fixed(digits));
+    const sign = value < 0 && size(value, digits) > 0 ? '−' : '';
+    return sign + formatNumber(size(value, digits), `number${digits}`, fixed(digits));
   }
+
+  const typed = (value: number): string =>
+    formatNumber(roundTo(value, 2), 'typed', { maximumFractionDigits: 2, useGrouping: false });
+  const unit = (quantity: Quantity): Unit => unitOf(quantity, units);
+  const amount: Format['amount'] = (quantity, stored, digits) =>
+    digits === undefined
+      ? typed(inUnit(stored, unit(quantity)))
+      : number(stored / unit(quantity).size, digits);
+  const measure: Format['measure'] = (quantity, ...value) =>
+    `${amount(quantity, ...value)} ${unit(quantity).symbol}`;
 
   return {
     number,
-    typed: (value) => formatNumber(value, 'typed', { maximumFractionDigits: 2, useGrouping: false }),
-    signed: (value, digits = 0) =>
-      (value > 0 && !isShownAsZero(value, digits) ? '+' : '') + number(value, digits),
+    typed,
+    units,
+    unit,
+    amount,
+    measure,
+    stature(cm) {
+      const [feet, inches] = feetAndInches(cm);
+      return units === 'metric' ? measure('length', cm) : `${feet} ft ${typed(inches)} in`;
+    },
+    signed: (value, digits = 0) => (value > 0 && size(value, digits) > 0 ? '+' : '') + number(value, digits),
     percent: (value, digits = 0) =>
-      formatNumber(value / 100, `percent${digits}`, { ...fixed(digits), style: 'percent' }),
+      formatNumber(roundTo(value, digits) / 100, `percent${digits}`, { ...fixed(digits), style: 'percent' }),
     day: (day, style = 'medium') => formatDate(Date.parse(day), style, DAY_STYLES[style]),
     time: ({ startedAt, utcOffsetMin }) =>
       formatDate(startedAt + utcOffsetMin * MINUTE_MS, 'time', { hour: 'numeric', minute: '2-digit' }),

@@ -3,8 +3,10 @@ import 'intl-pluralrules';
 
 import { createInstance } from 'i18next';
 import { initReactI18next, useTranslation } from 'react-i18next';
+import { create } from 'zustand';
 
 import type { Language } from '@/shared/domain/person.types';
+import type { UnitSystem } from '@/shared/domain/units';
 
 import { createFormat, type Format } from './format';
 import en from './locales/en';
@@ -49,11 +51,22 @@ export function showLanguage(language: Language): void {
   globalThis.document?.documentElement.setAttribute('lang', language);
 }
 
+interface Conventions {
+  /** The device's, such as GB. It decides how a language writes dates and numbers. */
+  region: string | null;
+  units: UnitSystem;
+}
+
+const useConventions = create<Conventions>(() => ({ region: null, units: 'metric' }));
+
+export const showConventions = (conventions: Conventions): void => useConventions.setState(conventions);
+
 const formats = new Map<string, Format>();
 
-export function formatFor(language: string): Format {
-  const format = formats.get(language) ?? createFormat(language, i18n.getFixedT(language));
-  formats.set(language, format);
+export function formatFor(language: string, { region, units } = useConventions.getState()): Format {
+  const locale = region ? `${language}-${region}` : language;
+  const format = formats.get(locale + units) ?? createFormat(locale, units, i18n.getFixedT(language));
+  formats.set(locale + units, format);
   return format;
 }
 
@@ -61,4 +74,4 @@ export function useLanguage(): Language {
   return useTranslation().i18n.language as Language;
 }
 
-export const useFormat = (): Format => formatFor(useLanguage());
+export const useFormat = (): Format => formatFor(useLanguage(), useConventions());

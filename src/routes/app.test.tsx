@@ -4,24 +4,23 @@ import { renderRouter } from 'expo-router/testing-library';
 
 import { i18n } from '@/i18n';
 import { repository } from '@/infrastructure/database';
-import { refreshStored } from '@/infrastructure/query';
 import { archiveOf } from '@/test/archiveOf';
 import { generateHistory } from '@/test/history';
 
 // Browser flows never load the phone's tabs, sheets, gestures and drawings. This walk does, on the real routes.
 
-jest.mock('@/infrastructure/database', () => ({
-  repository: require('@/test/memoryRepository').createMemoryRepository(),
-}));
-jest.mock('@/infrastructure/database/device/deviceDatabase', () => ({
-  deviceDatabase: { open: async () => {}, onDamage: () => () => {} },
-}));
 jest.mock('react-native-ble-plx', () => ({ State: {} }));
+jest.mock('react-native-fast-tflite', () => ({ loadTensorflowModel: async () => ({ dispose() {} }) }));
 jest.mock('react-native-vision-camera', () => ({
   Camera: () => null,
   VisionCamera: { cameraPermissionStatus: 'authorized' },
+  getDefaultCameraDevice: async () => ({}),
+  useFrameOutput: () => ({}),
 }));
-jest.mock('@/features/kick-test/components/camera/CameraFeed', () => ({ CameraFeed: () => null }));
+jest.mock('@/features/kick-test/native/phone/phoneModels', () => ({
+  phoneSetups: () => [{ model: 'full', delegates: [] }],
+  loadModel: async () => ({ dispose() {} }),
+}));
 
 let app;
 
@@ -57,6 +56,7 @@ test('every screen opens without an error, from onboarding on, empty and then fu
   await press('Get started');
   await press('Male', 'radio');
   await type(/^Birth year/, '2000');
+  await press(/^Metric/, 'radio');
   await type(/^Weight/, '68');
   await type(/^Height/, '175');
   await press('Continue');
@@ -69,8 +69,9 @@ test('every screen opens without an error, from onboarding on, empty and then fu
   await open('/premium');
   await press(/^Start Premium/);
 
-  await repository.archive.merge(archiveOf(generateHistory({ years: 0.1, athletes: 1, tests: 3 })));
-  await act(async () => void refreshStored());
+  await act(() =>
+    repository.archive.merge(archiveOf(generateHistory({ years: 0.1, athletes: 1, tests: 3 }))),
+  );
   const [session] = await repository.sessions.list();
   const [test] = await repository.tests.list(null);
   const [athlete] = await repository.athletes.list();

@@ -1,5 +1,6 @@
-import { packSession, packTest } from '../infrastructure/database/records/packing';
-import type { Archive } from '../infrastructure/database/repository.types';
+import type { Archive } from '../infrastructure/database/records';
+import { packTest } from '../infrastructure/database/records/kickTest';
+import { packSession } from '../infrastructure/database/records/session';
 import type { KickTest } from '../shared/domain/kickTest.types';
 import type { Profile } from '../shared/domain/person.types';
 import type { Session } from '../shared/domain/session.types';
@@ -18,6 +19,7 @@ export const archiveOf = ({ profile, sessions = [], tests = [], ...rest }: Recor
   checkIns: [],
   healthDays: [],
   importedWorkouts: [],
+  competitions: [],
   ...rest,
   profile: [aProfile(profile)],
   sessions: Array.from(sessions, packSession),

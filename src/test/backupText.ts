@@ -1,6 +1,6 @@
 import { createBackupWriter } from '../features/backup/services/backupFormat';
 import { archiveOf, type Records } from './archiveOf';
-import { RECORD_KINDS } from '../infrastructure/database/repository.types';
+import { RECORD_KINDS } from '../infrastructure/database/records';
 
 /** The backup file that the app would write if it held these records. */
 export function backupText(records: Records, createdAt: number): string {

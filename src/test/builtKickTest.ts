@@ -1,9 +1,10 @@
 import { buildKickTest, type TestInput } from '../features/kick-test/domain/buildKickTest';
-import { perSet, SET_MS, type SetIndex, setStart } from '../features/kick-test/domain/protocol';
+import { setsOf } from '../features/kick-test/domain/timetable';
 import { datedAt } from '../shared/domain/day';
 import { resolvePhysiology } from '../shared/domain/heartRate';
 import type { Kick } from '../shared/domain/kickTest.types';
 import type { Body } from '../shared/domain/person.types';
+import { MAIN_PROTOCOL } from '../shared/domain/protocol';
 
 const STARTED_AT = Date.UTC(2026, 5, 10, 12);
 
@@ -19,11 +20,12 @@ export const TESTED_BODY: Body = {
 export const evenKicks = (
   counts: number[],
   change: (kick: Kick, set: number) => Partial<Kick> = () => ({}),
+  protocol = MAIN_PROTOCOL,
 ): Kick[] =>
   counts.flatMap((count, set) =>
     Array.from({ length: count }, (_, i) => {
       const kick: Kick = {
-        t: setStart(set as SetIndex) + Math.floor(((i + 0.5) * SET_MS) / count),
+        t: setsOf(protocol)[set].start + Math.floor(((i + 0.5) * protocol.setMs) / count),
         leg: i % 2 ? 'right' : 'left',
         tooLow: false,
         velocityMs: 8,
@@ -47,9 +49,14 @@ export const builtKickTest = (given: Partial<TestInput> = {}) =>
     athleteId: null,
     body: TESTED_BODY,
     physiology: resolvePhysiology({ ...TESTED_BODY, hrRest: 60, hrMax: 190 }, STARTED_AT),
+    protocol: MAIN_PROTOCOL,
     poseModel: 'full',
     kicks: evenKicks([20, 18, 15]),
-    quality: perSet(() => ({ trackedPct: 100, longestHoleMs: 33, fps: 30 })),
+    quality: setsOf(given.protocol ?? MAIN_PROTOCOL).map(() => ({
+      trackedPct: 100,
+      longestHoleMs: 33,
+      fps: 30,
+    })),
     hrSamples: [],
     ...given,
   });

@@ -4,6 +4,7 @@ import type { HrSample, Physiology } from '../shared/domain/heartRate.types';
 import type { KickTest, TestSet } from '../shared/domain/kickTest.types';
 import { sum } from '../shared/domain/numbers';
 import type { Athlete, Body, Profile } from '../shared/domain/person.types';
+import { MAIN_PROTOCOL } from '../shared/domain/protocol';
 import type { Session } from '../shared/domain/session.types';
 import type { CheckIn, HealthDay, ImportedWorkout } from '../shared/domain/wellness.types';
 
@@ -113,6 +114,7 @@ export function aKickTest(given: Partial<KickTest> = {}): KickTest {
     id: nextId('test'),
     ...when(given),
     athleteId: null,
+    protocol: MAIN_PROTOCOL,
     sets,
     totalKicks: sum(counts),
     flagged: sets.some((set) => set.flagged),

@@ -1,7 +1,7 @@
 import initSqlJs, { type Database } from 'sql.js';
 import type { DatabaseFiles } from '@/infrastructure/database/sql/sql.types';
 
-const engine = initSqlJs();
+export const engine = initSqlJs();
 
 /** The app's own SQL on sql.js. `before` sees each statement, and can throw to make it fail. */
 export function sqlJsFiles(image?: Uint8Array) {
@@ -32,6 +32,8 @@ export function sqlJsFiles(image?: Uint8Array) {
           }
         },
         async close() {
+          // Closing undoes an open transaction, as in SQLite.
+          database.exec('SAVEPOINT closing; ROLLBACK');
           files.image = database.export();
           database.close();
           live = null;

@@ -1,4 +1,4 @@
-import type { Repository } from '@/infrastructure/database/repository.types';
+import type { Repository } from '@/infrastructure/database';
 import { createDatabase } from '@/infrastructure/database/sql/database';
 import { createSqlRepository } from '@/infrastructure/database/sql/sqlRepository';
 
@@ -20,7 +20,8 @@ export async function saveRecords(repository: Repository, records: Records) {
   for (const session of records.sessions ?? []) await repository.sessions.save(session);
   for (const test of records.tests ?? []) {
     await repository.tests.save(test);
-    if (!test.flagged) await repository.tests.chooseBaseline(test.id);
+    if (!test.flagged && test.sets.every(({ kicks }) => kicks))
+      await repository.tests.chooseBaseline(test.id);
   }
   for (const checkIn of records.checkIns ?? []) await repository.checkIns.save(checkIn);
   await repository.health.merge({ days: records.healthDays ?? [], workouts: records.importedWorkouts ?? [] });
@@ -37,7 +38,7 @@ export async function everythingIn({ profile, athletes, sessions, tests, health,
     sessions: await Promise.all((await sessions.list()).map(({ id }) => sessions.get(id))),
     tests: await Promise.all(testLists.flat().map(({ id }) => tests.get(id))),
     baselines: await Promise.all(
-      subjects.map(async (subject) => (await tests.baseline(subject))?.id ?? null),
+      subjects.map(async (subject) => (await tests.baseline(subject, '3x45'))?.id ?? null),
     ),
     pendingExports: (await health.pendingExports()).map(({ id }) => id),
     readiness: await readiness.inputs(),

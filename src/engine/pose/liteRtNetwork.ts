@@ -42,9 +42,7 @@ export async function compileNetwork(
 
   return (input) => {
     for (const output of outputs) output.delete();
-    const room = viewOf(inputs[0]);
-    if (room.length !== input.length) throw new Error('The pose models are out of date. Run `npm install`.');
-    new Int32Array(room.buffer, room.byteOffset, room.length).set(input);
+    viewOf(inputs[0]).set(input);
     // Only the JSPI build, which is not shipped, returns a promise.
     outputs = compiled.run(0, inputs) as typeof inputs;
     return outputs.map(viewOf);

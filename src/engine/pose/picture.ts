@@ -8,6 +8,7 @@ export interface PixelLayout {
   quarterTurns: number;
   /** Whether the turned pixels are a mirror image. */
   mirrored: boolean;
+  blueFirst: boolean;
 }
 
 function axisOf(perX: number, perY: number, length: number, layout: PixelLayout): Axis {
@@ -37,11 +38,20 @@ export function pictureOf(buffer: ArrayBufferLike, layout: PixelLayout): Picture
     row: axisOf(0, 1, height, layout),
     width: onItsSide ? height : width,
     height: onItsSide ? width : height,
+    blueFirst: layout.blueFirst,
   };
 }
 
 export function rgbaPicture(buffer: ArrayBufferLike, width: number, height: number): Picture {
-  return pictureOf(buffer, { width, height, bytesPerRow: width * 4, quarterTurns: 0, mirrored: false });
+  const layout = {
+    width,
+    height,
+    bytesPerRow: width * 4,
+    quarterTurns: 0,
+    mirrored: false,
+    blueFirst: false,
+  };
+  return pictureOf(buffer, layout);
 }
 
 export function along(axis: Axis, x: number, y: number): number {

@@ -5,4 +5,4 @@ export { ProfileProvider, useProfile, useProfileQuery } from './hooks/useProfile
 export { LanguageScreen } from './screens/LanguageScreen';
 export { OnboardingScreen } from './screens/OnboardingScreen';
 export { ProfileScreen } from './screens/ProfileScreen';
-export { showPreferredLanguage } from './store/language.store';
+export { showPreferences } from './services/showPreferences';

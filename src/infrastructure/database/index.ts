@@ -1,7 +1,9 @@
 import { deviceDatabase } from './device/deviceDatabase';
-import type { Repository } from './repository.types';
-import { createSqlRepository } from './sql/sqlRepository';
+import { createSqlRepository, type Repository } from './sql/sqlRepository';
 
-export type * from './repository.types';
+export { TOPICS, type Topic } from './changes';
+export type { RecordCounts } from './records';
+export type { AthleteOverview } from './sql/people';
+export type { Repository };
 
 export const repository: Repository = createSqlRepository(deviceDatabase);

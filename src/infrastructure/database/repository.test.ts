@@ -1,4 +1,3 @@
-import { createMemoryRepository } from '@/test/memoryRepository';
 import {
   aCheckIn,
   aHealthDay,
@@ -7,33 +6,18 @@ import {
   anImportedWorkout,
   aProfile,
   aSession,
+  aTestSet,
   steadyHeartRate,
 } from '@/test/records';
-import { sqlJsFiles } from '@/test/sqlJsFiles';
-import { createDatabase } from './sql/database';
-import { createSqlRepository } from './sql/sqlRepository';
+import { saveRecords, sqlStorage } from '@/test/storedData';
+
+import { RECORD_KINDS } from './records';
 
 const ids = (records) => records.map((record) => record.id);
-const metric = (day, load) => ({
-  day,
-  sleepMin: null,
-  hrvMs: 61.5,
-  restingHr: 52,
-  vo2: null,
-  load,
-  externalLoad: 0,
-  recovery: 71,
-  atl: load / 7,
-  ctl: load / 42,
-  tsb: null,
-});
 
-describe.each([
-  ['SQL', () => createSqlRepository(createDatabase(sqlJsFiles()))],
-  ['in-memory', createMemoryRepository],
-])('the %s repository', (_, create) => {
+describe('the repository', () => {
   let repository;
-  beforeEach(() => void (repository = create()));
+  beforeEach(() => void (repository = sqlStorage().repository));
   const saveAll = (shelf, records) => Promise.all(records.map(repository[shelf].save));
 
   it('keeps one profile and one entitlement', async () => {
@@ -137,7 +121,9 @@ describe.each([
       { ...athlete, alias: 'B2', testCount: 2, lastTestDay: '2026-03-01' },
     ]);
     expect(ids(await repository.tests.list(null))).toEqual([own.id]);
-    expect((await repository.readiness.inputs()).ownerTests).toEqual([{ day: own.day, load: own.load }]);
+    expect((await repository.readiness.inputs()).ownerTests).toEqual([
+      { day: own.day, load: own.load, setsRetest: true },
+    ]);
 
     await repository.athletes.remove(athlete.id);
     expect((await repository.archive.usage()).counts).toMatchObject({ athletes: 0, tests: 1, baselines: 0 });
@@ -150,14 +136,25 @@ describe.each([
       'tests',
       [1, 2, 3, 4].map((n) => aKickTest({ id: `${n}`, day: `2026-01-0${n}`, flagged: n === 1 })),
     );
-    const baseline = async () => (await repository.tests.baseline(null)).id;
+    const baseline = async () => (await repository.tests.baseline(null, '3x45')).id;
     expect(await baseline()).toBe('2');
     await expect(repository.tests.chooseBaseline('1')).rejects.toThrow('unflagged');
     for (const id of ['3', '4', '4']) await repository.tests.chooseBaseline(id);
     expect(await baseline()).toBe('4');
     await repository.tests.remove('4');
     expect(await baseline()).toBe('2');
-    expect(await repository.tests.baseline('nobody')).toBeNull();
+    expect(await repository.tests.baseline('nobody', '3x45')).toBeNull();
+  });
+
+  it('lets neither a flagged test nor one with an empty set be the baseline or move the retest', async () => {
+    const sets = [60, 55, 0].map((kicks) => aTestSet({ kicks }));
+    await saveAll('tests', [aKickTest({ id: 'empty', sets }), aKickTest({ flagged: true })]);
+    expect(await repository.tests.baseline(null, '3x45')).toBeNull();
+    await expect(repository.tests.chooseBaseline('empty')).rejects.toThrow('every set');
+    expect((await repository.readiness.inputs()).ownerTests).toMatchObject([
+      { setsRetest: false },
+      { setsRetest: false },
+    ]);
   });
 
   it('keeps one check-in a day', async () => {
@@ -203,17 +200,61 @@ describe.each([
     });
   });
 
-  it('makes stored readiness equal to what it is given', async () => {
-    const baseline = { restingHr: 52, hrvMs: null };
-    const schedule = { nextTestDay: '2026-04-01', reason: 'regular' };
-    for (const derived of [
-      { days: [metric('2026-03-01', 10), metric('2026-03-02', 20)], baseline, schedule },
-      { days: [metric('2026-03-02', 25), metric('2026-03-03', 1 / 3)], baseline, schedule: null },
-    ]) {
-      await repository.readiness.store(derived);
-      expect(await repository.readiness.stored()).toEqual(derived);
-    }
-    expect((await repository.readiness.stored({ from: '2026-03-03' })).days).toHaveLength(1);
+  it('reads again only the days and the kind of record that a write touched', async () => {
+    const { files, repository } = sqlStorage();
+    await repository.sessions.save(aSession({ day: '2026-03-01' }));
+    await repository.checkIns.save(aCheckIn());
+    const before = await repository.readiness.inputs();
+    await repository.sessions.save(aSession({ day: '2026-03-05' }));
+    files.before = jest.fn();
+    const after = await repository.readiness.inputs();
+    expect(files.before).toHaveBeenCalledTimes(2);
+    expect(after.sessions.map(({ day }) => day)).toEqual(['2026-03-01', '2026-03-05']);
+    expect(after.sessions[0]).toBe(before.sessions[0]);
+    expect(after.checkIns).toBe(before.checkIns);
+  });
+
+  it('knows when each record last changed', async () => {
+    const now = jest.spyOn(Date, 'now');
+    const sync = { days: [aHealthDay({ sleepMin: 400 })], workouts: [anImportedWorkout({ id: 'w' })] };
+    const stamps = async () => {
+      const found = {};
+      await repository.archive.read((kind, [{ changedAt }]) => void (found[kind] = changedAt));
+      return found;
+    };
+    now.mockReturnValue(1000);
+    await saveRecords(repository, {
+      athletes: [anAthlete()],
+      sessions: [aSession({ id: 's', startedAt: 0 })],
+      tests: [aKickTest({ id: 't', startedAt: 0 })],
+      checkIns: [aCheckIn()],
+      healthDays: sync.days,
+      importedWorkouts: sync.workouts,
+    });
+    await repository.competitions.save({ id: 'c', day: '2026-05-01', name: 'Open' });
+    const first = await stamps();
+    expect(first).toEqual(Object.fromEntries(RECORD_KINDS.map((kind) => [kind, 1000])));
+
+    now.mockReturnValue(2000);
+    await repository.health.merge(sync);
+    await repository.health.markExported('s');
+    expect(await stamps()).toEqual(first);
+    await repository.tests.setNotes('t', 'Edited');
+    await repository.health.setExcluded('w', true);
+    expect(await stamps()).toEqual({ ...first, tests: 2000, importedWorkouts: 2000 });
+    now.mockRestore();
+  });
+
+  it('keeps one draft of each kind, outside the log and the backup', async () => {
+    await repository.drafts.save('session', { id: 'a' });
+    await repository.drafts.save('session', { id: 'b' });
+    expect([await repository.drafts.get('session'), await repository.drafts.get('test')]).toEqual([
+      { id: 'b' },
+      null,
+    ]);
+    expect(Object.values((await repository.archive.usage()).counts).filter(Boolean)).toEqual([]);
+    await repository.drafts.save('session', null);
+    expect(await repository.drafts.get('session')).toBeNull();
   });
 
   it('remembers the last backup and counts what is newer', async () => {

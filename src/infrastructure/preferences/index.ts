@@ -1,6 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 
+import { logError } from '../errorLog';
+
 const PREFIX = 'preference.';
 
 const useValues = create<Record<string, unknown>>(() => ({}));
@@ -33,7 +35,7 @@ export function definePreference<T>(name: string, initial: T): Preference<T> {
     set(value) {
       useValues.setState({ [key]: value });
       // On a full disk the setting still holds until the app closes.
-      AsyncStorage.setItem(key, JSON.stringify(value)).catch(() => undefined);
+      AsyncStorage.setItem(key, JSON.stringify(value)).catch((error) => logError('preference.save', error));
     },
   };
 }

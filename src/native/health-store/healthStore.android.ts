@@ -132,8 +132,8 @@ export const healthStore: HealthStore = {
         title: i18n.t(`common.sessionType.${type}`),
         startTime: iso(startedAt),
         endTime: iso(endedAt),
-        // Health Connect keeps one record for each client id.
-        metadata: { clientRecordId: id },
+        // Health Connect keeps one record for each client id: the one with the highest version.
+        metadata: { clientRecordId: id, clientRecordVersion: Date.now() },
       },
     ]);
   },

@@ -92,7 +92,11 @@ export const healthStore: HealthStore = {
       new Date(endedAt),
       { distance: distanceM ?? undefined, energyBurned: kcal ?? undefined },
       // HealthKit replaces the workout that has the same identifier and a lower version.
-      { HKSyncIdentifier: id, HKSyncVersion: Date.now(), HKIndoorWorkout: type !== 'run_outdoor' },
+      {
+        HKMetadataKeySyncIdentifier: id,
+        HKMetadataKeySyncVersion: Date.now(),
+        HKIndoorWorkout: type !== 'run_outdoor',
+      },
     );
   },
 };

@@ -67,7 +67,10 @@ describe('HealthKit', () => {
     await ios.writeWorkout(session);
     const [activity, , start, , , metadata] = healthKit.saveWorkoutSample.mock.calls[0];
     expect([activity, +start]).toEqual([healthKit.WorkoutActivityType.martialArts, session.startedAt]);
-    expect(metadata).toMatchObject({ HKSyncIdentifier: 's1', HKSyncVersion: expect.any(Number) });
+    expect(metadata).toMatchObject({
+      HKMetadataKeySyncIdentifier: 's1',
+      HKMetadataKeySyncVersion: expect.any(Number),
+    });
   });
 });
 

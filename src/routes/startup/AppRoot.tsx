@@ -6,9 +6,12 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { DemoBanner } from '@/features/demo';
-import { showPreferredLanguage } from '@/features/profile';
+import { showPreferences } from '@/features/profile';
 import { deviceDatabase } from '@/infrastructure/database/device/deviceDatabase';
-import { warmUpSchemas } from '@/infrastructure/database/records/schemas';
+import { warmUpChecks } from '@/infrastructure/database/records';
+import { logError } from '@/infrastructure/errorLog';
+import { keepErrorLog } from '@/infrastructure/errorLog/storedLog';
+import { logUncaughtErrors } from '@/infrastructure/errorLog/uncaught';
 import { loadPreferences } from '@/infrastructure/preferences';
 import { storedReads } from '@/infrastructure/query';
 import { listenBeforeRouter } from '@/shared/hooks/useBrowserBack';
@@ -21,12 +24,18 @@ import { StorageGate } from './StorageGate';
 
 void SplashScreen.preventAutoHideAsync();
 listenBeforeRouter();
+logUncaughtErrors();
+
+const noteAtStart = (error: unknown): void => logError('startUp', error);
+keepErrorLog().catch(noteAtStart);
 
 // Opens the database while the fonts load. StorageGate asks again, and shows any fault.
-deviceDatabase.open().catch(() => undefined);
+deviceDatabase.open().catch(noteAtStart);
 
 // The app works with the system font and default settings, so neither failure holds it back.
-const prepared = Promise.allSettled([loadFonts(), loadPreferences()]).then(showPreferredLanguage);
+const prepared = Promise.all(
+  [loadFonts(), loadPreferences()].map((loading) => loading.catch(noteAtStart)),
+).then(showPreferences);
 
 const AFTER_START_MS = 3000;
 
@@ -40,7 +49,7 @@ export function AppRoot(): ReactElement | null {
       setReady(true);
       SplashScreen.hide();
     });
-    const timer = setTimeout(() => warmUpSchemas(), AFTER_START_MS);
+    const timer = setTimeout(() => warmUpChecks(), AFTER_START_MS);
     return () => clearTimeout(timer);
   }, []);
 

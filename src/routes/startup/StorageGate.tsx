@@ -7,7 +7,7 @@ import { prepareDemo } from '@/features/demo';
 import { deviceDatabase } from '@/infrastructure/database/device/deviceDatabase';
 import { storageHost } from '@/infrastructure/database/device/host';
 import { StorageFault } from '@/infrastructure/database/storageFault';
-import { refreshStored } from '@/infrastructure/query';
+import { logError } from '@/infrastructure/errorLog';
 import { usePalette } from '@/theme/usePalette';
 
 type State = 'opening' | 'open' | StorageFault;
@@ -16,10 +16,9 @@ async function openStorage(show: (state: State) => void): Promise<void> {
   try {
     await deviceDatabase.open();
     await prepareDemo();
-    // Whatever was read before a fault came from another file.
-    void refreshStored();
     show('open');
   } catch (error) {
+    logError('database.open', error);
     const fault = error instanceof StorageFault ? error : new StorageFault('unavailable', error);
     show(fault);
     if (fault.kind === 'otherTab') await storageHost.whenFree().then(() => openStorage(show));

@@ -2,6 +2,7 @@ import type { Dated } from './day';
 import type { Doubt } from './doubt';
 import type { HrSample, Physiology } from './heartRate.types';
 import type { Body } from './person.types';
+import type { Protocol } from './protocol';
 
 export const LEGS = ['left', 'right'] as const;
 export type Leg = (typeof LEGS)[number];
@@ -43,9 +44,11 @@ export interface KickTestSummary extends Dated {
   id: string;
   /** Null for the owner's own test. */
   athleteId: string | null;
-  sets: [TestSet, TestSet, TestSet];
+  protocol: Protocol;
+  sets: TestSet[];
   totalKicks: number;
   flagged: boolean;
+  /** The pulse at the end of the last set, and of the recovery after it. */
   hrEndSet3: number | null;
   hrEndRest3: number | null;
   hrRecovery: number | null;
@@ -56,6 +59,7 @@ export interface KickTestSummary extends Dated {
   trimp: number | null;
   load: number;
   notes: string | null;
+  counterVersion: number;
 }
 
 export interface KickTest extends KickTestSummary {
@@ -63,6 +67,5 @@ export interface KickTest extends KickTestSummary {
   hrSamples: HrSample[];
   body: Body;
   physiology: Physiology;
-  counterVersion: number;
   poseModel: PoseModel;
 }

@@ -32,7 +32,13 @@ export interface ImportedWorkout extends Dated {
   excluded: boolean;
 }
 
-/** Derived: always equal to a recalculation. */
+export interface Competition {
+  id: string;
+  day: DayKey;
+  name: string;
+}
+
+/** Calculated from the records, and never stored. */
 export interface DailyMetric {
   day: DayKey;
   sleepMin: number | null;
@@ -47,15 +53,8 @@ export interface DailyMetric {
   tsb: number | null;
 }
 
-/** Derived: the owner's current resting baselines. */
-export interface RestingBaseline {
-  restingHr: number | null;
-  hrvMs: number | null;
-}
-
 export const RETEST_REASONS = ['regular', 'restingHr', 'overloaded', 'fitnessRose'] as const;
 
-/** Derived. */
 export interface Schedule {
   nextTestDay: DayKey;
   reason: (typeof RETEST_REASONS)[number];

@@ -1,36 +1,38 @@
-import { useRef, useState } from 'react';
+import { useMutation } from '@tanstack/react-query';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { refreshStored } from '@/infrastructure/query';
+import { logError } from '@/infrastructure/errorLog';
 import { showToast } from '@/shared/ui/toast';
 
-export interface Writer {
+export interface Writer<Input = void> {
   /** Resolves true once stored. A failure shows the toast, and a call made during another does nothing. */
-  write(change: () => Promise<unknown>): Promise<boolean>;
+  write(input: Input): Promise<boolean>;
   writing: boolean;
 }
 
-export function useWrite(): Writer {
+/** The base of each feature's mutation hooks. `place` names the write in the error log. */
+export function useWrite<Input = void>(
+  place: string,
+  store: (input: Input) => Promise<unknown>,
+): Writer<Input> {
   const { t } = useTranslation();
-  const [writing, setWriting] = useState(false);
   const busy = useRef(false);
+  const { mutateAsync, isPending } = useMutation({ mutationFn: (input: Input) => store(input) });
 
-  async function write(change: () => Promise<unknown>): Promise<boolean> {
+  function report(error: unknown): false {
+    logError(place, error);
+    showToast(t('common.writeFailed'), 'low');
+    return false;
+  }
+
+  async function write(input: Input): Promise<boolean> {
     if (busy.current) return false;
     busy.current = true;
-    setWriting(true);
-    const stored = await Promise.resolve()
-      .then(change)
-      .then(
-        () => true,
-        () => false,
-      );
-    if (stored) void refreshStored();
-    else showToast(t('common.writeFailed'), 'low');
+    const stored = await mutateAsync(input).then(() => true, report);
     busy.current = false;
-    setWriting(false);
     return stored;
   }
 
-  return { write, writing };
+  return { write, writing: isPending };
 }

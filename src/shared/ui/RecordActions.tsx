@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { useWrite } from '@/shared/hooks/useWrite';
+import type { Writer } from '@/shared/hooks/useWrite';
 import { TEXT_LIMITS } from '@/shared/domain/limits';
 import { cleanText } from '@/shared/domain/typedText';
 
@@ -18,13 +18,13 @@ import { ConfirmSheet, Sheet } from './Sheet';
 
 interface NotesProps {
   notes: string | null;
-  saveNotes(notes: string | null): Promise<unknown>;
+  saveNotes: Writer<string | null>;
 }
 
 interface DeleteProps {
   /** The button, the question, and what else the deletion changes. */
   deleteText: { label: string; title: string; message: string };
-  remove(): Promise<unknown>;
+  remove: Writer;
 }
 
 /** The end of a saved session or test: its notes, and Delete. */
@@ -51,11 +51,10 @@ export function RecordActions({ notes, saveNotes, ...deletion }: NotesProps & De
 /** Asks, deletes, and leaves the screen. */
 export function DeleteButton({ deleteText: { label, title, message }, remove }: DeleteProps): ReactElement {
   const { t } = useTranslation();
-  const { write, writing } = useWrite();
   const [asking, setAsking] = useState(false);
 
   async function confirm(): Promise<void> {
-    if (!(await write(remove))) return;
+    if (!(await remove.write())) return;
     setAsking(false);
     goBack();
   }
@@ -68,7 +67,7 @@ export function DeleteButton({ deleteText: { label, title, message }, remove }: 
         title={title}
         message={message}
         confirmLabel={t('common.delete')}
-        busy={writing}
+        busy={remove.writing}
         onConfirm={confirm}
         onCancel={() => setAsking(false)}
       />
@@ -78,12 +77,11 @@ export function DeleteButton({ deleteText: { label, title, message }, remove }: 
 
 function NotesSheet({ notes, saveNotes, onClose }: NotesProps & { onClose(): void }): ReactElement {
   const { t } = useTranslation();
-  const { write, writing } = useWrite();
   const [asking, setAsking] = useState(false);
   const { control, handleSubmit } = useForm({ defaultValues: { notes: notes ?? '' } });
   const { isDirty } = useFormState({ control });
   const save = handleSubmit(async (form) => {
-    if (await write(() => saveNotes(cleanText(form.notes)))) onClose();
+    if (await saveNotes.write(cleanText(form.notes))) onClose();
   });
   const close = (): void => (isDirty ? setAsking(true) : onClose());
 
@@ -94,7 +92,7 @@ function NotesSheet({ notes, saveNotes, onClose }: NotesProps & { onClose(): voi
       onClose={close}
       footer={
         <>
-          <Button label={t('common.save')} busy={writing} onPress={save} />
+          <Button label={t('common.save')} busy={saveNotes.writing} onPress={save} />
           <Button kind="secondary" label={t('common.cancel')} onPress={close} />
         </>
       }

@@ -26,7 +26,7 @@ export function SessionRow({ session, dated }: { session: SessionSummary; dated?
   const detail = joined([
     dated ? format.day(session.day) : format.time(session),
     format.duration((session.endedAt - session.startedAt) / 1000),
-    session.distanceM && `${format.number(session.distanceM / 1000, 2)} km`,
+    session.distanceM && format.measure('distance', session.distanceM, 2),
     session.rounds && t('common.rounds', { count: session.rounds }),
     `RPE ${session.rpe}`,
   ]);
@@ -59,7 +59,7 @@ export function TestRow({ test, isBaseline }: { test: KickTestSummary; isBaselin
     <Row
       icon={Zap}
       tone={test.flagged ? 'fair' : 'info'}
-      title={joined([t('common.kickTest'), t('common.kicks', { count: test.totalKicks })])}
+      title={joined([t(`protocol.${test.protocol.id}`), t('common.kicks', { count: test.totalKicks })])}
       detail={detail}
       onPress={() => router.push(`/result/${test.id}`)}
     />

@@ -1,8 +1,9 @@
 import { buildKickTest, type Subject } from '../../features/kick-test/domain/buildKickTest';
-import { isInSet, perSet, SET_MS, SETS, setStart, TEST_MS } from '../../features/kick-test/domain/protocol';
+import { isDuring, setsOf, testMs } from '../../features/kick-test/domain/timetable';
 import { datedAt } from '../../shared/domain/day';
 import { LEGS, type Kick, type KickTest } from '../../shared/domain/kickTest.types';
 import { roundTo } from '../../shared/domain/numbers';
+import { MAIN_PROTOCOL as protocol } from '../../shared/domain/protocol';
 import { createRandom } from '../kicker/random';
 import { pulseTrace } from './pulse';
 
@@ -13,7 +14,7 @@ export function sampleTest(n: number, startedAt: number, form: number, subject: 
   const opening = 50 + heightCm / 12 + 9 * form + random.within(2);
   const fade = 0.1 - 0.04 * form + random.within(0.015);
 
-  const kicks = SETS.flatMap((set) => {
+  const kicks = setsOf(protocol).flatMap(({ set, start }) => {
     const count = Math.round(opening * (1 - fade * set));
     return Array.from({ length: count }, (_, index): Kick => {
       const through = (index + 0.5) / count;
@@ -21,7 +22,7 @@ export function sampleTest(n: number, startedAt: number, form: number, subject: 
       const tooLow = random.chance(0.02 * set);
       const speed = 8 + form - 0.4 * set - 0.6 * through - (leg === 'left' ? 0.3 : 0) + random.normal(0.3);
       return {
-        t: Math.round(setStart(set) + SET_MS * through ** 1.05),
+        t: Math.round(start + protocol.setMs * through ** 1.05),
         leg,
         tooLow,
         velocityMs: roundTo(speed, 2),
@@ -32,14 +33,16 @@ export function sampleTest(n: number, startedAt: number, form: number, subject: 
     });
   });
 
-  const effortAt = (t: number) => (SETS.some((set) => isInSet(t, set)) ? 0.98 : 0.6 - 0.15 * form);
+  const effortAt = (t: number) =>
+    setsOf(protocol).some((set) => isDuring(t, set)) ? 0.98 : 0.6 - 0.15 * form;
   return buildKickTest({
     id: `sample-test-${n}`,
     ...datedAt(startedAt),
     ...subject,
+    protocol,
     poseModel: 'full',
     kicks,
-    quality: perSet(() => ({ trackedPct: 99, longestHoleMs: 100, fps: 30 })),
-    hrSamples: pulseTrace(random, subject.physiology, TEST_MS, effortAt),
+    quality: setsOf(protocol).map(() => ({ trackedPct: 99, longestHoleMs: 100, fps: 30 })),
+    hrSamples: pulseTrace(random, subject.physiology, testMs(protocol), effortAt),
   });
 }

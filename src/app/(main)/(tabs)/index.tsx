@@ -1,1 +1,1 @@
-export { TodayScreen as default } from '@/features/readiness';
+export { TodayScreen as default } from '@/features/today';

@@ -5,19 +5,17 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '@/i18n';
-import { repository } from '@/infrastructure/database';
-import { files } from '@/infrastructure/files';
 import { dayOf } from '@/shared/domain/day';
-import { useWrite } from '@/shared/hooks/useWrite';
 import { AppText } from '@/shared/ui/AppText';
 import { Button } from '@/shared/ui/Button';
 import { Card, VStack } from '@/shared/ui/layout';
 import { Loaded } from '@/shared/ui/Loaded';
 import { Sheet } from '@/shared/ui/Sheet';
 
-import { useExposure } from '../hooks/useExposure';
+import { useConfirmBackup } from '../hooks/mutations';
+import { useExposure } from '../hooks/queries';
 import { useTask } from '../hooks/useTask';
-import { writeBackup } from '../services/transfer';
+import { exportBackup } from '../services/exportBackup';
 import { FailureNotice } from './FailureNotice';
 import { ProgressBar } from './ProgressBar';
 
@@ -25,23 +23,15 @@ export function BackupCard(): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const exposure = useExposure();
-  const { run, progress, failure } = useTask();
-  const { write, writing } = useWrite();
+  const { run, progress, failure } = useTask('backup.make');
+  const { write, writing } = useConfirmBackup();
   // No share sheet says whether it was cancelled, and a date that claims a backup must be true. So we ask.
   const [made, setMade] = useState<{ name: string; at: number } | null>(null);
 
-  const backUp = () =>
-    run(async (onProgress) => {
-      const at = Date.now();
-      const name = `taekwondo-backup-${dayOf(at)}.json`;
-      await files.exportText(name, 'application/json', (append) =>
-        writeBackup(repository, at, append, onProgress),
-      );
-      setMade({ name, at });
-    });
+  const backUp = () => run(async (onProgress) => setMade(await exportBackup(onProgress)));
 
   async function confirm(lastBackupAt: number) {
-    if (await write(() => repository.archive.setBackupState({ lastBackupAt }))) setMade(null);
+    if (await write(lastBackupAt)) setMade(null);
   }
 
   return (

@@ -3,25 +3,23 @@ import HardDriveDownload from 'lucide-react-native/icons/hard-drive-download';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { repository } from '@/infrastructure/database';
 import { useClockValue } from '@/shared/hooks/useNow';
-import { useWrite } from '@/shared/hooks/useWrite';
 import { Button } from '@/shared/ui/Button';
 import { HStack } from '@/shared/ui/layout';
 import { Notice } from '@/shared/ui/Notice';
 
 import { isReminderDue } from '../domain/reminder';
-import { useExposure } from '../hooks/useExposure';
+import { useDismissReminder } from '../hooks/mutations';
+import { useExposure } from '../hooks/queries';
 
 /** Nothing, until enough training is in no backup. */
 export function BackupReminder(): ReactElement | null {
   const { t } = useTranslation();
   const { data } = useExposure();
-  const { write } = useWrite();
+  const dismiss = useDismissReminder();
   const due = useClockValue((now) => data !== undefined && isReminderDue(data, now));
   if (!data || !due) return null;
 
-  const dismiss = () => write(() => repository.archive.setBackupState({ reminderDismissedAt: Date.now() }));
   return (
     <Notice icon={HardDriveDownload} message={t('data.backup.exposed', { count: data.count })}>
       <HStack wrap>
@@ -30,7 +28,7 @@ export function BackupReminder(): ReactElement | null {
           label={t('data.reminder.open')}
           onPress={() => router.push('/settings/data')}
         />
-        <Button kind="quiet" label={t('data.reminder.later')} onPress={dismiss} />
+        <Button kind="quiet" label={t('data.reminder.later')} onPress={() => dismiss.write()} />
       </HStack>
     </Notice>
   );

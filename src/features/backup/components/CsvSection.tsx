@@ -19,7 +19,7 @@ const TABLES = [
 
 export function CsvSection(): ReactElement {
   const { t } = useTranslation();
-  const { run, progress, failure } = useTask();
+  const { run, progress, failure } = useTask('csv.export');
   return (
     <Section title={t('data.csv.title')}>
       {TABLES.map(([table, icon]) => (

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/shared/ui/Button';
 import { ConfirmSheet } from '@/shared/ui/Sheet';
 
-import { useExposure } from '../hooks/useExposure';
+import { useExposure } from '../hooks/queries';
 import { useTask } from '../hooks/useTask';
 import { deleteAllData } from '../services/deleteAllData';
 import { FailureNotice } from './FailureNotice';
@@ -13,7 +13,7 @@ import { FailureNotice } from './FailureNotice';
 export function DeleteAll(): ReactElement {
   const { t } = useTranslation();
   const [asking, setAsking] = useState(false);
-  const { run, progress, failure } = useTask();
+  const { run, progress, failure } = useTask('data.delete');
   const count = useExposure().data?.count;
   const exposed = count ? `\n\n${t('data.backup.exposed', { count })}` : '';
 

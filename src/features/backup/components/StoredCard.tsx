@@ -2,23 +2,18 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '@/i18n';
-import { repository } from '@/infrastructure/database';
-import { storageHost } from '@/infrastructure/database/device/host';
-import { useStored } from '@/shared/hooks/useStored';
 import { AppText } from '@/shared/ui/AppText';
 import { Card } from '@/shared/ui/layout';
 import { Loaded } from '@/shared/ui/Loaded';
 import { Notice } from '@/shared/ui/Notice';
 
+import { useUsage } from '../hooks/queries';
 import { RecordTally } from './RecordTally';
 
 export function StoredCard(): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const usage = useStored(['backup', 'usage'], async () => ({
-    ...(await repository.archive.usage()),
-    persistent: await storageHost.isPersistent(),
-  }));
+  const usage = useUsage();
   return (
     <Card title={t('data.stored.title')}>
       <Loaded query={usage}>

@@ -2,7 +2,7 @@ import Papa from 'papaparse';
 
 import { aKickTest, aSession } from '@/test/records';
 
-import { DAY_COLUMNS, SESSION_COLUMNS, TEST_COLUMNS, toCsv } from './csv';
+import { DAY_COLUMNS, SESSION_COLUMNS, testColumns, toCsv } from './csv';
 
 const rowsOf = (csv) => Papa.parse(csv, { header: true, skipEmptyLines: true }).data;
 const noteAfterExport = (notes) => rowsOf(toCsv(SESSION_COLUMNS, [aSession({ notes })], false))[0].notes;
@@ -47,7 +47,7 @@ it.each([
 
 it("names a test's athlete and lists its sets", () => {
   expect(
-    rowsOf(toCsv(TEST_COLUMNS, [{ ...aKickTest({ athleteId: 'x' }), alias: '=A1' }], false)),
+    rowsOf(toCsv(testColumns([]), [{ ...aKickTest({ athleteId: 'x' }), alias: '=A1' }], false)),
   ).toMatchObject([
     { subject: 'athlete', athlete: "'=A1", total_kicks: '192', set1_kicks: '70', set3_right: '29' },
   ]);

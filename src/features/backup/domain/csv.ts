@@ -3,6 +3,7 @@ import Papa from 'papaparse';
 import { MINUTE_MS, type Dated } from '@/shared/domain/day';
 import type { KickTestSummary } from '@/shared/domain/kickTest.types';
 import { roundTo } from '@/shared/domain/numbers';
+import { MAIN_PROTOCOL } from '@/shared/domain/protocol';
 import type { SessionSummary } from '@/shared/domain/session.types';
 import type { DailyMetric } from '@/shared/domain/wellness.types';
 
@@ -72,21 +73,25 @@ export const DAY_COLUMNS: Columns<DailyMetric> = {
 /** `alias` is null for the owner's own test. */
 export type NamedTest = KickTestSummary & { alias: string | null };
 
-export const TEST_COLUMNS: Columns<NamedTest> = {
+/** With as many sets as the longest protocol among these tests has, and never fewer than the main one's. */
+export const testColumns = (tests: readonly NamedTest[]): Columns<NamedTest> => ({
   ...WHEN,
   subject: (test) => (test.athleteId === null ? 'owner' : 'athlete'),
   athlete: (test) => test.alias,
   total_kicks: (test) => test.totalKicks,
   fatigue_index_pct: (test) => test.fatigueIndexPct,
   asymmetry_pct: (test) => test.asymmetryPct,
-  ...repeated<NamedTest>(3, (set) => ({
-    [`set${set + 1}_kicks`]: ({ sets }) => sets[set].kicks,
-    [`set${set + 1}_left`]: ({ sets }) => sets[set].leftKicks,
-    [`set${set + 1}_right`]: ({ sets }) => sets[set].rightKicks,
-    [`set${set + 1}_velocity_m_s`]: ({ sets }) => sets[set].avgVelocityMs,
-    [`set${set + 1}_power_w`]: ({ sets }) => sets[set].avgPowerW,
-    [`set${set + 1}_height_cm`]: ({ sets }) => sets[set].impactHeightCm,
-  })),
+  ...repeated<NamedTest>(
+    tests.reduce((most, { sets }) => Math.max(most, sets.length), MAIN_PROTOCOL.sets),
+    (set) => ({
+      [`set${set + 1}_kicks`]: ({ sets }) => sets[set]?.kicks ?? null,
+      [`set${set + 1}_left`]: ({ sets }) => sets[set]?.leftKicks ?? null,
+      [`set${set + 1}_right`]: ({ sets }) => sets[set]?.rightKicks ?? null,
+      [`set${set + 1}_velocity_m_s`]: ({ sets }) => sets[set]?.avgVelocityMs ?? null,
+      [`set${set + 1}_power_w`]: ({ sets }) => sets[set]?.avgPowerW ?? null,
+      [`set${set + 1}_height_cm`]: ({ sets }) => sets[set]?.impactHeightCm ?? null,
+    }),
+  ),
   end_set3_bpm: (test) => test.hrEndSet3,
   end_rest3_bpm: (test) => test.hrEndRest3,
   hr_recovery_bpm: (test) => test.hrRecovery,
@@ -95,4 +100,5 @@ export const TEST_COLUMNS: Columns<NamedTest> = {
   load: (test) => test.load,
   poor_tracking: (test) => Number(test.flagged),
   notes: (test) => test.notes,
-};
+  protocol: (test) => test.protocol.id,
+});

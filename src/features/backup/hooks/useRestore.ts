@@ -2,7 +2,6 @@ import { useState } from 'react';
 
 import { repository, type RecordCounts } from '@/infrastructure/database';
 import { files } from '@/infrastructure/files';
-import { refreshStored } from '@/infrastructure/query';
 
 import { readBackup, type Backup } from '../services/readBackup';
 import { restoreBackup } from '../services/transfer';
@@ -16,12 +15,13 @@ type RestoreStage =
 /** Choose a file, see what it holds, restore it. `makeRoom` runs just before anything is written. */
 export function useRestore(makeRoom?: () => Promise<void>) {
   const [step, setStep] = useState<RestoreStage>({ name: 'choose' });
-  const { run, progress, failure } = useTask();
+  const { run, progress, failure } = useTask('backup.restore');
 
   async function choose() {
     // Outside the task: some browsers never say that their file dialog was closed.
     const picking = files.pickJson();
-    if ((await picking.catch(() => undefined)) === null) return;
+    const [picked] = await Promise.allSettled([picking]);
+    if (picked.status === 'fulfilled' && !picked.value) return;
     await run(async (onProgress) => {
       setStep({ name: 'choose' });
       const file = await picking;
@@ -35,7 +35,6 @@ export function useRestore(makeRoom?: () => Promise<void>) {
     run(async (onProgress) => {
       await makeRoom?.();
       const added = await restoreBackup(repository, backup, onProgress);
-      await refreshStored();
       setStep({ name: 'done', added });
     });
 

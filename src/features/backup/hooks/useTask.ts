@@ -1,9 +1,11 @@
 import { useRef, useState } from 'react';
 
+import { logError } from '@/infrastructure/errorLog';
+
 import type { OnProgress } from '../services/progress';
 
 /** One long job at a time. `progress` is null between jobs, and `failure` holds what the last one threw. */
-export function useTask() {
+export function useTask(place: string) {
   const [progress, setProgress] = useState<number | null>(null);
   const [failure, setFailure] = useState<unknown>(null);
   const running = useRef(false);
@@ -13,7 +15,10 @@ export function useTask() {
     running.current = true;
     setFailure(null);
     setProgress(0);
-    await job(setProgress).catch(setFailure);
+    await job(setProgress).catch((error) => {
+      logError(place, error);
+      setFailure(error);
+    });
     running.current = false;
     setProgress(null);
   }

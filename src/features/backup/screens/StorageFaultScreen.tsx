@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { deviceDatabase } from '@/infrastructure/database/device/deviceDatabase';
 import { storageHost } from '@/infrastructure/database/device/host';
 import type { StorageFault } from '@/infrastructure/database/storageFault';
-import { useWrite } from '@/shared/hooks/useWrite';
 import { AppText } from '@/shared/ui/AppText';
 import { Button } from '@/shared/ui/Button';
 import { Notice } from '@/shared/ui/Notice';
@@ -12,10 +11,11 @@ import { Screen } from '@/shared/ui/Screen';
 import { ConfirmSheet } from '@/shared/ui/Sheet';
 
 import { RestoreFlow } from '../components/RestoreFlow';
+import { useStartEmpty } from '../hooks/mutations';
 
 export function StorageFaultScreen({ fault, reopen }: { fault: StorageFault; reopen(): void }): ReactElement {
   const { t } = useTranslation();
-  const { write, writing } = useWrite();
+  const { write, writing } = useStartEmpty();
   const [choice, setChoice] = useState<'restore' | 'startEmpty' | null>(null);
   const { kind } = fault;
   const replaceable = kind === 'damaged' || kind === 'newer';
@@ -30,7 +30,7 @@ export function StorageFaultScreen({ fault, reopen }: { fault: StorageFault; reo
   }
 
   async function startEmpty() {
-    if (await write(deviceDatabase.setAside)) reopen();
+    if (await write()) reopen();
   }
 
   const retryButton = (

@@ -1,8 +1,11 @@
-import type { ArchiveRecords, RecordKind } from '@/infrastructure/database/repository.types';
-import { RECORD_KINDS } from '@/infrastructure/database/repository.types';
+import {
+  FORMAT,
+  RECORD_KINDS,
+  type ArchiveRecords,
+  type RecordKind,
+} from '@/infrastructure/database/records';
 
 export const BACKUP_APP = 'taekwondo-training-tracker';
-export const BACKUP_FORMAT = 1;
 /** About five times ten years of data, and within the longest string that a phone's JavaScript engine holds. */
 export const BACKUP_LIMIT_BYTES = 250_000_000;
 
@@ -18,7 +21,7 @@ export function createBackupWriter(createdAt: number, append: (text: string) => 
     }
   }
 
-  append(`{"app":"${BACKUP_APP}","format":${BACKUP_FORMAT},"createdAt":${createdAt}`);
+  append(`{"app":"${BACKUP_APP}","format":${FORMAT},"createdAt":${createdAt}`);
   return {
     add(kind: RecordKind, batch: ArchiveRecords[RecordKind][]) {
       openThrough(kind);

@@ -1,8 +1,8 @@
-import { showPreferredLanguage } from '@/features/profile';
+import { showPreferences } from '@/features/profile';
 import { repository } from '@/infrastructure/database';
+import { clearErrorLog } from '@/infrastructure/errorLog/storedLog';
 import { files } from '@/infrastructure/files';
 import { clearPreferences } from '@/infrastructure/preferences';
-import { refreshStored } from '@/infrastructure/query';
 
 /** With the profile gone, the routes return to onboarding and the widget is cleared. */
 export async function deleteAllData(): Promise<void> {
@@ -10,6 +10,6 @@ export async function deleteAllData(): Promise<void> {
   files.clearCache();
   await clearPreferences();
   await repository.archive.wipe();
-  await refreshStored();
-  showPreferredLanguage();
+  clearErrorLog();
+  showPreferences();
 }

@@ -1,10 +1,11 @@
 import { getLocales } from 'expo-localization';
 
+import { readinessOn } from '@/features/readiness';
 import { repository } from '@/infrastructure/database';
 import { files } from '@/infrastructure/files';
 import { dayOf } from '@/shared/domain/day';
 
-import { DAY_COLUMNS, SESSION_COLUMNS, TEST_COLUMNS, toCsv, type NamedTest } from '../domain/csv';
+import { DAY_COLUMNS, SESSION_COLUMNS, testColumns, toCsv, type NamedTest } from '../domain/csv';
 
 async function everyonesTests(): Promise<NamedTest[]> {
   const subjects = [{ id: null, alias: null }, ...(await repository.athletes.list())];
@@ -20,8 +21,11 @@ async function everyonesTests(): Promise<NamedTest[]> {
 const TABLES = {
   sessions: async (comma: boolean) =>
     toCsv(SESSION_COLUMNS, (await repository.sessions.list()).reverse(), comma),
-  days: async (comma: boolean) => toCsv(DAY_COLUMNS, (await repository.readiness.stored()).days, comma),
-  tests: async (comma: boolean) => toCsv(TEST_COLUMNS, await everyonesTests(), comma),
+  days: async (comma: boolean) => toCsv(DAY_COLUMNS, (await readinessOn(dayOf(Date.now()))).days, comma),
+  tests: async (comma: boolean) => {
+    const tests = await everyonesTests();
+    return toCsv(testColumns(tests), tests, comma);
+  },
 };
 
 export type CsvTable = keyof typeof TABLES;

@@ -1,5 +1,4 @@
-import type { RecordCounts, RecordKind } from '@/infrastructure/database/repository.types';
-import { RECORD_KINDS } from '@/infrastructure/database/repository.types';
+import { RECORD_KINDS, type RecordCounts, type RecordKind } from '@/infrastructure/database/records';
 import { sum } from '@/shared/domain/numbers';
 
 /** From 0 to 1. */

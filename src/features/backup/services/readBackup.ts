@@ -1,16 +1,18 @@
 import { z } from 'zod';
 
-import { instantSchema, RECORD_SCHEMAS } from '@/infrastructure/database/records/schemas';
 import {
+  checkFor,
+  FORMAT,
+  shelfOf,
   RECORD_KINDS,
   type Archive,
-  type ArchiveRecords,
   type RecordCounts,
   type RecordKind,
-} from '@/infrastructure/database/repository.types';
+} from '@/infrastructure/database/records';
+import { instant } from '@/infrastructure/database/records/field';
 import type { PickedFile } from '@/infrastructure/files/files.types';
 
-import { BACKUP_APP, BACKUP_FORMAT, BACKUP_LIMIT_BYTES } from './backupFormat';
+import { BACKUP_APP, BACKUP_LIMIT_BYTES } from './backupFormat';
 import { trackProgress, type OnProgress } from './progress';
 
 export type RefusalReason =
@@ -38,14 +40,12 @@ const RECORDS_A_GLANCE = 100;
 /** How much of each end of a file that is not JSON is searched for what it was meant to be. */
 const EDGE = 500;
 
-const contents = z.object({
-  format: z.literal(BACKUP_FORMAT),
-  createdAt: instantSchema,
-  ...(Object.fromEntries(RECORD_KINDS.map((kind) => [kind, z.array(z.unknown())])) as Record<
-    RecordKind,
-    z.ZodArray<z.ZodUnknown>
-  >),
-});
+const heading = z.object({ format: z.int().min(1), createdAt: instant.check() });
+const list = z.array(z.unknown());
+
+/** A file holds the kinds of record that its format had. */
+const kindsOf = (format: number): RecordKind[] =>
+  RECORD_KINDS.filter((kind) => (shelfOf(kind).since ?? 1) <= format);
 
 function checked<Value>(schema: z.ZodType<Value>, value: unknown, path: PropertyKey[] = []): Value {
   const { data, error } = schema.safeParse(value);
@@ -53,40 +53,48 @@ function checked<Value>(schema: z.ZodType<Value>, value: unknown, path: Property
   return data;
 }
 
-function parse(text: string): z.infer<typeof contents> {
+function parse(text: string): { createdAt: number; lists: Record<RecordKind, unknown[]> } {
   // Trimming also drops the byte-order mark that some editors add.
   const json = text.trim();
   if (!json) throw new BackupRefusal('empty');
-  let file: { app?: unknown; format?: unknown } | null;
+  let file: Record<string, unknown> | null;
   try {
     file = JSON.parse(json);
   } catch {
     if (!json.slice(0, EDGE).includes(BACKUP_APP)) throw new BackupRefusal('notBackup');
     const closes = /\]\s*\}[^"]*$/.test(json.slice(-EDGE));
-    const complete = closes && RECORD_KINDS.every((kind) => json.includes(`"${kind}"`));
+    const complete =
+      closes &&
+      kindsOf(Number(/"format"\s*:\s*(\d+)/.exec(json)?.[1] ?? FORMAT)).every((kind) =>
+        json.includes(`"${kind}"`),
+      );
     throw new BackupRefusal(complete ? 'brokenText' : 'cutOff');
   }
   if (file?.app !== BACKUP_APP) throw new BackupRefusal('notBackup');
-  if (Number(file.format) > BACKUP_FORMAT) throw new BackupRefusal('newer');
-  return checked(contents, file);
+  if (Number(file.format) > FORMAT) throw new BackupRefusal('newer');
+  const { format, createdAt } = checked(heading, file);
+  const held = kindsOf(format);
+  const lists = RECORD_KINDS.map((kind) => [
+    kind,
+    held.includes(kind) ? checked(list, file[kind], [kind]) : [],
+  ]);
+  return { createdAt, lists: Object.fromEntries(lists) };
 }
-
-const keyOf = (record: ArchiveRecords[RecordKind]) =>
-  'id' in record ? record.id : 'day' in record ? record.day : record.testId;
 
 /** Finds a record that appears twice, or that refers to one that the file lacks. */
 function checkLinks(archive: Archive) {
-  const keys = {} as Record<RecordKind, Set<string>>;
+  const keys = {} as Record<RecordKind, Set<unknown>>;
   for (const kind of RECORD_KINDS) {
-    const seen = (keys[kind] = new Set());
+    const seen = (keys[kind] = new Set<unknown>());
     archive[kind].forEach((record, index) => {
+      const key = record[shelfOf(kind).key as keyof typeof record];
       const isOrphan =
         ('athleteId' in record && record.athleteId !== null && !keys.athletes.has(record.athleteId)) ||
         ('testId' in record && !keys.tests.has(record.testId));
-      if (isOrphan || seen.has(keyOf(record)) || (kind === 'profile' && index > 0)) {
+      if (isOrphan || seen.has(key) || (kind === 'profile' && index > 0)) {
         throw new BackupRefusal('badRecord', `${kind}[${index}]`);
       }
-      seen.add(keyOf(record));
+      seen.add(key);
     });
   }
 }
@@ -97,7 +105,7 @@ export async function readBackup(
   onProgress?: OnProgress,
 ): Promise<Backup> {
   if (file.bytes > BACKUP_LIMIT_BYTES) throw new BackupRefusal('tooLarge');
-  const { createdAt, format: _format, ...lists } = parse(await file.text());
+  const { createdAt, lists } = parse(await file.text());
   const counts = Object.fromEntries(RECORD_KINDS.map((kind) => [kind, lists[kind].length])) as RecordCounts;
 
   let fraction = 0;
@@ -105,7 +113,7 @@ export async function readBackup(
   let sliceStart = performance.now();
   for (const kind of RECORD_KINDS) {
     for (let index = 0; index < counts[kind]; index++) {
-      lists[kind][index] = checked<unknown>(RECORD_SCHEMAS[kind], lists[kind][index], [kind, index]);
+      lists[kind][index] = checked<unknown>(checkFor(kind), lists[kind][index], [kind, index]);
       advance(kind, 1);
       if ((index + 1) % RECORDS_A_GLANCE || performance.now() - sliceStart < SLICE_MS) continue;
       onProgress?.(fraction);

@@ -127,7 +127,7 @@ describe('reading a backup', () => {
     ['notBackup', '', '{"sessions":[]}'],
     ['brokenText', '', SAMPLE.replace('"rpe":', '"rpe"')],
     ['brokenText', '', edited(() => {}).replace(/\]\}$/, ',]}')],
-    ['newer', '', edited((file) => Object.assign(file, { format: 2, sessions: 'another shape' }))],
+    ['newer', '', edited((file) => Object.assign(file, { format: 3, sessions: 'another shape' }))],
     ['badRecord', 'tests', edited((file) => delete file.tests)],
     ['badRecord', 'sessions[1].rpe', edited((file) => (file.sessions[1].rpe = 11))],
     ['badRecord', 'sessions[0].hrSamples', edited((file) => (file.sessions[0].hrSamples += 'A'))],

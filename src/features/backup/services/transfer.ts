@@ -1,4 +1,5 @@
-import type { RecordCounts, Repository } from '@/infrastructure/database/repository.types';
+import type { RecordCounts, Repository } from '@/infrastructure/database';
+import { logError } from '@/infrastructure/errorLog';
 
 import { createBackupWriter } from './backupFormat';
 import { trackProgress, type OnProgress } from './progress';
@@ -28,6 +29,9 @@ export async function restoreBackup(
   const hadTraining = (await archive.activitySince(0)).count > 0;
   const added = await archive.merge(backup.archive, trackProgress(backup.counts, onProgress));
   // The file now holds all that the device does. Failing to note that must not report the restore as failed.
-  if (!hadTraining) await archive.setBackupState({ lastBackupAt: backup.createdAt }).catch(() => {});
+  if (!hadTraining)
+    await archive
+      .setBackupState({ lastBackupAt: backup.createdAt })
+      .catch((error) => logError('backup.note', error));
   return added;
 }

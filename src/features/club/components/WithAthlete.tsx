@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 
 import { PremiumGate } from '@/features/premium';
-import { repository } from '@/infrastructure/database';
 import type { Athlete } from '@/shared/domain/person.types';
-import { useStored } from '@/shared/hooks/useStored';
 import { LoadedRecord } from '@/shared/ui/Loaded';
+
+import { useAthlete } from '../hooks/queries';
 
 /** The way into a Club screen: Premium only, and never falling back to the owner when the athlete is gone. */
 export function WithAthlete({
@@ -14,7 +14,7 @@ export function WithAthlete({
   id: string;
   children(athlete: Athlete): ReactNode;
 }): ReactElement {
-  const athlete = useStored(['athlete', id], () => repository.athletes.get(id));
+  const athlete = useAthlete(id);
   return (
     <PremiumGate>
       <LoadedRecord query={athlete}>{children}</LoadedRecord>

@@ -7,7 +7,6 @@ import { useTranslation } from 'react-i18next';
 import { PremiumGate } from '@/features/premium';
 import { BodyFields, personForm, readBody } from '@/features/profile';
 import { useFormat } from '@/i18n';
-import { repository } from '@/infrastructure/database';
 import { TEXT_LIMITS } from '@/shared/domain/limits';
 import type { Athlete } from '@/shared/domain/person.types';
 import { cleanText } from '@/shared/domain/typedText';
@@ -15,10 +14,12 @@ import { FormText } from '@/shared/ui/form/controls';
 import { FormScreen } from '@/shared/ui/form/FormScreen';
 
 import { WithAthlete } from '../components/WithAthlete';
+import { useSaveAthlete } from '../hooks/mutations';
 
 function AthleteForm({ athlete }: { athlete?: Athlete }): ReactElement {
   const { t } = useTranslation();
-  const form = useForm({ defaultValues: personForm(athlete, useFormat().typed) });
+  const { write } = useSaveAthlete();
+  const form = useForm({ defaultValues: personForm(athlete, useFormat()) });
   const [{ id, createdAt }] = useState(() => athlete ?? { id: randomUUID(), createdAt: Date.now() });
   return (
     <FormScreen
@@ -26,7 +27,7 @@ function AthleteForm({ athlete }: { athlete?: Athlete }): ReactElement {
       eyebrow={t('common.tabs.club')}
       title={t(athlete ? 'club.edit' : 'club.new')}
       save={(values) =>
-        repository.athletes.save({ id, createdAt, alias: cleanText(values.alias) ?? '', ...readBody(values) })
+        write({ id, createdAt, alias: cleanText(values.alias) ?? '', ...readBody(values, athlete) })
       }
       onSaved={athlete ? undefined : () => router.replace(`/athlete/${id}`)}
     >

@@ -5,9 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '@/i18n';
-import { repository } from '@/infrastructure/database';
 import type { Athlete } from '@/shared/domain/person.types';
-import { useStored } from '@/shared/hooks/useStored';
 import { Button, IconButton } from '@/shared/ui/Button';
 import { EmptyState } from '@/shared/ui/EmptyState';
 import { Section } from '@/shared/ui/layout';
@@ -17,19 +15,20 @@ import { TestRow } from '@/shared/ui/recordRows';
 import { Screen } from '@/shared/ui/Screen';
 
 import { WithAthlete } from '../components/WithAthlete';
+import { useRemoveAthlete } from '../hooks/mutations';
+import { useAthleteTests } from '../hooks/queries';
 
 function AthleteFile({ athlete }: { athlete: Athlete }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const { id, alias } = athlete;
-  const file = useStored(['athleteTests', id], () =>
-    Promise.all([repository.tests.list(id), repository.tests.baseline(id)]),
-  );
+  const file = useAthleteTests(id);
+  const remove = useRemoveAthlete(id);
   const body = [
     t(`common.sex.${athlete.sex}`),
     athlete.birthYear,
-    `${format.typed(athlete.weightKg)} kg`,
-    `${format.typed(athlete.heightCm)} cm`,
+    format.measure('weight', athlete.weightKg),
+    format.stature(athlete.heightCm),
   ];
 
   return (
@@ -54,11 +53,11 @@ function AthleteFile({ athlete }: { athlete: Athlete }): ReactElement {
       }
     >
       <Loaded query={file}>
-        {([tests, baseline]) =>
+        {({ tests, baselines }) =>
           tests.length ? (
             <Section title={t('club.tests')}>
               {tests.map((test) => (
-                <TestRow key={test.id} test={test} isBaseline={test.id === baseline?.id} />
+                <TestRow key={test.id} test={test} isBaseline={baselines.includes(test.id)} />
               ))}
             </Section>
           ) : (
@@ -72,7 +71,7 @@ function AthleteFile({ athlete }: { athlete: Athlete }): ReactElement {
           title: t('club.delete.title', { alias }),
           message: t('club.delete.message'),
         }}
-        remove={() => repository.athletes.remove(id)}
+        remove={remove}
       />
     </Screen>
   );

@@ -15,7 +15,7 @@ import { Loaded } from '@/shared/ui/Loaded';
 import { Row } from '@/shared/ui/Row';
 import { Screen } from '@/shared/ui/Screen';
 
-import { useAthletes } from '../hooks/useAthletes';
+import { useAthletes } from '../hooks/queries';
 
 function AthleteRow({
   athlete: { id, alias, birthYear, testCount, lastTestDay },

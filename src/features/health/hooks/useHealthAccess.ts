@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { logError } from '@/infrastructure/errorLog';
 import { healthStore } from '@/native/health-store';
 import { useStored } from '@/shared/hooks/useStored';
 import { showToast } from '@/shared/ui/toast';
@@ -14,13 +15,16 @@ export interface HealthAccess {
 
 export function useHealthAccess(): HealthAccess {
   const { t } = useTranslation();
-  const check = useStored(['healthAvailable'], async () => (await healthStore?.isAvailable()) ?? false);
+  const check = useStored(['healthAvailable'], [], async () => (await healthStore?.isAvailable()) ?? false);
   return {
     available: check.data ?? (check.isPending && healthStore !== null),
     connect: async () =>
       healthStore?.requestAccess().then(
         () => healthConnected.set(true),
-        () => showToast(t('devices.health.failed'), 'low'),
+        (error) => {
+          logError('health.access', error);
+          showToast(t('devices.health.failed'), 'low');
+        },
       ),
   };
 }

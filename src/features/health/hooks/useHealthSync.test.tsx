@@ -4,7 +4,7 @@ import { AppState } from 'react-native';
 
 import { repository } from '@/infrastructure/database';
 import { clearPreferences } from '@/infrastructure/preferences';
-import { storedReads, refreshStored } from '@/infrastructure/query';
+import { storedReads } from '@/infrastructure/query';
 import { healthStore as store } from '@/native/health-store';
 import { DAY_MS, MINUTE_MS } from '@/shared/domain/day';
 import { aProfile, aSession } from '@/test/records';
@@ -13,9 +13,6 @@ import { importHealth } from '../services/healthSync';
 import { healthConnected, lastSync } from '../store/health.store';
 import { useHealthSync } from './useHealthSync';
 
-jest.mock('@/infrastructure/database', () => ({
-  repository: require('@/test/memoryRepository').createMemoryRepository(),
-}));
 jest.mock('@/native/health-store', () => ({ healthStore: { hrvKind: 'rmssd' } }));
 
 const wrapper = ({ children }) => <QueryClientProvider client={storedReads}>{children}</QueryClientProvider>;
@@ -42,7 +39,6 @@ it('touches the store only once the owner has connected', async () => {
   healthConnected.set(false);
   await repository.sessions.save(aSession());
   await launch();
-  await act(refreshStored);
   expect([store.read.mock.calls, store.writeWorkout.mock.calls]).toEqual([[], []]);
 
   await act(async () => healthConnected.set(true));
@@ -66,8 +62,7 @@ it('writes a session after its save, and one that failed at the next launch', as
   const first = await launch();
   await waitFor(() => expect(lastSync.get()).not.toBeNull());
   store.writeWorkout.mockRejectedValue(new Error('refused'));
-  await repository.sessions.save(aSession({ id: 's1' }));
-  await act(refreshStored);
+  await act(() => repository.sessions.save(aSession({ id: 's1' })));
   await waitFor(() => expect(store.writeWorkout).toHaveBeenCalled());
   await first.unmount();
   expect(await queued()).toEqual(['s1']);

@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
+import { logError } from '@/infrastructure/errorLog';
 import { usePreference } from '@/infrastructure/preferences';
 import { healthStore } from '@/native/health-store';
 
@@ -16,7 +17,7 @@ export function useHealthSync(): void {
   useEffect(() => {
     if (!store) return undefined;
     // A locked phone refuses reads. The next return tries again, and Settings shows the last one that worked.
-    const read = (): void => void importHealth(store).catch(() => undefined);
+    const read = (): void => void importHealth(store).catch((error) => logError('health.read', error));
     read();
     const changes = AppState.addEventListener('change', (state) => state === 'active' && read());
     return () => changes.remove();

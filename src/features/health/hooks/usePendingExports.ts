@@ -8,7 +8,7 @@ import { healthConnected } from '../store/health.store';
 /** The sessions that wait for the health store, read again after every save. */
 export function usePendingExports(): SessionSummary[] | undefined {
   const connected = usePreference(healthConnected);
-  return useStored(['pendingExports', connected], async () =>
+  return useStored(['pendingExports', connected], ['exports'], async () =>
     connected ? repository.health.pendingExports() : [],
   ).data;
 }

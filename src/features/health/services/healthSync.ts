@@ -1,9 +1,7 @@
-import { parseISO } from 'date-fns/parseISO';
-
 import { repository } from '@/infrastructure/database';
-import { refreshStored } from '@/infrastructure/query';
+import { logError } from '@/infrastructure/errorLog';
 import type { HealthMetric, HealthStore } from '@/native/health-store';
-import { dayOf, shiftDay } from '@/shared/domain/day';
+import { dayOf, instantAt, shiftDay } from '@/shared/domain/day';
 import type { SessionSummary } from '@/shared/domain/session.types';
 
 import { healthDays, importedWorkouts } from '../domain/healthDays';
@@ -28,7 +26,7 @@ export async function importHealth(store: HealthStore, { full = false } = {}): P
     ? shiftDay(dayOf(Math.min(last.at, now)), -LATE_DAYS)
     : shiftDay(dayOf(now), -FULL_READ_DAYS);
   // The first day's night began on the day before.
-  const range = { start: parseISO(shiftDay(from, -1)).getTime(), end: now };
+  const range = { start: instantAt(shiftDay(from, -1)), end: now };
 
   const read = (metric: HealthMetric) => store.read(metric, range);
   const [sleep, hrv, restingHr, vo2, allWorkouts] = await Promise.all([
@@ -49,7 +47,6 @@ export async function importHealth(store: HealthStore, { full = false } = {}): P
   if (!(await isWanted())) return;
   const found = Object.entries({ sleep, hrv, restingHr, vo2, workouts }).filter(([, list]) => list.length);
   lastSync.set({ at: now, found: found.map(([metric]) => metric as HealthMetric) });
-  await refreshStored();
 }
 
 const writing = new Set<string>();
@@ -58,17 +55,17 @@ const writing = new Set<string>();
 export async function exportSessions(store: HealthStore, queued: readonly SessionSummary[]): Promise<void> {
   const sessions = queued.filter(({ id }) => !writing.has(id));
   sessions.forEach(({ id }) => writing.add(id));
-  let [written, failures] = [0, 0];
+  let failures = 0;
   for (const session of sessions) {
     if (failures === FAILURES_TO_GIVE_UP || !healthConnected.get()) break;
     try {
       await store.writeWorkout(session);
       await repository.health.markExported(session.id);
-      [written, failures] = [written + 1, 0];
-    } catch {
+      failures = 0;
+    } catch (error) {
+      logError('health.write', error);
       failures++;
     }
   }
   sessions.forEach(({ id }) => writing.delete(id));
-  if (written) await refreshStored();
 }

@@ -35,6 +35,7 @@ export function useHistory(filter: HistoryFilter, limit: number): UseQueryResult
   const from = useHistoryStart();
   return useStored(
     ['history', filter, from, limit],
+    ['sessions', 'tests'],
     async () => {
       const rows = await read(filter, { from, limit });
       const older = from ? await read(filter, { to: shiftDay(from, -1), limit: 1 }) : [];

@@ -9,6 +9,9 @@ export interface References {
   previous: KickTestSummary | null;
 }
 
+export const canBeBaseline = ({ flagged, sets }: KickTestSummary): boolean =>
+  !flagged && sets.every(({ kicks }) => kicks > 0);
+
 export interface Change {
   pct: number;
   verdict: 'better' | 'same' | 'worse';

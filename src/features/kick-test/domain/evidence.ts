@@ -1,20 +1,27 @@
 import { setFigures } from '@/engine';
 import type { Kick, Leg } from '@/shared/domain/kickTest.types';
+import type { Protocol } from '@/shared/domain/protocol';
 
-import { isInSet, SET_MS, type SetIndex, setStart } from './protocol';
+import { isDuring, type Step } from './timetable';
 
-export const CADENCE_WINDOW_MS = 15_000;
+const LONGEST_WINDOW_MS = 15_000;
 
-export const kicksOfSet = (kicks: readonly Kick[], set: SetIndex): Kick[] =>
-  kicks.filter(({ t }) => isInSet(t, set));
+/** A set's cadence is counted in two or more equal windows. */
+const windowsIn = (setMs: number): number => Math.max(2, Math.ceil(setMs / LONGEST_WINDOW_MS));
+
+export const cadenceWindowMs = ({ setMs }: Protocol): number => setMs / windowsIn(setMs);
+
+export const kicksOfSet = (kicks: readonly Kick[], set: Step): Kick[] =>
+  kicks.filter(({ t }) => isDuring(t, set));
 
 const counted = (kicks: readonly Kick[]): Kick[] => kicks.filter(({ tooLow }) => !tooLow);
 
-/** The camera's count in each third of a set. */
-export function cadenceOf(kicks: readonly Kick[], set: SetIndex): number[] {
-  const windows = new Array<number>(SET_MS / CADENCE_WINDOW_MS).fill(0);
+/** The camera's count in each window of a set. */
+export function cadenceOf(kicks: readonly Kick[], set: Step): number[] {
+  const setMs = set.end - set.start;
+  const windows = new Array<number>(windowsIn(setMs)).fill(0);
   for (const { t } of counted(kicksOfSet(kicks, set)))
-    windows[Math.floor((t - setStart(set)) / CADENCE_WINDOW_MS)]++;
+    windows[Math.floor(((t - set.start) * windows.length) / setMs)]++;
   return windows;
 }
 

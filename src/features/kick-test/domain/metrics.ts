@@ -2,8 +2,9 @@ import type { HrSample } from '@/shared/domain/heartRate.types';
 import type { KickTestSummary, TestSet } from '@/shared/domain/kickTest.types';
 import { clamp, median, sum } from '@/shared/domain/numbers';
 import type { Sex } from '@/shared/domain/person.types';
+import type { Protocol } from '@/shared/domain/protocol';
 
-import { LAST_SET, setEnd, TEST_MS } from './protocol';
+import { lastSetEnd, testMs } from './timetable';
 
 const PULSE_WINDOW_MS = 3000;
 export const ADULT_AGE = 18;
@@ -18,7 +19,7 @@ export const cameraCount = (set: TestSet): number => set.leftKicks + set.rightKi
 
 export function fatigueIndex(counts: readonly number[]): number | null {
   const best = Math.max(...counts);
-  return best > 0 ? ((best - Math.min(...counts)) / best) * 100 : null;
+  return best > 0 && counts.length > 1 ? ((best - Math.min(...counts)) / best) * 100 : null;
 }
 
 export const asymmetry = (left: number, right: number): number | null =>
@@ -32,9 +33,11 @@ function pulseAt(samples: readonly HrSample[], end: number): number | null {
 
 export function heartRateRecovery(
   samples: readonly HrSample[],
+  protocol: Protocol,
 ): Pick<KickTestSummary, 'hrEndSet3' | 'hrEndRest3' | 'hrRecovery'> {
-  const hrEndSet3 = pulseAt(samples, setEnd(LAST_SET));
-  const hrEndRest3 = pulseAt(samples, TEST_MS);
+  if (!protocol.recoveryMs) return { hrEndSet3: null, hrEndRest3: null, hrRecovery: null };
+  const hrEndSet3 = pulseAt(samples, lastSetEnd(protocol));
+  const hrEndRest3 = pulseAt(samples, testMs(protocol));
   const hrRecovery = hrEndSet3 === null || hrEndRest3 === null ? null : hrEndSet3 - hrEndRest3;
   return { hrEndSet3, hrEndRest3, hrRecovery };
 }

@@ -1,20 +1,21 @@
+import { MAIN_PROTOCOL } from '@/shared/domain/protocol';
 import { createKicker } from '@/test/kicker';
 
-import { COUNTDOWN_MS, REST_MS, SET_MS, TEST_MS } from './protocol';
 import { createRecorder } from './recorder';
+import { COUNTDOWN_MS } from './timetable';
 
 const kicker = createKicker({
   fps: 25,
   script: [
     { stand: COUNTDOWN_MS },
-    ...[20, 18, 15].flatMap((kicks) => [{ kicks, overMs: SET_MS }, { stand: REST_MS }]),
+    ...[20, 18, 15].flatMap((kicks) => [{ kicks, overMs: 45_000 }, { stand: 30_000 }]),
   ],
 });
 const frames = kicker.frames();
 
 /** `spoil` gets each frame with its time in the test, and may drop it by returning null. */
 function run(spoil = (frame, _t) => frame) {
-  const recorder = createRecorder(kicker.body, 0);
+  const recorder = createRecorder(MAIN_PROTOCOL, kicker.body, 0);
   const cues = [];
   const lives = new Map();
   for (const frame of frames) {
@@ -25,7 +26,7 @@ function run(spoil = (frame, _t) => frame) {
     if (cue) cues.push([t / 1000, cue]);
     lives.set(t, live);
   }
-  return { cues, lives, end: recorder.advance(COUNTDOWN_MS + TEST_MS), ...recorder.finish() };
+  return { cues, lives, end: recorder.advance(COUNTDOWN_MS + 225_000), ...recorder.finish() };
 }
 
 const absent = (from, to) => (frame, t) => (t >= from && t < to ? { ...frame, points: null } : frame);
@@ -69,7 +70,7 @@ it('counts a stalled camera as a hole, and a crawling one as not tracking', () =
 });
 
 it('gives no burst of late cues after a jump of the clock', () => {
-  const recorder = createRecorder(kicker.body, 0);
+  const recorder = createRecorder(MAIN_PROTOCOL, kicker.body, 0);
   recorder.advance(0);
   const { live, cue } = recorder.advance(COUNTDOWN_MS + 130_000);
   expect(live).toMatchObject({ step: { kind: 'rest', set: 1 }, secondsLeft: 20 });
@@ -78,7 +79,7 @@ it('gives no burst of late cues after a jump of the clock', () => {
 
 it('calls for more height after a low attempt, and does not count it', () => {
   const low = createKicker({ script: [{ stand: COUNTDOWN_MS }, { kicks: 4, overMs: 8000, height: 0.65 }] });
-  const recorder = createRecorder(low.body, 0);
+  const recorder = createRecorder(MAIN_PROTOCOL, low.body, 0);
   const lives = low.frames().map((frame) => (recorder.addFrame(frame), recorder.advance(frame.t).live));
   expect(lives.some(({ warning }) => warning === 'higher')).toBe(true);
   expect(lives.at(-1).kicks).toBe(0);

@@ -1,17 +1,9 @@
 import { createFeetCheck, createKickCounter, type KickerBody, type PoseFrame } from '@/engine';
 import type { Kick } from '@/shared/domain/kickTest.types';
+import type { Protocol } from '@/shared/domain/protocol';
 
-import { type Cue, cueDue, isCoaching } from './cues';
-import {
-  COUNTDOWN_MS,
-  isInSet,
-  LOST_AFTER_MS,
-  type PerSet,
-  perSet,
-  SETS,
-  type Step,
-  stepAt,
-} from './protocol';
+import { type Cue, createCueSheet, isCoaching } from './cues';
+import { COUNTDOWN_MS, isDuring, LOST_AFTER_MS, setsOf, type Step, stepsOf } from './timetable';
 import { type AnalysedFrame, type TrackingQuality, trackingQuality } from './trackingQuality';
 
 /** How long "Higher" shows after a low attempt. */
@@ -28,8 +20,10 @@ export interface Live {
 
 /** Times are from the start of set 1. */
 export interface Recording {
+  protocol: Protocol;
   kicks: Kick[];
-  quality: PerSet<TrackingQuality>;
+  /** One for each set. */
+  quality: TrackingQuality[];
 }
 
 /** Every time that it is given is on the one monotonic clock. */
@@ -38,19 +32,22 @@ export interface Recorder {
   readonly startsAt: number;
   addFrame(frame: PoseFrame): void;
 
-  /** `live` is null once the last rest is over. */
+  /** `live` is null once the test is over. */
   advance(now: number): { live: Live | null; cue: Cue | null };
   finish(): Recording;
 }
 
 /** One run of the protocol, whose countdown begins at `createdAt`. */
-export function createRecorder(body: KickerBody, createdAt: number): Recorder {
+export function createRecorder(protocol: Protocol, body: KickerBody, createdAt: number): Recorder {
   const startsAt = createdAt + COUNTDOWN_MS;
+  const steps = stepsOf(protocol);
+  const sets = setsOf(protocol);
+  const cueDue = createCueSheet(protocol);
   const counter = createKickCounter(body);
   const showsFeet = createFeetCheck();
   const sightings: AnalysedFrame[] = [];
 
-  const counts = perSet(() => 0);
+  const counts = sets.map(() => 0);
   let seenAt = -Infinity;
   let lowAt = -Infinity;
   let advancedTo = -Infinity;
@@ -58,7 +55,7 @@ export function createRecorder(body: KickerBody, createdAt: number): Recorder {
 
   function tally({ t: topAt, tooLow }: Kick) {
     const t = topAt - startsAt;
-    const set = SETS.find((index) => isInSet(t, index));
+    const set = sets.find((step) => isDuring(t, step))?.set;
     if (set === undefined) return;
     lowAt = tooLow ? t : -Infinity;
     if (!tooLow) counts[set]++;
@@ -77,7 +74,8 @@ export function createRecorder(body: KickerBody, createdAt: number): Recorder {
 
     advance(now) {
       const t = now - startsAt;
-      const step = stepAt(t);
+      // The step follows from the time alone, so nothing can skip, pause or stretch one.
+      const step = steps.find(({ end }) => t < end);
       const kicking = step?.kind === 'set';
       const lost = kicking && t - Math.max(seenAt, step.start) >= LOST_AFTER_MS;
       const due = cueDue(advancedTo, t);
@@ -94,8 +92,9 @@ export function createRecorder(body: KickerBody, createdAt: number): Recorder {
     },
 
     finish: () => ({
+      protocol,
       kicks: counter.finish().map((kick) => ({ ...kick, t: Math.floor(kick.t - startsAt) })),
-      quality: perSet((set) => trackingQuality(sightings, set)),
+      quality: sets.map((set) => trackingQuality(sightings, set)),
     }),
   };
 }

@@ -1,7 +1,7 @@
 import type { TestSet } from '@/shared/domain/kickTest.types';
 import { clamp, roundTo } from '@/shared/domain/numbers';
 
-import { isInSet, LOST_AFTER_MS, SET_MS, setEnd, type SetIndex, setStart } from './protocol';
+import { isDuring, LOST_AFTER_MS, type Step } from './timetable';
 
 export type TrackingQuality = Pick<TestSet, 'trackedPct' | 'longestHoleMs' | 'fps'>;
 
@@ -19,11 +19,12 @@ export const isPoorlyTracked = ({ trackedPct, longestHoleMs }: TrackingQuality):
   trackedPct < MIN_TRACKED_PCT || longestHoleMs >= LOST_AFTER_MS;
 
 /** Weighted by time, not by frames: a search for a lost athlete yields fewer frames than tracking does. */
-export function trackingQuality(sightings: readonly AnalysedFrame[], set: SetIndex): TrackingQuality {
-  const inside = (t: number) => clamp(t, setStart(set), setEnd(set));
+export function trackingQuality(sightings: readonly AnalysedFrame[], set: Step): TrackingQuality {
+  const inside = (t: number) => clamp(t, set.start, set.end);
+  const setMs = set.end - set.start;
   let trackedMs = 0;
   let longestHoleMs = 0;
-  let lastSeen = setStart(set);
+  let lastSeen = set.start;
 
   sightings.forEach(({ t, seen }, i) => {
     if (!seen) return;
@@ -32,11 +33,11 @@ export function trackingQuality(sightings: readonly AnalysedFrame[], set: SetInd
     lastSeen = inside(t);
   });
 
-  const frames = sightings.filter(({ t }) => isInSet(t, set)).length;
+  const frames = sightings.filter(({ t }) => isDuring(t, set)).length;
   return {
     // Rounded down, so that a flagged 89.6% never prints as 90%.
-    trackedPct: Math.floor(roundTo((100 * trackedMs) / SET_MS, 3)),
-    longestHoleMs: Math.floor(Math.max(longestHoleMs, setEnd(set) - lastSeen)),
-    fps: roundTo((1000 * frames) / SET_MS, 1),
+    trackedPct: Math.floor(roundTo((100 * trackedMs) / setMs, 3)),
+    longestHoleMs: Math.floor(Math.max(longestHoleMs, set.end - lastSeen)),
+    fps: roundTo((1000 * frames) / setMs, 1),
   };
 }

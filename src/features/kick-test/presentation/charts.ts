@@ -1,4 +1,5 @@
 import { legLengthM } from '@/engine';
+import type { Protocol } from '@/shared/domain/protocol';
 import { type Drawing, linePath, type Shape } from '@/shared/presentation/charts/drawing';
 import { type LegendItem, marker } from '@/shared/presentation/charts/marker';
 import {
@@ -11,8 +12,8 @@ import {
 } from '@/shared/presentation/charts/scale';
 import { type Kick, type KickTest, type Leg, LEGS } from '@/shared/domain/kickTest.types';
 
-import { CADENCE_WINDOW_MS, kicksOfSet } from '../domain/evidence';
-import { type PerSet, SET_MS, type SetIndex, SETS, setStart } from '../domain/protocol';
+import { cadenceWindowMs, kicksOfSet } from '../domain/evidence';
+import { setsOf } from '../domain/timetable';
 import type { Wording } from './wording.types';
 
 export const MARKS = {
@@ -21,7 +22,7 @@ export const MARKS = {
   tooLow: { color: 'secondary', marker: 'circle', hollow: true },
 } as const satisfies Record<Leg | 'tooLow', Omit<LegendItem, 'label'>>;
 
-const setName = ({ t }: Wording, set: SetIndex) => t('kickTest.set', { n: set + 1 });
+const setName = ({ t }: Wording, set: number) => t('kickTest.set', { n: set + 1 });
 
 /** A bar with its figure on top. */
 function column(
@@ -49,12 +50,12 @@ function column(
 /** The total in large figures, beside one bar a set. */
 export function totalDrawing({ sets, totalKicks }: KickTest, words: Wording, width: number): Drawing {
   const floor = 84;
-  const slot = Math.min(84, width / 6);
+  const slot = Math.min(84, width / 2 / Math.max(3, sets.length));
   const y = linearScale([0, Math.max(1, ...sets.map(({ kicks }) => kicks))], [floor - 2, 22]);
-  const bars = SETS.flatMap((set): Shape[] => {
-    const centre = width - (SETS.length - set - 0.5) * slot;
+  const bars = sets.flatMap(({ kicks }, set): Shape[] => {
+    const centre = width - (sets.length - set - 0.5) * slot;
     return [
-      ...column(centre, slot - 10, y(sets[set].kicks), floor, String(sets[set].kicks), 16),
+      ...column(centre, slot - 10, y(kicks), floor, String(kicks), 16),
       { kind: 'text', x: centre, y: floor + 16, text: setName(words, set), anchor: 'middle' },
     ];
   });
@@ -68,19 +69,22 @@ export function totalDrawing({ sets, totalKicks }: KickTest, words: Wording, wid
 const STRIP = { height: 92, heading: 18, reach: 32, unmeasured: 4, left: 22, right: 14 };
 
 /** A strip a set, with a stem for each kick: up for the left leg, down for the right, and as long as it was fast. */
-export function timelineDrawing({ kicks }: KickTest, words: Wording, width: number): Drawing {
-  const fastest = Math.ceil(Math.max(1, ...kicks.map(({ velocityMs }) => velocityMs ?? 0)));
+export function timelineDrawing({ kicks, protocol }: KickTest, words: Wording, width: number): Drawing {
+  const { size, symbol } = words.format.unit('kickSpeed');
+  const fastest = Math.ceil(Math.max(1, ...kicks.map(({ velocityMs }) => (velocityMs ?? 0) / size)));
   const [x1, x2] = [STRIP.left, width - STRIP.right];
-  const x = linearScale([0, SET_MS], [x1, x2]);
+  const x = linearScale([0, protocol.setMs], [x1, x2]);
 
-  const strips = SETS.flatMap((set): Shape[] => {
+  const strips = setsOf(protocol).flatMap((step): Shape[] => {
+    const { set, start } = step;
     const top = set * STRIP.height;
     const middle = top + STRIP.heading + STRIP.reach + 2;
-    const attempts = kicksOfSet(kicks, set);
-    const xOf = (kick: Kick) => x(kick.t - setStart(set));
+    const attempts = kicksOfSet(kicks, step);
+    const xOf = (kick: Kick) => x(kick.t - start);
     const yOf = (kick: Kick, length: number) => middle + (kick.leg === 'left' ? -length : length);
     const stem = (kick: Kick) => {
-      const length = kick.velocityMs === null ? STRIP.unmeasured : (STRIP.reach * kick.velocityMs) / fastest;
+      const length =
+        kick.velocityMs === null ? STRIP.unmeasured : (STRIP.reach * kick.velocityMs) / size / fastest;
       return linePath([
         [xOf(kick), yOf(kick, 1)],
         [xOf(kick), yOf(kick, length)],
@@ -108,18 +112,19 @@ export function timelineDrawing({ kicks }: KickTest, words: Wording, width: numb
     ];
   });
 
-  const bottom = SETS.length * STRIP.height;
-  const seconds = Array.from({ length: SET_MS / CADENCE_WINDOW_MS + 1 }, (_, i): Shape => {
-    const at = i * CADENCE_WINDOW_MS;
+  const bottom = protocol.sets * STRIP.height;
+  const windowMs = cadenceWindowMs(protocol);
+  const seconds = Array.from({ length: Math.round(protocol.setMs / windowMs) + 1 }, (_, i): Shape => {
+    const at = i * windowMs;
     return {
       kind: 'text',
       x: x(at),
       y: bottom + 10,
-      text: `${at / 1000} s`,
+      text: `${words.format.typed(at / 1000)} s`,
       anchor: 'middle',
     };
   });
-  const unit: Shape = { kind: 'text', x: x2, y: 12, text: 'm/s', anchor: 'end' };
+  const unit: Shape = { kind: 'text', x: x2, y: 12, text: symbol, anchor: 'end' };
   return { width, height: bottom + 14, shapes: [unit, ...strips, ...seconds] };
 }
 
@@ -128,33 +133,50 @@ function markOf({ leg, tooLow }: Kick, x: number, y: number): Shape {
   return marker(mark.marker, [x, y], 2.3, mark.color, tooLow);
 }
 
-const PANEL_GAP_MS = 6000;
-const panelStart = (set: SetIndex) => set * (SET_MS + PANEL_GAP_MS);
+/** Between two panels, as a share of one. */
+const PANEL_GAP = 0.13;
 
-/** The three sets side by side without their rests. `at` places a time within a set. */
-function setPanels(words: Wording, width: number, height: number, yTicks: number[]): Plot & { at: Scale[] } {
-  const plot = plotFrame({ width, height, xSpan: [0, panelStart(2) + SET_MS], yTicks, yLabel: String });
-  const names = SETS.map((set) => ({ at: panelStart(set) + SET_MS / 2, text: setName(words, set) }));
-  const at = SETS.map((set) => (ms: number) => plot.x(panelStart(set) + ms));
+/** The sets side by side without their rests. `at` places a time within a set. */
+function setPanels(
+  protocol: Protocol,
+  words: Wording,
+  width: number,
+  height: number,
+  yTicks: number[],
+): Plot & { at: Scale[] } {
+  const starts = setsOf(protocol).map(({ set }) => set * (1 + PANEL_GAP));
+  const plot = plotFrame({
+    width,
+    height,
+    xSpan: [0, starts[starts.length - 1] + 1],
+    yTicks,
+    yLabel: String,
+  });
+  const names = starts.map((start, set) => ({ at: start + 0.5, text: setName(words, set) }));
+  const at = starts.map((start) => (ms: number) => plot.x(start + ms / protocol.setMs));
   return { ...plot, at, grid: [...plot.grid, ...xLabels(plot, names)] };
 }
 
-export function heightsDrawing({ kicks, body }: KickTest, words: Wording, width: number): Drawing {
+export function heightsDrawing({ kicks, body, protocol }: KickTest, words: Wording, width: number): Drawing {
   const height = 170;
-  const hipCm = 100 * legLengthM(body);
-  const heights = [hipCm, ...kicks.flatMap(({ heightCm }) => heightCm ?? [])];
+  const { size } = words.format.unit('length');
+  const hipHeight = (100 * legLengthM(body)) / size;
+  const heights = [hipHeight, ...kicks.flatMap(({ heightCm }) => (heightCm === null ? [] : heightCm / size))];
   const plot = setPanels(
+    protocol,
     words,
     width,
     height,
     niceTicks(Math.min(...heights) - 3, Math.max(...heights) + 3, 4),
   );
-  const marks = SETS.flatMap((set) =>
-    kicksOfSet(kicks, set).flatMap((kick) =>
-      kick.heightCm === null ? [] : markOf(kick, plot.at[set](kick.t - setStart(set)), plot.y(kick.heightCm)),
+  const marks = setsOf(protocol).flatMap((step) =>
+    kicksOfSet(kicks, step).flatMap((kick) =>
+      kick.heightCm === null
+        ? []
+        : markOf(kick, plot.at[step.set](kick.t - step.start), plot.y(kick.heightCm / size)),
     ),
   );
-  const y = plot.y(hipCm);
+  const y = plot.y(hipHeight);
   const hip: Shape = {
     kind: 'line',
     x1: plot.left,
@@ -167,12 +189,23 @@ export function heightsDrawing({ kicks, body }: KickTest, words: Wording, width:
   return { width, height, shapes: [...plot.grid, hip, ...marks] };
 }
 
-export function cadenceDrawing(cadences: PerSet<number[]>, words: Wording, width: number): Drawing {
+export function cadenceDrawing(
+  protocol: Protocol,
+  cadences: number[][],
+  words: Wording,
+  width: number,
+): Drawing {
   const height = 140;
-  const plot = setPanels(words, width, height, niceTicks(0, Math.max(4, ...cadences.flat()) * 1.15, 4));
-  const bars = SETS.flatMap((set) =>
-    cadences[set].flatMap((count, i) => {
-      const [from, to] = [i, i + 1].map((edge) => plot.at[set](edge * CADENCE_WINDOW_MS));
+  const plot = setPanels(
+    protocol,
+    words,
+    width,
+    height,
+    niceTicks(0, Math.max(4, ...cadences.flat()) * 1.15, 4),
+  );
+  const bars = cadences.flatMap((counts, set) =>
+    counts.flatMap((count, i) => {
+      const [from, to] = [i, i + 1].map((edge) => plot.at[set](edge * cadenceWindowMs(protocol)));
       return column((from + to) / 2, 0.82 * (to - from), plot.y(count), plot.bottom, String(count), 12);
     }),
   );

@@ -5,8 +5,8 @@ import type { KickTest } from '@/shared/domain/kickTest.types';
 import type { Report, ReportBlock, ReportSection } from '@/shared/presentation/report.types';
 
 import { comparisonsOf, type References } from '../domain/comparison';
-import { cadenceOf } from '../domain/evidence';
-import { LAST_SET, perSet, setEnd, SETS, setStart, TEST_MS } from '../domain/protocol';
+import { cadenceOf, cadenceWindowMs } from '../domain/evidence';
+import { lastSetEnd, setsOf, testMs } from '../domain/timetable';
 import { remarksOn } from './remarks';
 import { cadenceDrawing, heightsDrawing, MARKS, timelineDrawing } from './charts';
 import { headlineBlocks } from './headline';
@@ -24,9 +24,16 @@ export interface ResultReport extends Report {
 const small = (text: string): ReportBlock => ({ kind: 'text', text, small: true });
 
 function coachBlock(test: KickTest, references: References, { t, format }: Wording): ReportBlock {
+  const seconds = format.typed(cadenceWindowMs(test.protocol) / 1000);
   const remarks = remarksOn(test, references).map(({ key, tone, count = 0, pct = 0, leg = 'left' }) => ({
     tone,
-    text: t(`kickTest.${key}`, { count, pct: format.percent(pct), leg: t(`kickTest.weakLeg.${leg}`) }),
+    text: t(`kickTest.${key}`, {
+      count,
+      seconds,
+      recovery: test.protocol.recoveryMs / 1000,
+      pct: format.percent(pct),
+      leg: t(`kickTest.weakLeg.${leg}`),
+    }),
   }));
   return { kind: 'remarks', remarks };
 }
@@ -39,9 +46,9 @@ function kickCharts(test: KickTest, words: Wording): Partial<Record<SectionId, R
     { ...MARKS.right, label: t('kickTest.leg.right') },
     { ...MARKS.tooLow, label: t('kickTest.figure.tooLow') },
   ];
-  const cadences = perSet((set) => cadenceOf(test.kicks, set));
-  const cadenceInWords = SETS.map(
-    (set) => `${t('kickTest.set', { n: set + 1 })}: ${cadences[set].join(', ')}`,
+  const cadences = setsOf(test.protocol).map((set) => cadenceOf(test.kicks, set));
+  const cadenceInWords = cadences.map(
+    (counts, set) => `${t('kickTest.set', { n: set + 1 })}: ${counts.join(', ')}`,
   );
   const heights: ReportBlock[] = [
     {
@@ -50,7 +57,7 @@ function kickCharts(test: KickTest, words: Wording): Partial<Record<SectionId, R
       legend,
       draw: (width) => heightsDrawing(test, words, width),
     },
-    small(t('kickTest.chart.heights')),
+    small(t('kickTest.chart.heights', { unit: words.format.unit('length').symbol })),
   ];
   return {
     timeline: [
@@ -67,9 +74,11 @@ function kickCharts(test: KickTest, words: Wording): Partial<Record<SectionId, R
       {
         kind: 'chart',
         label: cadenceInWords.join('. '),
-        draw: (width) => cadenceDrawing(cadences, words, width),
+        draw: (width) => cadenceDrawing(test.protocol, cadences, words, width),
       },
-      small(t('kickTest.chart.cadence')),
+      small(
+        t('kickTest.chart.cadence', { seconds: words.format.typed(cadenceWindowMs(test.protocol) / 1000) }),
+      ),
     ],
     legs: [legsTable(test, words), small(t('kickTest.note.legs'))],
   };
@@ -77,16 +86,16 @@ function kickCharts(test: KickTest, words: Wording): Partial<Record<SectionId, R
 
 function pulseBlocks(test: KickTest, { t }: Wording): ReportBlock[] {
   const ends = [
-    { t: setEnd(LAST_SET), bpm: test.hrEndSet3 },
-    { t: TEST_MS, bpm: test.hrEndRest3 },
+    { t: lastSetEnd(test.protocol), bpm: test.hrEndSet3 },
+    { t: testMs(test.protocol), bpm: test.hrEndRest3 },
   ];
   const curve = {
     samples: test.hrSamples,
-    durationMs: TEST_MS,
+    durationMs: testMs(test.protocol),
     physiology: test.physiology,
-    spans: SETS.map((set) => ({
-      start: setStart(set),
-      end: setEnd(set),
+    spans: setsOf(test.protocol).map(({ set, start, end }) => ({
+      start,
+      end,
       label: t('kickTest.set', { n: set + 1 }),
     })),
     marks: ends.flatMap(({ t: at, bpm }) => (bpm === null ? [] : { t: at, bpm, label: String(bpm) })),
@@ -106,15 +115,16 @@ function qualityBlocks(test: KickTest, words: Wording): ReportBlock[] {
   const { t, format } = words;
   const { body } = test;
   const method = t('kickTest.note.body', {
-    weight: format.typed(body.weightKg),
-    height: format.typed(body.heightCm),
-    leg: format.number(100 * legLengthM(body)),
+    weight: format.measure('weight', body.weightKg),
+    height: format.stature(body.heightCm),
+    leg: format.measure('length', 100 * legLengthM(body), 0),
     model: t(`kickTest.model.${test.poseModel}`),
   });
-  const flags = SETS.filter((set) => test.sets[set].flagged).map((set) => ({
-    tone: 'fair' as const,
-    text: `${t('kickTest.set', { n: set + 1 })}: ${t('common.flagged')}`,
-  }));
+  const flags = test.sets.flatMap(({ flagged }, set) =>
+    flagged
+      ? { tone: 'fair' as const, text: `${t('kickTest.set', { n: set + 1 })}: ${t('common.flagged')}` }
+      : [],
+  );
   return [
     qualityTable(test, words),
     ...(flags.length > 0 ? [{ kind: 'remarks' as const, remarks: flags }] : []),
@@ -133,8 +143,7 @@ export function describeResult(
   const { t, format } = words;
   const references = known ?? { baseline: null, previous: null };
   const comparisons = comparisonsOf(test, references);
-  const withheld = SETS.flatMap((set) => {
-    const { doubt } = test.sets[set];
+  const withheld = test.sets.flatMap(({ doubt }, set) => {
     return doubt ? small(`${t('kickTest.set', { n: set + 1 })}: ${t(`measuring.doubt.${doubt}`)}`) : [];
   });
   const blocks: Partial<Record<SectionId, ReportBlock[] | false>> = {
@@ -150,7 +159,7 @@ export function describeResult(
     quality: qualityBlocks(test, words),
   };
   return {
-    eyebrow: t('common.kickTest'),
+    eyebrow: t(`protocol.${test.protocol.id}`),
     title: alias ?? t('kickTest.result.title'),
     subtitle: `${format.day(test.day, 'full')} · ${format.time(test)}`,
     sections: [...FINDINGS, ...EVIDENCE].flatMap((id, index) => {

@@ -1,3 +1,5 @@
+import { MAIN_PROTOCOL } from '@/shared/domain/protocol';
+import type { Quantity } from '@/shared/domain/units';
 import { NO_VALUE } from '@/shared/presentation/clockText';
 import type { KickTest } from '@/shared/domain/kickTest.types';
 import { sum } from '@/shared/domain/numbers';
@@ -9,27 +11,40 @@ import { overall, type SetFigure } from '../domain/metrics';
 import { totalDrawing } from './charts';
 import type { Wording } from './wording.types';
 
-/** How each of the camera's figures is named and printed. */
-export const SET_FIGURES = {
-  avgVelocityMs: { name: 'velocity', unit: 'm/s', digits: 1 },
-  avgPowerW: { name: 'power', unit: 'W', digits: 0 },
-  impactHeightCm: { name: 'height', unit: 'cm', digits: 0 },
-} as const satisfies Record<SetFigure, object>;
+/** How each of the camera's figures is named and printed. Watts are the same everywhere. */
+const SET_FIGURES: Record<
+  SetFigure,
+  { name: 'velocity' | 'power' | 'height'; quantity?: Quantity; digits: number }
+> = {
+  avgVelocityMs: { name: 'velocity', quantity: 'kickSpeed', digits: 1 },
+  avgPowerW: { name: 'power', digits: 0 },
+  impactHeightCm: { name: 'height', quantity: 'length', digits: 0 },
+};
 
 export const FIGURE_KEYS = Object.keys(SET_FIGURES) as SetFigure[];
+
+export function figureWording(figure: SetFigure, { t, format }: Wording) {
+  const { name, quantity, digits } = SET_FIGURES[figure];
+  return {
+    name,
+    label: t(`kickTest.figure.${name}`),
+    unit: quantity ? format.unit(quantity).symbol : 'W',
+    print: (value: number): string =>
+      quantity ? format.amount(quantity, value, digits) : format.number(value, digits),
+  };
+}
 
 const VERDICT_TONES = { better: 'good', same: 'info', worse: 'fair' } as const;
 
 function cameraStat({ sets, body }: KickTest, figure: SetFigure, { t, format }: Wording): Stat {
-  const { name, unit, digits } = SET_FIGURES[figure];
-  const label = t(`kickTest.figure.${name}`);
+  const { name, label, unit, print } = figureWording(figure, { t, format });
   const value = overall(sets, figure);
   if (value === null) {
     const doubt = sets.find((set) => set[figure] === null && set.doubt)?.doubt;
     return { label, value, note: t(doubt ? `measuring.doubt.${doubt}` : 'kickTest.withheld.noKicks') };
   }
   const note = t(`kickTest.note.${name}`, { perKg: format.number(value / body.weightKg, 1) });
-  return { label, value: format.number(value, digits), unit, note };
+  return { label, value: print(value), unit, note };
 }
 
 function countStats({ sets, fatigueIndexPct, asymmetryPct }: KickTest, { t, format }: Wording): Stat[] {
@@ -39,7 +54,9 @@ function countStats({ sets, fatigueIndexPct, asymmetryPct }: KickTest, { t, form
       : { label, value: format.percent(pct, 1), note };
   const legs = { left: sum(sets.map((set) => set.leftKicks)), right: sum(sets.map((set) => set.rightKicks)) };
   return [
-    share(t('kickTest.figure.fatigue'), fatigueIndexPct, t('kickTest.note.fatigue')),
+    ...(sets.length > 1
+      ? [share(t('kickTest.figure.fatigue'), fatigueIndexPct, t('kickTest.note.fatigue'))]
+      : []),
     share(t('kickTest.figure.asymmetry'), asymmetryPct, t('kickTest.note.asymmetry', legs)),
   ];
 }
@@ -52,15 +69,26 @@ function pulseStats(test: KickTest, { t, format }: Wording): Stat[] {
     { name: 'vo2', value: test.vo2Est, unit: 'ml/kg/min', why: noVo2 },
     { name: 'calories', value: test.kcal, unit: 'kcal', why: 'noPulse' },
   ] as const;
-  return figures.map(({ name, value, unit, why }) => ({
-    label: t(`kickTest.figure.${name}`),
-    value: value === null ? null : format.number(value),
-    unit,
-    note:
-      value === null
-        ? t(`kickTest.withheld.${why}`)
-        : t(`kickTest.note.${name}`, { from: test.hrEndSet3 ?? NO_VALUE, to: test.hrEndRest3 ?? NO_VALUE }),
-  }));
+  const measures = {
+    recovery: test.protocol.recoveryMs > 0,
+    vo2: test.protocol.id === MAIN_PROTOCOL.id,
+    calories: true,
+  };
+  return figures
+    .filter(({ name }) => measures[name])
+    .map(({ name, value, unit, why }) => ({
+      label: t(`kickTest.figure.${name}`),
+      value: value === null ? null : format.number(value),
+      unit,
+      note:
+        value === null
+          ? t(`kickTest.withheld.${why}`)
+          : t(`kickTest.note.${name}`, {
+              from: test.hrEndSet3 ?? NO_VALUE,
+              to: test.hrEndRest3 ?? NO_VALUE,
+              seconds: test.protocol.recoveryMs / 1000,
+            }),
+    }));
 }
 
 function verdicts(test: KickTest, references: References, { t, format }: Wording): Remark[] {

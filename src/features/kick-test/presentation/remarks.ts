@@ -5,7 +5,7 @@ import type { Tone } from '@/theme/palette';
 import { comparisonsOf, type References } from '../domain/comparison';
 import { cadenceOf, legFigures } from '../domain/evidence';
 import { cameraCount, USUAL_RECOVERY } from '../domain/metrics';
-import { LAST_SET, SETS } from '../domain/protocol';
+import { setsOf } from '../domain/timetable';
 
 /** Rules of thumb for what deserves a coach's word. None is a published norm. */
 const NOTABLE = {
@@ -63,22 +63,22 @@ function progress(test: KickTest, references: References): Observation | null {
   };
 }
 
-function pacing({ sets, fatigueIndexPct }: KickTest): Observation {
-  const pct = fatigueIndexPct ?? 0;
+function pacing({ sets, fatigueIndexPct: pct }: KickTest): Observation | null {
+  if (pct === null) return null;
   if (pct < NOTABLE.steadyPct) return { finding: 'heldPace' };
-  if (sets[LAST_SET].kicks >= sets[0].kicks) return { finding: 'slowStart', pct, advice: 'allOut' };
+  if (sets[sets.length - 1].kicks >= sets[0].kicks) return { finding: 'slowStart', pct, advice: 'allOut' };
   return pct < NOTABLE.fadedPct
     ? { finding: 'someFade', pct }
     : { finding: 'faded', pct, advice: 'intervals' };
 }
 
-function fadeInSets({ kicks }: KickTest): Observation | null {
-  const cadences = SETS.map((set) => cadenceOf(kicks, set));
+function fadeInSets({ kicks, protocol }: KickTest): Observation | null {
+  const cadences = setsOf(protocol).map((set) => cadenceOf(kicks, set));
   const opening = sum(cadences.map((windows) => windows[0]));
   const closing = sum(cadences.map((windows) => windows[windows.length - 1]));
   const pct = shortfall(closing, opening);
   // Each set's window can gain or lose one kick at its edge.
-  const notable = pct >= NOTABLE.inSetFadePct && opening - closing > SETS.length;
+  const notable = pct >= NOTABLE.inSetFadePct && opening - closing > protocol.sets;
   return notable ? { finding: 'fadesInSet', pct, advice: 'intervals' } : null;
 }
 

@@ -6,11 +6,10 @@ import type { ReportBlock } from '@/shared/presentation/report.types';
 import type { Comparison } from '../domain/comparison';
 import { legFigures } from '../domain/evidence';
 import { cameraCount, overall, type SetFigure } from '../domain/metrics';
-import { SETS } from '../domain/protocol';
-import { FIGURE_KEYS, SET_FIGURES, signedPercent } from './headline';
+import { FIGURE_KEYS, figureWording, signedPercent } from './headline';
 import type { Wording } from './wording.types';
 
-const setNames = ({ t }: Wording) => SETS.map((set) => t('kickTest.set', { n: set + 1 }));
+const setNames = (sets: TestSet[], { t }: Wording) => sets.map((_, set) => t('kickTest.set', { n: set + 1 }));
 
 const row = (name: string, values: (number | null)[], print: (value: number) => string = String) => [
   name,
@@ -18,12 +17,10 @@ const row = (name: string, values: (number | null)[], print: (value: number) => 
 ];
 
 /** Velocity, power and height, for whatever the columns are. */
-const figureRows = ({ t, format }: Wording, valuesOf: (figure: SetFigure) => (number | null)[]) =>
+const figureRows = (words: Wording, valuesOf: (figure: SetFigure) => (number | null)[]) =>
   FIGURE_KEYS.map((figure) => {
-    const { name, unit, digits } = SET_FIGURES[figure];
-    return row(`${t(`kickTest.figure.${name}`)} (${unit})`, valuesOf(figure), (value) =>
-      format.number(value, digits),
-    );
+    const { label, unit, print } = figureWording(figure, words);
+    return row(`${label} (${unit})`, valuesOf(figure), print);
   });
 
 export function setsTable({ sets }: KickTest, words: Wording): ReportBlock {
@@ -33,7 +30,7 @@ export function setsTable({ sets }: KickTest, words: Wording): ReportBlock {
   const corrected = sets.some((set) => set.kicks !== cameraCount(set));
   return {
     kind: 'table',
-    head: ['', ...setNames(words), t('kickTest.compare.total')],
+    head: ['', ...setNames(sets, words), t('kickTest.compare.total')],
     rows: [
       countRow(t('kickTest.figure.kicks'), (set) => set.kicks),
       ...(corrected ? [countRow(t('kickTest.figure.camera'), cameraCount)] : []),
@@ -120,7 +117,7 @@ export function qualityTable({ sets }: KickTest, words: Wording): ReportBlock {
   const { t, format } = words;
   return {
     kind: 'table',
-    head: ['', ...setNames(words)],
+    head: ['', ...setNames(sets, words)],
     rows: [
       row(
         t('kickTest.figure.tracked'),

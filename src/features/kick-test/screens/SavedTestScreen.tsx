@@ -5,9 +5,6 @@ import { useTranslation } from 'react-i18next';
 
 import { WithAthlete } from '@/features/club';
 import { HistoryGate } from '@/features/premium';
-import { repository } from '@/infrastructure/database';
-import { useStored } from '@/shared/hooks/useStored';
-import { useWrite } from '@/shared/hooks/useWrite';
 import { Button } from '@/shared/ui/Button';
 import { LoadedRecord } from '@/shared/ui/Loaded';
 import { RecordActions } from '@/shared/ui/RecordActions';
@@ -15,11 +12,13 @@ import { showToast } from '@/shared/ui/toast';
 
 import { NextAthlete } from '../components/result/NextAthlete';
 import { ResultLayout } from '../components/result/ResultLayout';
-import { useReferences } from '../hooks/useReferences';
+import { canBeBaseline } from '../domain/comparison';
+import { useChooseBaseline, useRemoveTest, useTestNotes } from '../hooks/mutations';
+import { useReferences, useSavedTest } from '../hooks/queries';
 
 export function SavedTestScreen(): ReactElement {
   const { id, fresh } = useLocalSearchParams<{ id: string; fresh?: string }>();
-  const stored = useStored(['savedTest', id], () => repository.tests.get(id));
+  const stored = useSavedTest(id);
   return (
     <LoadedRecord query={stored}>
       {(test) =>
@@ -49,13 +48,14 @@ function SavedResult({
   footer,
 }: Pick<ComponentProps<typeof ResultLayout>, 'test' | 'alias' | 'footer'>): ReactElement {
   const { t } = useTranslation();
-  const { write, writing } = useWrite();
+  const { write, writing } = useChooseBaseline(test.id);
+  const saveNotes = useTestNotes(test.id);
+  const remove = useRemoveTest(test.id);
   const references = useReferences(test).data;
-  const eligible = references !== undefined && !test.flagged && references.baseline?.id !== test.id;
+  const eligible = references !== undefined && canBeBaseline(test) && references.baseline?.id !== test.id;
 
   async function chooseAsBaseline() {
-    if (await write(() => repository.tests.chooseBaseline(test.id)))
-      showToast(t('kickTest.result.baselineChosen'));
+    if (await write()) showToast(t('kickTest.result.baselineChosen'));
   }
 
   return (
@@ -71,13 +71,13 @@ function SavedResult({
       )}
       <RecordActions
         notes={test.notes}
-        saveNotes={(notes) => repository.tests.setNotes(test.id, notes)}
+        saveNotes={saveNotes}
         deleteText={{
           label: t('kickTest.result.delete.label'),
           title: t('kickTest.result.delete.title'),
           message: t(`kickTest.result.delete.${test.athleteId === null ? 'owner' : 'athlete'}`),
         }}
-        remove={() => repository.tests.remove(test.id)}
+        remove={remove}
       />
     </ResultLayout>
   );

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { MAIN_PROTOCOL } from '@/shared/domain/protocol';
 import { Button } from '@/shared/ui/Button';
 import { Columns } from '@/shared/ui/layout';
 import { Screen } from '@/shared/ui/Screen';
@@ -17,7 +18,7 @@ export function TestHomeScreen(): ReactElement {
   return (
     <Screen
       eyebrow={t('kickTest.home.eyebrow')}
-      title={t('common.kickTest')}
+      title={t(`protocol.${MAIN_PROTOCOL.id}`)}
       subtitle={t('kickTest.home.subtitle')}
       footer={
         <Button
@@ -31,7 +32,7 @@ export function TestHomeScreen(): ReactElement {
       <Columns
         first={
           <>
-            <ProtocolStrip />
+            <ProtocolStrip protocol={MAIN_PROTOCOL} />
             <OwnResults />
           </>
         }

@@ -7,6 +7,7 @@ import { useProfile } from '@/features/profile';
 import { useOwnerPhysiology } from '@/features/readiness';
 import { resolvePhysiology } from '@/shared/domain/heartRate';
 import type { Athlete } from '@/shared/domain/person.types';
+import { MAIN_PROTOCOL, protocolOf, PROTOCOLS, type ProtocolId } from '@/shared/domain/protocol';
 
 import { UnsavedResult } from '../components/result/UnsavedResult';
 import { Aborted } from '../components/run/Aborted';
@@ -42,9 +43,11 @@ function AthleteRun({ athlete }: { athlete: Athlete }): ReactElement {
 }
 
 function Run({ alias, subjectAt }: Omit<CameraStageProps, 'runner'>): ReactElement {
-  const runner = useTestRunner();
+  const { protocol = MAIN_PROTOCOL.id } = useLocalSearchParams<{ protocol?: ProtocolId }>();
+  const runner = useTestRunner(protocol in PROTOCOLS ? protocolOf(protocol) : MAIN_PROTOCOL);
   const stage = useStore(runner.store, (state) => state.stage);
   if (stage.name === 'result') return <UnsavedResult measured={stage.test} alias={alias} />;
-  if (stage.name === 'aborted') return <Aborted reason={stage.reason} alias={alias} onAgain={runner.reset} />;
+  if (stage.name === 'aborted')
+    return <Aborted protocol={runner.protocol} reason={stage.reason} alias={alias} onAgain={runner.reset} />;
   return <CameraStage runner={runner} alias={alias} subjectAt={subjectAt} />;
 }

@@ -1,4 +1,5 @@
 import { buzz } from '@/native/cues';
+import { MAIN_PROTOCOL } from '@/shared/domain/protocol';
 import { builtKickTest } from '@/test/builtKickTest';
 import { createKicker } from '@/test/kicker';
 
@@ -11,7 +12,7 @@ const { body, physiology } = builtKickTest();
 
 /** Arms a runner and shows it a standing athlete for 10 s, by which time set 1 is under way. */
 function startedRunner() {
-  const runner = createTestRunner();
+  const runner = createTestRunner(MAIN_PROTOCOL);
   const onChange = jest.fn();
   runner.store.subscribe(onChange);
   runner.onStatus({ state: 'running', fps: 25, model: 'lite', settled: true });

@@ -8,12 +8,13 @@ import { i18n } from '@/i18n';
 import { buzz, speak, stopSpeaking } from '@/native/cues';
 import { datedAt } from '@/shared/domain/day';
 import type { PoseModel } from '@/shared/domain/kickTest.types';
+import type { Protocol } from '@/shared/domain/protocol';
 
 import { buildKickTest, type Subject } from '../domain/buildKickTest';
 import type { Cue } from '../domain/cues';
-import { COUNTDOWN_MS } from '../domain/protocol';
 import { createRecorder, type Recorder } from '../domain/recorder';
 import { createStarter, guidanceOf, type Starter } from '../domain/starter';
+import { COUNTDOWN_MS } from '../domain/timetable';
 import { type AbortReason, createRunStore, FRESH_RUN, type RunState } from '../store/testRun.store';
 
 const BUZZ_OF: Partial<Record<Cue, Parameters<typeof buzz>[0]>> = {
@@ -27,6 +28,7 @@ const BUZZ_OF: Partial<Record<Cue, Parameters<typeof buzz>[0]>> = {
 };
 
 export interface TestRunner {
+  protocol: Protocol;
   store: StoreApi<RunState>;
   onPose(frame: PoseFrame): void;
   onStatus(status: CameraStatus): void;
@@ -41,7 +43,7 @@ export interface TestRunner {
 }
 
 /** Joins the camera, the pulse and the monotonic clock to the protocol. Frames reach React only as changes of state. */
-export function createTestRunner(): TestRunner {
+export function createTestRunner(protocol: Protocol): TestRunner {
   const store = createRunStore();
   let framingCheck = createFramingCheck();
   let model: { name: PoseModel; settled: boolean } = { name: 'full', settled: false };
@@ -63,7 +65,7 @@ export function createTestRunner(): TestRunner {
     const { recorder, pulse, subject, startedAt } = running;
     const { live, cue } = recorder.advance(performance.now());
     if (cue) {
-      speak(i18n.t(`kickTest.cue.${cue}`), i18n.language);
+      speak(i18n.t(`kickTest.cue.${cue}`, { seconds: protocol.recoveryMs / 1000 }), i18n.language);
       if (BUZZ_OF[cue]) buzz(BUZZ_OF[cue]);
     }
     if (!live) {
@@ -89,7 +91,7 @@ export function createTestRunner(): TestRunner {
 
   function begin(subject: Subject) {
     enter({ stage: { name: 'protocol' } });
-    const recorder = createRecorder(subject.body, Math.floor(performance.now()));
+    const recorder = createRecorder(protocol, subject.body, Math.floor(performance.now()));
     const pulse = recordHeartRate(recorder.startsAt, () => performance.now());
     running = { recorder, pulse, subject, startedAt: Date.now() + COUNTDOWN_MS };
     tick();
@@ -118,6 +120,7 @@ export function createTestRunner(): TestRunner {
   }
 
   return {
+    protocol,
     store,
     disarm,
     interrupt,

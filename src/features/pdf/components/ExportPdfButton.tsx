@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { usePremiumAction } from '@/features/premium';
 import { useLanguage } from '@/i18n';
+import { logError } from '@/infrastructure/errorLog';
 import type { Report } from '@/shared/presentation/report.types';
 import { Button } from '@/shared/ui/Button';
 import { showToast } from '@/shared/ui/toast';
@@ -34,7 +35,10 @@ export function ExportPdfButton({ report, notes, disabled }: Props): ReactElemen
       { ...report, sections },
       { language, fontCss: PRINTER_CSS, noData: t('common.noData'), footer: t('pdf.madeWith') },
     );
-    await printReport(html, reportName(report)).catch(() => showToast(t('pdf.failed'), 'low'));
+    await printReport(html, reportName(report)).catch((error) => {
+      logError('pdf.export', error);
+      showToast(t('pdf.failed'), 'low');
+    });
     setBusy(false);
   }
 

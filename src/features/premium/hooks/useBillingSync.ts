@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 
 import { repository } from '@/infrastructure/database';
-import { refreshStored } from '@/infrastructure/query';
+import { logError } from '@/infrastructure/errorLog';
 import type { Entitlement } from '@/shared/domain/person.types';
 
 import { billing } from '../services/billing';
@@ -9,11 +9,10 @@ import { billing } from '../services/billing';
 async function keep(entitlement: Entitlement | null): Promise<void> {
   if (entitlement?.premiumUntil === (await repository.entitlement.get())?.premiumUntil) return;
   await repository.entitlement.save(entitlement);
-  await refreshStored();
 }
 
 // Whatever fails here, the stored entitlement stands until it expires.
-const ignore = (): void => undefined;
+const note = (error: unknown): void => logError('billing.sync', error);
 
 /** Follows renewals and refunds that the store reports. */
 export function useBillingSync(): void {
@@ -21,7 +20,7 @@ export function useBillingSync(): void {
     billing
       .getEntitlement()
       .then((entitlement) => entitlement && keep(entitlement))
-      .catch(ignore);
-    return billing.onEntitlementChange((entitlement) => void keep(entitlement).catch(ignore));
+      .catch(note);
+    return billing.onEntitlementChange((entitlement) => void keep(entitlement).catch(note));
   }, []);
 }

@@ -11,7 +11,7 @@ import { historyStart, isPremium } from '../domain/access';
 
 /** The entitlement as last stored, which holds offline until it expires. */
 export const useEntitlementQuery = (): UseQueryResult<Entitlement | null> =>
-  useStored(['entitlement'], () => repository.entitlement.get());
+  useStored(['entitlement'], ['entitlement'], () => repository.entitlement.get());
 
 export function usePremium(): boolean {
   const entitlement = useEntitlementQuery().data ?? null;

@@ -8,10 +8,6 @@ import { useBillingSync } from '../hooks/useBillingSync';
 import { billing } from '../services/billing';
 import { PremiumScreen } from './PremiumScreen';
 
-jest.mock('@/infrastructure/database', () => ({
-  repository: require('@/test/memoryRepository').createMemoryRepository(),
-}));
-
 const press = (name) => fireEvent.press(screen.getByRole('button', { name }));
 
 function Synced() {

@@ -5,10 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useFormat } from '@/i18n';
-import { repository } from '@/infrastructure/database';
 import { dayOf } from '@/shared/domain/day';
-import { PLANS, type Entitlement, type Plan } from '@/shared/domain/person.types';
-import { useWrite } from '@/shared/hooks/useWrite';
+import { PLANS, type Plan } from '@/shared/domain/person.types';
 import { AppText } from '@/shared/ui/AppText';
 import { Button } from '@/shared/ui/Button';
 import { goBack } from '@/shared/ui/goBack';
@@ -19,6 +17,7 @@ import { Row } from '@/shared/ui/Row';
 import { Screen } from '@/shared/ui/Screen';
 import { showToast } from '@/shared/ui/toast';
 
+import { useAskStore } from '../hooks/mutations';
 import { useEntitlementQuery, usePremium } from '../hooks/usePremium';
 import { buy, restorePurchase, type StoreProblem } from '../services/storeRequests';
 
@@ -29,19 +28,13 @@ export function PremiumScreen(): ReactElement {
   const format = useFormat();
   const premium = usePremium();
   const entitlement = useEntitlementQuery().data;
-  const { write, writing } = useWrite();
   const [plan, setPlan] = useState<Plan>('annual');
   const [problem, setProblem] = useState<StoreProblem | null>(null);
-
-  function ask(request: () => Promise<Entitlement | StoreProblem>): void {
-    void write(async () => {
-      const answer = await request();
-      if (typeof answer === 'string') return setProblem(answer);
-      await repository.entitlement.save(answer);
-      showToast(t('premium.active'));
-      return goBack();
-    });
-  }
+  const { write: ask, writing } = useAskStore((found) => {
+    if (found) return setProblem(found);
+    showToast(t('premium.active'));
+    return goBack();
+  });
 
   const actions = (
     <>

@@ -1,3 +1,4 @@
+import { logError } from '@/infrastructure/errorLog';
 import type { Entitlement, Plan } from '@/shared/domain/person.types';
 
 import { isPremium } from '../domain/access';
@@ -9,7 +10,8 @@ export async function buy(plan: Plan): Promise<Entitlement | StoreProblem> {
   try {
     if ((await billing.purchase(plan)) === 'cancelled') return 'cancelled';
     return (await billing.getEntitlement()) ?? 'unreachable';
-  } catch {
+  } catch (error) {
+    logError('billing.purchase', error);
     return 'unreachable';
   }
 }
@@ -18,7 +20,8 @@ export async function restorePurchase(): Promise<Entitlement | StoreProblem> {
   try {
     const entitlement = await billing.restore();
     return entitlement && isPremium(entitlement, Date.now()) ? entitlement : 'nothingToRestore';
-  } catch {
+  } catch (error) {
+    logError('billing.restore', error);
     return 'unreachable';
   }
 }

@@ -1,29 +1,39 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { useFormat } from '@/i18n';
 import { LIMITS } from '@/shared/domain/limits';
 import { SEXES } from '@/shared/domain/person.types';
-import { numberProblem, parseDecimal } from '@/shared/domain/typedNumber';
+import { numberProblem } from '@/shared/domain/typedNumber';
+import { limitIn } from '@/shared/domain/units';
 import { useToday } from '@/shared/hooks/useNow';
-import { FormChoice, FormNumber } from '@/shared/ui/form/controls';
+import { FormChoice, FormMeasure, FormNumber } from '@/shared/ui/form/controls';
 
-import { birthYearLimit, plausibleLegCm, type PersonForm } from '../domain/personForm';
+import { birthYearLimit, plausibleLegCm, readHeightCm, type PersonForm } from '../domain/personForm';
+import { HeightField } from './HeightField';
 
 interface Props {
   control: Control<PersonForm>;
 }
 
-export function BodyFields({ control }: Props): ReactElement {
+/** `units` is a control that stands above the measures. */
+export function BodyFields({ control, units }: Props & { units?: ReactNode }): ReactElement {
   const { t } = useTranslation();
+  const format = useFormat();
   const year = Number(useToday().slice(0, 4));
 
-  function checkLeg(legCm: number, form: PersonForm): string | undefined {
-    const heightCm = parseDecimal(form.heightCm);
+  function checkLeg(leg: number, form: PersonForm): string | undefined {
+    const heightCm = readHeightCm(form);
     if (heightCm === null || numberProblem(heightCm, LIMITS.heightCm)) return undefined;
-    const limit = plausibleLegCm(heightCm);
-    return numberProblem(legCm, limit)
-      ? t('profile.legImplausible', { min: limit.min, max: limit.max })
+    const unit = format.unit('length');
+    const limit = limitIn(plausibleLegCm(heightCm), unit);
+    return numberProblem(leg, limit)
+      ? t('profile.legImplausible', {
+          min: format.typed(limit.min),
+          max: format.typed(limit.max),
+          unit: unit.symbol,
+        })
       : undefined;
   }
 
@@ -41,26 +51,21 @@ export function BodyFields({ control }: Props): ReactElement {
         label={t('profile.birthYear')}
         limit={birthYearLimit(year)}
       />
-      <FormNumber
+      {units}
+      <FormMeasure
         control={control}
-        name="weightKg"
+        name="weight"
         label={t('profile.weight')}
-        unit="kg"
+        quantity="weight"
         limit={LIMITS.weightKg}
       />
-      <FormNumber
+      <HeightField control={control} />
+      <FormMeasure
         control={control}
-        name="heightCm"
-        label={t('profile.height')}
-        unit="cm"
-        limit={LIMITS.heightCm}
-      />
-      <FormNumber
-        control={control}
-        name="legLengthCm"
+        name="legLength"
         label={t('profile.legLength')}
         hint={t('profile.legHint')}
-        unit="cm"
+        quantity="length"
         optional
         limit={LIMITS.legLengthCm}
         check={checkLeg}

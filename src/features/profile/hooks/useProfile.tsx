@@ -11,7 +11,7 @@ import { forgetOnboarding } from '../store/onboarding.store';
 const OwnerContext = createContext<Profile | null>(null);
 
 export const useProfileQuery = (): UseQueryResult<Profile | null> =>
-  useStored(['profile'], () => repository.profile.get());
+  useStored(['profile'], ['profile'], () => repository.profile.get());
 
 export function ProfileProvider({
   profile,

@@ -7,28 +7,35 @@ import { useTranslation } from 'react-i18next';
 import { BackHandler, Platform } from 'react-native';
 
 import { useHealthAccess } from '@/features/health';
-import { useLanguage } from '@/i18n';
-import { repository } from '@/infrastructure/database';
+import { useFormat, useLanguage } from '@/i18n';
 import { usePreference } from '@/infrastructure/preferences';
-import { useWrite } from '@/shared/hooks/useWrite';
+import type { UnitSystem } from '@/shared/domain/units';
 import { Button } from '@/shared/ui/Button';
 import { Notice } from '@/shared/ui/Notice';
 import { Screen } from '@/shared/ui/Screen';
 
 import { BodyFields, HeartRateFields } from '../components/personFields';
+import { UnitsChoice } from '../components/UnitsChoice';
 import { WelcomeStep } from '../components/WelcomeStep';
 import { personForm, readDetails } from '../domain/personForm';
+import { useSaveProfile } from '../hooks/mutations';
 import { onboardingDraft, onboardingStep, STEPS } from '../store/onboarding.store';
+import { chooseUnits } from '../store/units.store';
 
 export function OnboardingScreen(): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
+  const format = useFormat();
   const health = useHealthAccess();
-  const { write, writing } = useWrite();
+  const { write, writing } = useSaveProfile();
   const draft = usePreference(onboardingDraft);
-  const step = usePreference(onboardingStep);
+  const resumedAt = usePreference(onboardingStep);
+  // Measures that were typed in other units are asked for again.
+  const step = resumedAt !== 'welcome' && draft && draft.units !== format.units ? 'body' : resumedAt;
   const index = STEPS.indexOf(step);
-  const { control, handleSubmit, subscribe, getValues } = useForm({ defaultValues: draft ?? personForm() });
+  const { control, handleSubmit, subscribe, getValues, reset } = useForm({
+    defaultValues: draft?.units === format.units ? draft : personForm({}, format),
+  });
 
   useEffect(
     () =>
@@ -47,8 +54,14 @@ export function OnboardingScreen(): ReactElement {
     return BackHandler.addEventListener('hardwareBackPress', () => (back(), true)).remove;
   });
 
+  // A number that was typed under the wrong unit stays as typed: that is how the wrong unit gets noticed.
+  function switchUnits(units: UnitSystem): void {
+    chooseUnits(units);
+    reset({ ...getValues(), units });
+  }
+
   async function finish(): Promise<void> {
-    await write(() => repository.profile.save({ id: randomUUID(), language, ...readDetails(getValues()) }));
+    await write({ id: randomUUID(), language, ...readDetails(getValues()) });
   }
 
   if (step === 'welcome') return <WelcomeStep onNext={next} />;
@@ -83,7 +96,7 @@ export function OnboardingScreen(): ReactElement {
         )
       }
     >
-      {step === 'body' && <BodyFields control={control} />}
+      {step === 'body' && <BodyFields control={control} units={<UnitsChoice onChange={switchUnits} />} />}
       {step === 'heartRate' && <HeartRateFields control={control} />}
       {step === 'health' && (
         <Notice

@@ -2,19 +2,18 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '@/i18n';
-import { repository } from '@/infrastructure/database';
-import { useWrite } from '@/shared/hooks/useWrite';
 import { AppText } from '@/shared/ui/AppText';
 import { Section } from '@/shared/ui/layout';
 import { Row } from '@/shared/ui/Row';
 
 import { IMPORT_LOAD_PER_MIN } from '../domain/importedLoad';
 import type { CountedImport } from '../domain/readiness.types';
+import { useToggleImport } from '../hooks/mutations';
 
 export function ImportedWorkouts({ imports }: { imports: readonly CountedImport[] }): ReactElement | null {
   const { t } = useTranslation();
   const format = useFormat();
-  const { write } = useWrite();
+  const { write } = useToggleImport();
   if (!imports.length) return null;
 
   return (
@@ -29,8 +28,7 @@ export function ImportedWorkouts({ imports }: { imports: readonly CountedImport[
         ];
         // A copy adds nothing either way, so there is nothing to choose.
         const isChoice = workout.load > 0 || workout.reduced === 'excluded';
-        const toggle = (): void =>
-          void write(() => repository.health.setExcluded(workout.id, !workout.excluded));
+        const toggle = (): void => void write(workout);
         return (
           <Row
             key={workout.id}

@@ -35,7 +35,7 @@ export function LoadSources({
     })),
     ...training.tests.map((test) => ({
       record: test,
-      name: t('common.kickTest'),
+      name: t(`protocol.${test.protocol.id}`),
       source: t(test.load === test.trimp ? 'readiness.day.trimp' : 'readiness.day.testEffort'),
     })),
     ...imports

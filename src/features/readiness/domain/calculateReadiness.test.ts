@@ -11,6 +11,7 @@ import { formBand } from './trainingLoad';
 const TODAY = '2026-10-31';
 const ago = (days) => shiftDay(TODAY, -days);
 const NOTHING = { sessions: [], ownerTests: [], checkIns: [], healthDays: [], importedWorkouts: [] };
+const ownTest = (given) => ({ ...aKickTest(given), setsRetest: true });
 const calculate = (records, { profileHr = null, today = TODAY } = {}) =>
   calculateReadiness({ ...NOTHING, ...records }, profileHr, today);
 
@@ -61,7 +62,7 @@ describe('load', () => {
 
   it("adds an owner's test to its day", () => {
     expect(
-      calculate({ sessions: sessions([36]), ownerTests: [aKickTest({ day: TODAY, load: 9 })] }).today.load,
+      calculate({ sessions: sessions([36]), ownerTests: [ownTest({ day: TODAY, load: 9 })] }).today.load,
     ).toBe(45);
   });
 
@@ -267,7 +268,7 @@ describe('the resting heart-rate warning', () => {
 
 describe("today's advice and the retest", () => {
   const steady = sessions(times(60, 50), 1);
-  const tested = (days) => [aKickTest({ day: ago(days), load: 1 })];
+  const tested = (days) => [ownTest({ day: ago(days), load: 1 })];
   const raised = pulses([...times(14, 50), 55, 55, 55]);
   const hardWeek = sessions(times(3, 50), 1);
 
@@ -314,7 +315,7 @@ describe('the preview at launch', () => {
     );
 
   it('agrees with the whole history', () => {
-    const ownerTests = [900, 10].map((days) => aKickTest({ day: ago(days) }));
+    const ownerTests = [900, 10].map((days) => ownTest({ day: ago(days) }));
     const { today, advice, schedule } = calculate({ sessions: years, ownerTests });
     expect(preview(years, ownerTests)).toMatchObject({
       advice,
@@ -325,7 +326,7 @@ describe('the preview at launch', () => {
 
   it('is withheld after a long break, or with only an old test', () => {
     expect(preview([...years.slice(0, 300), ...years.slice(-5)], [])).toBeNull();
-    expect(preview(years, [aKickTest({ day: ago(900) })])).toBeNull();
+    expect(preview(years, [ownTest({ day: ago(900) })])).toBeNull();
   });
 });
 
@@ -344,7 +345,7 @@ describe('days', () => {
 
   it('field case 11: a clock change neither adds nor drops a day', () => {
     const { days, schedule } = calculate(
-      { ownerTests: [aKickTest({ day: '2026-10-10' })] },
+      { ownerTests: [ownTest({ day: '2026-10-10' })] },
       { today: '2026-10-26' },
     );
     expect(days.slice(-3).map(({ day }) => day)).toEqual(['2026-10-24', '2026-10-25', '2026-10-26']);

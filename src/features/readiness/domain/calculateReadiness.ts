@@ -18,7 +18,7 @@ interface DayLoad {
 /** The owner's records, in any order. */
 export interface OwnerRecords {
   sessions: readonly (DayLoad & { startedAt: number; endedAt: number })[];
-  ownerTests: readonly DayLoad[];
+  ownerTests: readonly (DayLoad & { setsRetest: boolean })[];
   checkIns: readonly CheckIn[];
   healthDays: readonly HealthDay[];
   importedWorkouts: readonly ImportedWorkout[];
@@ -105,7 +105,7 @@ export function calculateReadiness(records: OwnerRecords, profileHr: number | nu
   const today = days[days.length - 1];
 
   const lastTest = ownerTests
-    .map((test) => test.day)
+    .flatMap((test) => (test.setsRetest ? test.day : []))
     .sort()
     .pop();
   const schedule = lastTest ? scheduleRetest(lastTest, findDay(days, lastTest)?.ctl, today) : null;

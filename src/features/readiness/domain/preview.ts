@@ -22,6 +22,7 @@ export function previewReadiness(
   const ownerTests = recent.ownerTests.filter(({ day }) => day >= from);
   const underWayBy = shiftDay(from, BASELINE_DAYS);
   const underWay = recent.sessions.some(({ day, load }) => load > 0 && day < underWayBy);
-  if (!underWay || (recent.ownerTests.length && !ownerTests.length)) return null;
+  const lastTest = recent.ownerTests.filter(({ setsRetest }) => setsRetest).pop();
+  if (!underWay || (lastTest && lastTest.day < from)) return null;
   return calculateReadiness({ ...recent, ownerTests }, profileHr, today);
 }

@@ -4,18 +4,23 @@ import * as fc from 'fast-check';
 
 import { ProfileProvider } from '@/features/profile';
 import { repository } from '@/infrastructure/database';
-import { storedReads, refreshStored } from '@/infrastructure/query';
+import { deviceDatabase } from '@/infrastructure/database/device/deviceDatabase';
+import { createSqlRepository } from '@/infrastructure/database/sql/sqlRepository';
+import { storedReads } from '@/infrastructure/query';
 import { DAY_MS, dayOf, shiftDay } from '@/shared/domain/day';
-import { aHealthDay, aKickTest, anAthlete, anImportedWorkout, aProfile, aSession } from '@/test/records';
+import {
+  aCheckIn,
+  aHealthDay,
+  aKickTest,
+  anAthlete,
+  anImportedWorkout,
+  aProfile,
+  aSession,
+} from '@/test/records';
 
 import { calculateReadiness } from '../domain/calculateReadiness';
-import { derivedFrom } from '../domain/derived';
 import { useOwnerPhysiology } from './useOwnerPhysiology';
 import { useReadiness } from './useReadiness';
-
-jest.mock('@/infrastructure/database', () => ({
-  repository: jest.requireActual('@/test/memoryRepository').createMemoryRepository(),
-}));
 
 const ago = (days) => shiftDay('2026-03-12', -days);
 const profile = aProfile({ hrRest: null });
@@ -31,15 +36,14 @@ async function pass(seconds) {
 
 async function change(write) {
   await write();
-  void refreshStored();
   await pass(3);
 }
 
-async function expectStoredIsCurrent(dayCount) {
-  const stored = await repository.readiness.stored();
-  expect(stored.days).toHaveLength(dayCount);
-  expect(stored).toEqual(
-    derivedFrom(calculateReadiness(await repository.readiness.inputs(), null, dayOf(Date.now()))),
+async function expectCurrent(result, dayCount) {
+  const reopened = createSqlRepository(deviceDatabase);
+  expect(result.current.data.days).toHaveLength(dayCount);
+  expect(result.current.data).toEqual(
+    calculateReadiness(await reopened.readiness.inputs(), null, dayOf(Date.now())),
   );
 }
 
@@ -53,14 +57,14 @@ beforeEach(async () => {
 
 afterEach(() => jest.useRealTimers());
 
-it('keeps the stored metrics equal to a recalculation', async () => {
-  await renderHook(useReadiness, { wrapper });
+it('stays equal to a calculation from freshly read records', async () => {
+  const { result } = await renderHook(useReadiness, { wrapper });
   await pass(3);
-  await expectStoredIsCurrent(3);
+  await expectCurrent(result, 3);
 
   const past = aSession({ day: ago(9) });
   await change(() => repository.sessions.save(past));
-  await expectStoredIsCurrent(10);
+  await expectCurrent(result, 10);
 
   await change(() =>
     repository.health.merge({
@@ -68,17 +72,23 @@ it('keeps the stored metrics equal to a recalculation', async () => {
       workouts: [anImportedWorkout({ day: ago(3) })],
     }),
   );
-  await expectStoredIsCurrent(10);
+  await expectCurrent(result, 10);
+
+  await change(() => repository.sessions.save({ ...past, day: ago(6) }));
+  await expectCurrent(result, 7);
+
+  await change(() => repository.checkIns.save(aCheckIn({ day: ago(1), sleepMin: 300 })));
+  await expectCurrent(result, 7);
 
   await change(() => repository.sessions.remove(past.id));
-  await expectStoredIsCurrent(5);
+  await expectCurrent(result, 5);
 
   await pass(130);
-  await expectStoredIsCurrent(6);
+  await expectCurrent(result, 6);
 
   jest.setSystemTime(Date.now() + 30 * DAY_MS);
   await pass(13);
-  await expectStoredIsCurrent(36);
+  await expectCurrent(result, 36);
 });
 
 it('is not moved by Club tests, whatever their day or load', async () => {
@@ -91,9 +101,31 @@ it('is not moved by Club tests, whatever their day or load', async () => {
   const clubTests = fc.sample(fc.record({ days: fc.nat(60), load: fc.nat(500) }), { seed: 45, numRuns: 25 });
   for (const { days, load } of clubTests) {
     await change(() => repository.tests.save(aKickTest({ athleteId: athlete.id, day: ago(days), load })));
-    expect(result.current.data).not.toBe(before);
-    expect(result.current.data).toEqual(before);
+    expect(result.current.data).toBe(before);
   }
+});
+
+it('recalculates nothing for a note, an export, a backup or a health sync that brings no news', async () => {
+  const [session, test] = [aSession({ day: ago(1) }), aKickTest({ day: ago(1) })];
+  const sync = {
+    days: [aHealthDay({ day: ago(1), sleepMin: 400 })],
+    workouts: [anImportedWorkout({ day: ago(3) })],
+  };
+  await repository.sessions.save(session);
+  await repository.tests.save(test);
+  await repository.health.merge(sync);
+  const { result } = await renderHook(useReadiness, { wrapper });
+  await pass(3);
+  const before = result.current.data;
+
+  await change(async () => {
+    await repository.sessions.setNotes(session.id, 'Sore hip');
+    await repository.tests.setNotes(test.id, 'New shoes');
+    await repository.health.markExported(session.id);
+    await repository.archive.setBackupState({ lastBackupAt: 1 });
+    await repository.health.merge(sync);
+  });
+  expect(result.current.data).toBe(before);
 });
 
 it("fills the owner's physiology from the baseline and the latest VO₂max", async () => {

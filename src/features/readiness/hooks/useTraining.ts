@@ -21,4 +21,4 @@ async function readTraining(from: DayKey, to: DayKey): Promise<Training> {
 
 /** The owner's sessions and tests in a span of days. */
 export const useTraining = (from: DayKey, to: DayKey): UseQueryResult<Training> =>
-  useStored(['training', from, to], () => readTraining(from, to));
+  useStored(['training', from, to], ['sessions', 'tests'], () => readTraining(from, to));

@@ -4,7 +4,6 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '@/i18n';
-import { repository } from '@/infrastructure/database';
 import { LIMITS } from '@/shared/domain/limits';
 import { HRV_KINDS, type HrvKind } from '@/shared/domain/wellness.types';
 import { FormChoice, FormNumber } from '@/shared/ui/form/controls';
@@ -16,6 +15,7 @@ import { StrapMeasurement } from '../components/StrapMeasurement';
 import { WithDay } from '../components/WithDay';
 import { checkInForm, readCheckIn, type CheckInForm } from '../domain/checkInForm';
 import type { Readiness, ReadinessDay, ReadingSource } from '../domain/readiness.types';
+import { useSaveCheckIn } from '../hooks/mutations';
 import { readMetric, type Metric } from '../presentation/statusSeries';
 import { metricText } from '../presentation/wording';
 
@@ -31,6 +31,7 @@ export function CheckInScreen(): ReactElement {
 function CheckIn({ day, readiness }: { day: ReadinessDay; readiness: Readiness }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
+  const { write } = useSaveCheckIn(day.day);
   const form = useForm<CheckInForm>({
     defaultValues: checkInForm(day, lastHrvKind(readiness), format.typed),
   });
@@ -50,15 +51,10 @@ function CheckIn({ day, readiness }: { day: ReadinessDay; readiness: Readiness }
     setValue('hrvKind', 'rmssd', AS_TYPED);
   }
 
-  function save(values: CheckInForm): Promise<void> {
-    const checkIn = readCheckIn(day.day, values);
-    return checkIn ? repository.checkIns.save(checkIn) : repository.checkIns.remove(day.day);
-  }
-
   return (
     <FormScreen
       form={form}
-      save={save}
+      save={(values) => write(readCheckIn(day.day, values))}
       eyebrow={format.day(day.day, 'heading')}
       title={t('readiness.today.checkIn')}
     >

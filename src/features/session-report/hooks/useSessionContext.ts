@@ -40,7 +40,7 @@ async function readWithHistory(id: string): Promise<Omit<SessionContext, 'traini
 
 /** A session with what it is judged against. The data is null for an unknown id. */
 export function useSessionContext(id: string): Reading<SessionContext | null> {
-  const stored = useStored(['sessionReport', id], () => readWithHistory(id));
+  const stored = useStored(['sessionReport', id], ['sessions'], () => readWithHistory(id));
   const readiness = useReadiness();
   // Straight after a save, the cached readiness does not hold this session yet.
   const current = readiness.isFetchedAfterMount || !readiness.isFetching ? readiness.data : undefined;

@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { ExportPdfButton } from '@/features/pdf';
 import { HistoryGate } from '@/features/premium';
 import { useFormat } from '@/i18n';
-import { repository } from '@/infrastructure/database';
 import type { ReportSection } from '@/shared/presentation/report.types';
 import { Button } from '@/shared/ui/Button';
 import { Card, Columns } from '@/shared/ui/layout';
@@ -15,6 +14,7 @@ import { ReportCard } from '@/shared/ui/report/ReportCard';
 import { RouteMap } from '@/shared/ui/RouteMap';
 import { Screen } from '@/shared/ui/Screen';
 
+import { useRemoveSession, useSessionNotes } from '../hooks/mutations';
 import type { SessionContext } from '../presentation/context.types';
 import { describeSession, ROUTE_HEIGHT } from '../presentation/describeSession';
 import { useSessionContext } from '../hooks/useSessionContext';
@@ -27,6 +27,8 @@ function SessionReport({ context, fresh }: { context: SessionContext; fresh: boo
   const format = useFormat();
   const report = describeSession(context, { t, format });
   const { id, route, notes } = context.session;
+  const saveNotes = useSessionNotes(id);
+  const remove = useRemoveSession(id);
 
   return (
     <Screen
@@ -49,13 +51,13 @@ function SessionReport({ context, fresh }: { context: SessionContext; fresh: boo
             <ExportPdfButton report={report} notes={notes} />
             <RecordActions
               notes={notes}
-              saveNotes={(text) => repository.sessions.setNotes(id, text)}
+              saveNotes={saveNotes}
               deleteText={{
                 label: t('report.delete.label'),
                 title: t('report.delete.title'),
                 message: t('report.delete.message'),
               }}
-              remove={() => repository.sessions.remove(id)}
+              remove={remove}
             />
           </>
         }

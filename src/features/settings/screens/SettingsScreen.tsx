@@ -17,6 +17,8 @@ import { VStack } from '@/shared/ui/layout';
 import { Row } from '@/shared/ui/Row';
 import { Screen } from '@/shared/ui/Screen';
 
+import { ErrorLogRow } from '../components/ErrorLogRow';
+
 export function SettingsScreen(): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
@@ -27,13 +29,13 @@ export function SettingsScreen(): ReactElement {
       to: '/settings/profile',
       icon: User,
       title: t('profile.title'),
-      detail: `${birthYear} · ${format.typed(weightKg)} kg · ${format.typed(heightCm)} cm`,
+      detail: `${birthYear} · ${format.measure('weight', weightKg)} · ${format.stature(heightCm)}`,
     },
     {
       to: '/settings/language',
       icon: Languages,
-      title: t('profile.language'),
-      detail: LANGUAGE_NAMES[language],
+      title: t('profile.languageAndUnits'),
+      detail: `${LANGUAGE_NAMES[language]} · ${t(`profile.units.${format.units}`)}`,
     },
     {
       to: '/settings/devices',
@@ -67,6 +69,7 @@ export function SettingsScreen(): ReactElement {
         {rows.map(({ to, ...row }) => (
           <Row key={to} {...row} onPress={() => router.push(to)} />
         ))}
+        <ErrorLogRow />
       </VStack>
       <AppText kind="caption" centered>
         {`${t('common.appName')} ${Constants.expoConfig?.version ?? ''}\n${t('settings.notMedical')}`}

@@ -11,9 +11,6 @@ import { palettes } from '@/theme/palette';
 import { showOnHomeScreen } from '../native/homeWidget';
 import { useWidgetSync } from './useWidgetSync';
 
-jest.mock('@/infrastructure/database', () => ({
-  repository: require('@/test/memoryRepository').createMemoryRepository(),
-}));
 jest.mock('../native/homeWidget', () => ({ showOnHomeScreen: jest.fn(async () => {}) }));
 
 const wrapper = ({ children }) => <QueryClientProvider client={storedReads}>{children}</QueryClientProvider>;

@@ -4,12 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { useReadiness } from '@/features/readiness';
 import { i18n, useFormat } from '@/i18n';
 import { repository } from '@/infrastructure/database';
+import { logError } from '@/infrastructure/errorLog';
 
 import { emptyPlan, widgetPlan } from '../presentation/widgetPlan';
 import { showOnHomeScreen } from '../native/homeWidget';
 
 /** A widget that cannot be drawn must not disturb the app. */
-const ignore = (): void => undefined;
+const note = (error: unknown): void => logError('widget.draw', error);
 
 /** Android also unmounts the app when its window closes, and the widget must outlive that. */
 async function clearIfDeleted(): Promise<void> {
@@ -22,8 +23,8 @@ export function useWidgetSync(): void {
   const readiness = useReadiness().data;
 
   useEffect(() => {
-    if (readiness) showOnHomeScreen?.(widgetPlan(readiness, t, format)).catch(ignore);
+    if (readiness) showOnHomeScreen?.(widgetPlan(readiness, t, format)).catch(note);
   }, [readiness, t, format]);
 
-  useEffect(() => () => void clearIfDeleted().catch(ignore), []);
+  useEffect(() => () => void clearIfDeleted().catch(note), []);
 }

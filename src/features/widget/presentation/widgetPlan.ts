@@ -1,9 +1,8 @@
-import { parseISO } from 'date-fns/parseISO';
 import type { TFunction } from 'i18next';
 
 import type { Readiness } from '@/features/readiness';
 import type { Format } from '@/i18n/format';
-import { shiftDay } from '@/shared/domain/day';
+import { instantAt, shiftDay } from '@/shared/domain/day';
 import { palettes, type ColorName } from '@/theme/palette';
 
 export type Scheme = keyof typeof palettes;
@@ -62,7 +61,7 @@ export function widgetPlan(
       scoreLabel: `${t('readiness.metric.recovery')}: ${band}`,
       colors: colorsFor(recoveryBand ?? 'secondary'),
     },
-    until: parseISO(shiftDay(today.day, 1)).getTime(),
+    until: instantAt(shiftDay(today.day, 1)),
     expired: invitation(t),
   };
 }

@@ -6,18 +6,17 @@ import { useStore } from 'zustand';
 
 import { useOwnerPhysiology } from '@/features/readiness';
 import { useFormat } from '@/i18n';
-import { repository } from '@/infrastructure/database';
 import { MINUTE_MS } from '@/shared/domain/day';
 import { LIMITS } from '@/shared/domain/limits';
 import { parseDecimal } from '@/shared/domain/typedNumber';
 import type { LeaveGuard } from '@/shared/hooks/useLeaveGuard';
-import { useWrite } from '@/shared/hooks/useWrite';
 import { Button } from '@/shared/ui/Button';
 import { FormNumber } from '@/shared/ui/form/controls';
 import { Sheet } from '@/shared/ui/Sheet';
 
 import { EMPTY_DEBRIEF, readDebrief } from '../domain/debriefForm';
 import { sessionOf } from '../domain/recording';
+import { useSaveSession } from '../hooks/mutations';
 import { closeWorkout } from '../services/liveWorkout';
 import type { Workout } from '../store/workout.store';
 import { DiscardSheet } from './DiscardSheet';
@@ -33,7 +32,7 @@ export function EffortSheet({ workout, guard }: { workout: Workout; guard: Leave
   const format = useFormat();
   const finishedMs = useStore(workout.store, (state) => state.finishedMs);
   const physiology = useOwnerPhysiology();
-  const { write, writing } = useWrite();
+  const { write, writing } = useSaveSession();
   const { control, handleSubmit } = useForm({ defaultValues: EMPTY_DEBRIEF });
   const minutes = Math.floor((finishedMs ?? 0) / MINUTE_MS);
 
@@ -43,7 +42,7 @@ export function EffortSheet({ workout, guard }: { workout: Workout; guard: Leave
     const typedMin = parseDecimal(form.minutes);
     const durationMs = typedMin ? typedMin * MINUTE_MS : recording.durationMs;
     const session = sessionOf({ ...recording, durationMs }, readDebrief(form), physiology);
-    if (!(await write(() => repository.sessions.save(session)))) return;
+    if (!(await write(session))) return;
     closeWorkout();
     guard.leave(() => router.replace(`/session/${session.id}?fresh=1`));
   });

@@ -1,4 +1,4 @@
-import { isDayKey, MINUTE_MS, type DayKey } from '@/shared/domain/day';
+import { datedAt, instantAt, isDayKey, MINUTE_MS, type DayKey } from '@/shared/domain/day';
 
 export type StartProblem = 'notTime' | 'skippedTime' | 'future' | 'endsInFuture';
 
@@ -36,9 +36,9 @@ export function pastStart(
   const time = parseTime(timeText);
   if (!time) return 'notTime';
 
-  const [year, month, date] = day.split('-').map(Number);
-  const start = new Date(year, month - 1, date, time.hour, time.minute);
-  if (start.getHours() !== time.hour || start.getMinutes() !== time.minute) return 'skippedTime';
-  if (start.getTime() > now) return 'future';
-  return start.getTime() + minutes * MINUTE_MS > now + GRACE_MS ? 'endsInFuture' : start.getTime();
+  const onClock = 60 * time.hour + time.minute;
+  const start = instantAt(day, onClock);
+  if ((start - Date.parse(day)) / MINUTE_MS + datedAt(start).utcOffsetMin !== onClock) return 'skippedTime';
+  if (start > now) return 'future';
+  return start + minutes * MINUTE_MS > now + GRACE_MS ? 'endsInFuture' : start;
 }

@@ -12,4 +12,5 @@ async function readExercises(): Promise<Exercise[]> {
 }
 
 /** Each exercise as it was last done. They only prefill a form, so a failed read is the same as none. */
-export const usePastExercises = (): Exercise[] => useStored(['pastExercises'], readExercises).data ?? NONE;
+export const usePastExercises = (): Exercise[] =>
+  useStored(['pastExercises'], ['sessions'], readExercises).data ?? NONE;

@@ -10,9 +10,6 @@ import { renderScreens } from '@/test/renderScreen';
 import { isWorkoutLive, LiveSessionScreen, startWorkout } from '..';
 import { closeWorkout } from '../services/liveWorkout';
 
-jest.mock('@/infrastructure/database', () => ({
-  repository: require('@/test/memoryRepository').createMemoryRepository(),
-}));
 jest.mock('@/native/cues', () => ({ speak: jest.fn(), buzz: jest.fn(), useStayAwake: jest.fn() }));
 
 const press = (name, role = 'button') => fireEvent.press(screen.getByRole(role, { name }));
@@ -34,12 +31,12 @@ beforeEach(async () => {
 });
 
 it('keeps the session after a failed write, and a retry saves it once', async () => {
+  const save = jest.spyOn(repository.sessions, 'save').mockRejectedValueOnce(new Error('disk full'));
   await start('kibon');
   lock(3600);
   await press('Finish');
   await press(/^6 /, 'radio');
   await fireEvent.changeText(screen.getByLabelText('Notes'), ' Sharp today ');
-  const save = jest.spyOn(repository.sessions, 'save').mockRejectedValueOnce(new Error('disk full'));
   await press('Save session');
   expect(await screen.findByText(/^Could not save/)).toBeTruthy();
   expect([isWorkoutLive(), await repository.sessions.list()]).toEqual([true, []]);
@@ -53,12 +50,12 @@ it('keeps the session after a failed write, and a retry saves it once', async ()
   ]);
 });
 
-it('field case 18: Finish and Save tapped twice write one session', async () => {
+it('writes one session when Finish and Save are tapped twice', async () => {
+  const save = jest.spyOn(repository.sessions, 'save');
   await start('poomsae');
   await press('Finish');
   await press('Finish');
   await press(/^0 /, 'radio');
-  const save = jest.spyOn(repository.sessions, 'save');
   const { onClick } = screen.getByRole('button', { name: 'Save session' }).props;
   const tap = () => onClick({ nativeEvent: {} });
   await act(() => [tap(), tap()]);

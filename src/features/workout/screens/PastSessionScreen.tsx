@@ -5,7 +5,6 @@ import { useForm, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useOwnerPhysiology } from '@/features/readiness';
-import { repository } from '@/infrastructure/database';
 import { LIMITS } from '@/shared/domain/limits';
 import { SESSION_TYPES } from '@/shared/domain/session.types';
 import { parseDecimal } from '@/shared/domain/typedNumber';
@@ -22,6 +21,7 @@ import { StartFields } from '../components/StartFields';
 import { EMPTY_DEBRIEF, readDebrief } from '../domain/debriefForm';
 import { isRun, pastRecording, type PastForm } from '../domain/pastForm';
 import { sessionOf } from '../domain/recording';
+import { useSaveSession } from '../hooks/mutations';
 
 const USUAL_MINUTES = ['30', '45', '60', '90', '120'];
 
@@ -29,6 +29,7 @@ export function PastSessionScreen(): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
   const physiology = useOwnerPhysiology();
+  const { write } = useSaveSession();
   const [id] = useState(randomUUID);
   const form = useForm<PastForm>({
     defaultValues: { ...EMPTY_DEBRIEF, type: '', day: today, date: '', time: '' },
@@ -53,10 +54,10 @@ export function PastSessionScreen(): ReactElement {
     return km / hours > LIMITS.treadmillKmh.max ? t('workout.past.tooFast') : undefined;
   }
 
-  function save(values: PastForm): Promise<void> {
-    if (!physiology) throw new Error('The profile is not loaded.');
+  async function save(values: PastForm): Promise<boolean> {
+    if (!physiology) return false;
     const debrief = readDebrief(isRun(values.type) ? values : { ...values, km: '' });
-    return repository.sessions.save(sessionOf(pastRecording(id, values, Date.now()), debrief, physiology));
+    return write(sessionOf(pastRecording(id, values, Date.now()), debrief, physiology));
   }
 
   return (

@@ -21,7 +21,6 @@ export default {
   addNotes: 'Add notes',
   editNotes: 'Edit notes',
   load: 'Load',
-  kickTest: '3×45 test',
   kicks_one: '{{count}} kick',
   kicks_other: '{{count}} kicks',
   rounds_one: '{{count}} round',

@@ -8,6 +8,7 @@ import measuring from './measuring';
 import pdf from './pdf';
 import premium from './premium';
 import profile from './profile';
+import protocol from './protocol';
 import readiness from './readiness';
 import report from './report';
 import settings from './settings';
@@ -20,6 +21,7 @@ export default {
   history,
   club,
   settings,
+  protocol,
   kickTest,
   measuring,
   workout,

@@ -24,7 +24,6 @@ export default {
   addNotes: 'Añadir notas',
   editNotes: 'Editar notas',
   load: 'Carga',
-  kickTest: 'Test 3×45',
   kicks_one: '{{count}} patada',
   kicks_other: '{{count}} patadas',
   rounds_one: '{{count}} asalto',

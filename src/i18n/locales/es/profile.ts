@@ -8,17 +8,25 @@ export default {
   birthYear: 'Año de nacimiento',
   weight: 'Peso',
   height: 'Estatura',
+  inches: 'Pulgadas',
   legLength: 'Longitud de pierna',
   legHint:
     'De la articulación de la cadera al suelo, de pie y sin calzado. Afina la velocidad y la altura de la patada.',
   legImplausible:
-    'Con esta estatura, la pierna debería medir entre {{min}} y {{max}} cm. Mide de la cadera al suelo.',
+    'Con esta estatura, la pierna debería medir entre {{min}} y {{max}} {{unit}}. Mide de la cadera al suelo.',
   hrMax: 'Pulso máximo',
   hrMaxHint: 'Si lo dejas vacío, se estima por tu edad.',
   hrRest: 'Pulso en reposo',
   hrRestHint: 'Nada más despertar. Si lo dejas vacío, se aprende de tus lecturas de la mañana.',
   language: 'Idioma',
   languageHint: 'Para las pantallas, los avisos de voz, el widget y los informes PDF.',
+  languageAndUnits: 'Idioma y unidades',
+  units: {
+    title: 'Unidades',
+    metric: 'Métricas (kg, cm, km)',
+    imperial: 'Imperiales (lb, ft, mi)',
+    hint: 'Para todos los campos, pantallas y PDF. Las hojas de cálculo siguen en unidades métricas.',
+  },
   step: 'Paso {{step}} de {{steps}}',
   welcome: {
     title: 'Entrena fuerte el día adecuado',

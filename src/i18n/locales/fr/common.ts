@@ -24,7 +24,6 @@ export default {
   addNotes: 'Ajouter des notes',
   editNotes: 'Modifier les notes',
   load: 'Charge',
-  kickTest: 'Test 3×45',
   kicks_one: '{{count}} coup de pied',
   kicks_other: '{{count}} coups de pied',
   rounds_one: '{{count}} round',

@@ -9,17 +9,25 @@ export default {
   birthYear: 'Année de naissance',
   weight: 'Poids',
   height: 'Taille',
+  inches: 'Pouces',
   legLength: 'Longueur de jambe',
   legHint:
     'De l’articulation de la hanche au sol, debout, pieds nus. Elle affine la vitesse et la hauteur des coups.',
   legImplausible:
-    'Pour cette taille, la jambe devrait mesurer de {{min}} à {{max}} cm. Mesure de la hanche au sol.',
+    'Pour cette taille, la jambe devrait mesurer de {{min}} à {{max}} {{unit}}. Mesure de la hanche au sol.',
   hrMax: 'FC maximale',
   hrMaxHint: 'Si tu ne l’indiques pas, elle est estimée d’après ton âge.',
   hrRest: 'FC de repos',
   hrRestHint: 'Au réveil. Si tu ne l’indiques pas, elle vient de tes mesures du matin.',
   language: 'Langue',
   languageHint: 'Pour les écrans, les annonces vocales, le widget et les rapports PDF.',
+  languageAndUnits: 'Langue et unités',
+  units: {
+    title: 'Unités',
+    metric: 'Métriques (kg, cm, km)',
+    imperial: 'Impériales (lb, ft, mi)',
+    hint: 'Pour tous les champs, écrans et PDF. Les tableurs restent en unités métriques.',
+  },
   step: 'Étape {{step}} sur {{steps}}',
   welcome: {
     title: 'Entraîne-toi dur, au bon moment',

@@ -7,5 +7,12 @@ export default {
   subscription: 'Abonnement',
   free: 'Offre gratuite',
   data: { title: 'Tes données', detail: 'Sauvegarder, restaurer, exporter ou tout supprimer' },
+  errors: {
+    title: 'Partager le journal des erreurs',
+    none: 'Aucune erreur enregistrée',
+    kept_one: '{{count}} entrée, sans données personnelles',
+    kept_other: '{{count}} entrées, sans données personnelles',
+    failed: 'Le journal n’a pas pu être partagé.',
+  },
   notMedical: 'Une aide à l’entraînement, pas un dispositif médical.',
 } satisfies Translation<typeof en>;

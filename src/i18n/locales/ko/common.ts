@@ -24,7 +24,6 @@ export default {
   addNotes: '메모 추가',
   editNotes: '메모 수정',
   load: '부하',
-  kickTest: '3×45 테스트',
   kicks_other: '발차기 {{count}}회',
   rounds_other: '{{count}}라운드',
   baseline: '기준',

@@ -24,7 +24,6 @@ export default {
   addNotes: 'Thêm ghi chú',
   editNotes: 'Sửa ghi chú',
   load: 'Tải',
-  kickTest: 'Kiểm tra 3×45',
   kicks_other: '{{count}} cú đá',
   rounds_other: '{{count}} hiệp',
   baseline: 'Mốc chuẩn',

@@ -7,5 +7,11 @@ export default {
   subscription: 'Gói đăng ký',
   free: 'Gói miễn phí',
   data: { title: 'Dữ liệu của bạn', detail: 'Sao lưu, khôi phục, xuất hoặc xóa toàn bộ dữ liệu' },
+  errors: {
+    title: 'Chia sẻ nhật ký lỗi',
+    none: 'Chưa ghi nhận lỗi nào',
+    kept_other: '{{count}} mục, không có dữ liệu cá nhân',
+    failed: 'Không chia sẻ được nhật ký.',
+  },
   notMedical: 'Công cụ hỗ trợ tập luyện, không phải thiết bị y tế.',
 } satisfies Translation<typeof en>;

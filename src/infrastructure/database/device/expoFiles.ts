@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { deleteDatabaseAsync, openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
+import { logError } from '../../errorLog';
 import type { Connection, DatabaseFiles, SqlValue } from '../sql/sql.types';
 import { DATABASE_NAME } from './databaseName';
 import { storageHost } from './host';
@@ -17,7 +18,7 @@ const connectionTo = (database: SQLiteDatabase): Connection => ({
       return await (await statement.executeAsync<Result>(params)).getAllAsync();
     } finally {
       // Finalising repeats a failure without its cause, which is all that the library's shorthands report.
-      await statement.finalizeAsync().catch(() => {});
+      await statement.finalizeAsync().catch((error) => logError('database.finalize', error));
     }
   },
   close: () => database.closeAsync(),

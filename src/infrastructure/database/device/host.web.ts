@@ -1,3 +1,4 @@
+import { logError } from '../../errorLog';
 import { StorageFault } from '../storageFault';
 import type { storageHost as phoneHost } from './host';
 
@@ -37,7 +38,7 @@ export const storageHost: typeof phoneHost = {
 
     await fillPool(2 * databases);
     // Not awaited: Firefox asks the user, who may never answer.
-    navigator.storage.persist().catch(() => {});
+    navigator.storage.persist().catch((error) => logError('storage.persist', error));
   },
   whenFree,
   restart: () => location.reload(),

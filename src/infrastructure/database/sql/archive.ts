@@ -1,73 +1,55 @@
+import { TOPICS } from '../changes';
 import {
   RECORD_KINDS,
+  shelfOf,
+  type Archive,
   type ArchiveRecords,
-  type BackupState,
   type RecordCounts,
   type RecordKind,
-  type Repository,
-} from '../repository.types';
+} from '../records';
+import { selectionOf } from './columns';
 import type { Database } from './database';
-import { inBatches, insert, KEEP, putSingle, select, selectOne } from './rows';
-import type { Sql, SqlValue } from './sql.types';
-import { insertBaseline, insertSessions, insertTests, WHOLE_SESSIONS, WHOLE_TESTS } from './training';
+import { insertBaseline } from './kickTests';
+import { inBatches, KEEP, putSingle, select, shelve } from './rows';
+import type { Sql } from './sql.types';
+
+export interface BackupState {
+  lastBackupAt: number | null;
+  reminderDismissedAt: number | null;
+}
+
+type AnyRecord = ArchiveRecords[RecordKind];
 
 /** About a megabyte of sessions: small enough to keep the screen moving and memory flat. */
 const BATCH = 100;
 
-interface Shelf<Stored> {
-  selection: string;
-  key: keyof Stored & string;
-  add(sql: Sql, records: Stored[]): Promise<void>;
-}
-
-const plain = <Stored extends object>(table: RecordKind, key: keyof Stored & string): Shelf<Stored> => ({
-  selection: `* FROM ${table}`,
-  key,
-  add: (sql, records) => insert(sql, table, records, KEEP),
-});
-
-const SHELVES: { [Kind in RecordKind]: Shelf<ArchiveRecords[Kind]> } = {
-  profile: { ...plain('profile', 'id'), add: (sql, [profile]) => putSingle(sql, 'profile', profile, KEEP) },
-  athletes: plain('athletes', 'id'),
-  sessions: {
-    selection: `* FROM ${WHOLE_SESSIONS}`,
-    key: 'id',
-    add: (sql, all) => insertSessions(sql, all, KEEP),
-  },
-  tests: { selection: `* FROM ${WHOLE_TESTS}`, key: 'id', add: (sql, all) => insertTests(sql, all, KEEP) },
-  baselines: {
-    selection: 'testId FROM baselines',
-    key: 'testId',
-    async add(sql, chosen) {
-      for (const { testId } of chosen) await insertBaseline(sql, testId, KEEP);
-    },
-  },
-  checkIns: plain('checkIns', 'day'),
-  healthDays: plain('healthDays', 'day'),
-  importedWorkouts: plain('importedWorkouts', 'id'),
-};
-
-async function* batchesOf<Kind extends RecordKind>(sql: Sql, kind: Kind) {
-  const { selection, key } = SHELVES[kind];
-  const page = `SELECT ${selection} WHERE ${key} > ? ORDER BY ${key} LIMIT ${BATCH}`;
-  for (let after: SqlValue = ''; ;) {
-    const batch: ArchiveRecords[Kind][] = await select(sql, page, [after]);
+async function* batchesOf(sql: Sql, kind: RecordKind): AsyncGenerator<AnyRecord[]> {
+  const { key } = shelfOf(kind);
+  const page = `${selectionOf(kind, 'stamped')} WHERE ${key} > ? ORDER BY ${key} LIMIT ${BATCH}`;
+  for (let after = ''; ;) {
+    const batch = await select<AnyRecord & Record<string, unknown>>(sql, kind, page, [after]);
     if (batch.length) yield batch;
     if (batch.length < BATCH) return;
     after = String(batch[BATCH - 1][key]);
   }
 }
 
-const add = <Kind extends RecordKind>(sql: Sql, kind: Kind, records: ArchiveRecords[Kind][]) =>
-  SHELVES[kind].add(sql, records);
+/** Counts the records that were new. */
+async function add(sql: Sql, kind: RecordKind, records: AnyRecord[]): Promise<number> {
+  if (kind !== 'baselines') return shelve<RecordKind>(sql, kind, records, KEEP);
+  let added = 0;
+  for (const chosen of records as Archive['baselines'])
+    added += Number(await insertBaseline(sql, chosen, KEEP));
+  return added;
+}
 
 async function countRecords(sql: Sql): Promise<RecordCounts> {
   const counts = RECORD_KINDS.map((kind) => `(SELECT count(*) FROM ${kind}) AS ${kind}`);
   return (await sql.query<RecordCounts>(`SELECT ${counts.join()}`))[0];
 }
 
-export const archiveIn = (database: Database): Repository['archive'] => ({
-  usage: () =>
+export const archiveIn = (database: Database) => ({
+  usage: (): Promise<{ counts: RecordCounts; bytes: number }> =>
     database.read(async (sql) => {
       const [{ bytes }] = await sql.query<{ bytes: number }>(
         'SELECT page_count * page_size AS bytes FROM pragma_page_count, pragma_page_size',
@@ -75,34 +57,47 @@ export const archiveIn = (database: Database): Repository['archive'] => ({
       return { counts: await countRecords(sql), bytes };
     }),
 
-  read: (take) =>
+  /** Hands over every record in small batches, in the order of `RECORD_KINDS`, with no write in between. */
+  read: (take: (kind: RecordKind, batch: AnyRecord[]) => void | Promise<void>): Promise<void> =>
     database.read(async (sql) => {
       for (const kind of RECORD_KINDS)
         for await (const batch of batchesOf(sql, kind)) await take(kind, batch);
     }),
 
-  merge: (archive, onBatch) =>
-    database.write(async (sql) => {
-      const before = await countRecords(sql);
+  /**
+   * Adds the records that are not here yet, all or none, and counts them. Nothing stored is changed.
+   * The records must have passed their checks.
+   */
+  merge: (archive: Archive, onBatch?: (kind: RecordKind, records: number) => void): Promise<RecordCounts> =>
+    database.write(async (sql, changed) => {
+      const added = {} as RecordCounts;
       for (const kind of RECORD_KINDS) {
-        for (const batch of inBatches<ArchiveRecords[RecordKind]>(archive[kind], BATCH)) {
-          await add(sql, kind, batch);
+        added[kind] = 0;
+        for (const batch of inBatches<AnyRecord>(archive[kind], BATCH)) {
+          added[kind] += await add(sql, kind, batch);
           onBatch?.(kind, batch.length);
         }
       }
-      const added = await countRecords(sql);
-      for (const kind of RECORD_KINDS) added[kind] -= before[kind];
+      changed(TOPICS);
       return added;
     }),
 
-  backupState: async () =>
-    (await database.read((sql) => selectOne<BackupState>(sql, 'SELECT * FROM backupState'))) ?? {
-      lastBackupAt: null,
-      reminderDismissedAt: null,
-    },
-  setBackupState: (change) => database.write((sql) => putSingle(sql, 'backupState', change)),
+  backupState: (): Promise<BackupState> =>
+    database.read(async (sql) => {
+      const [state] = await sql.query<BackupState>(
+        'SELECT lastBackupAt, reminderDismissedAt FROM backupState',
+      );
+      return state ?? { lastBackupAt: null, reminderDismissedAt: null };
+    }),
 
-  activitySince: (instant) =>
+  setBackupState: (change: Partial<BackupState>): Promise<void> =>
+    database.write(async (sql, changed) => {
+      await putSingle(sql, 'backupState', change);
+      changed(['backupState']);
+    }),
+
+  /** Sessions and tests, Club's too, that started after an instant: how many, and when the first did. */
+  activitySince: (instant: number): Promise<{ count: number; firstAt: number | null }> =>
     database.read(async (sql) => {
       const [activity] = await sql.query<{ count: number; firstAt: number | null }>(
         `SELECT count(*) AS count, min(startedAt) AS firstAt
@@ -112,5 +107,6 @@ export const archiveIn = (database: Database): Repository['archive'] => ({
       return activity;
     }),
 
+  /** Leaves an empty database. */
   wipe: database.wipe,
 });

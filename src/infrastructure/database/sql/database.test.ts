@@ -1,5 +1,6 @@
 import * as fc from 'fast-check';
 
+import { MAIN_PROTOCOL } from '@/shared/domain/protocol';
 import { archiveOf } from '@/test/archiveOf';
 import { anyRecords, anySession } from '@/test/recordArbitraries';
 import {
@@ -13,7 +14,9 @@ import {
 import { sqlJsFiles } from '@/test/sqlJsFiles';
 import { everythingIn, saveRecords, sqlStorage } from '@/test/storedData';
 
+import { FORMAT } from '../records';
 import { isDiskFull } from '../storageFault';
+import { COLUMNS } from './columns';
 import { createDatabase } from './database';
 import { MIGRATIONS } from './migrations';
 
@@ -38,7 +41,7 @@ describe('migrations', () => {
     expect(files.bytes()).toEqual(image);
   });
 
-  it('keep the finished steps and none of the one that fails halfway, then resume', async () => {
+  it('leave nothing of a run that fails halfway, and start over at the next opening', async () => {
     const files = sqlJsFiles(await fileWithSessions());
     const failing = [...MIGRATIONS, addTable, 'DELETE FROM sessions; INSERT INTO missing VALUES (1)'];
     await expect(createDatabase(files, failing).open()).rejects.toMatchObject({ kind: 'unavailable' });
@@ -47,6 +50,22 @@ describe('migrations', () => {
     expect(await formatOf(mended)).toBe(MIGRATIONS.length + 2);
     expect(await rows(mended, 'SELECT n FROM later')).toEqual([{ n: 1 }, { n: 2 }]);
     expect(await rows(mended, 'SELECT id FROM sessions')).toHaveLength(1);
+  });
+
+  it('end at the format that a backup states', () => expect(MIGRATIONS).toHaveLength(FORMAT));
+
+  it('give a declared field its column, and older records their value for it', async () => {
+    const { files, database, repository } = sqlStorage();
+    await repository.tests.save(aKickTest({ id: 'old' }));
+    await database.read((sql) => sql.exec('ALTER TABLE tests DROP COLUMN protocol'));
+    expect((await sqlStorage(files.bytes()).repository.tests.get('old')).protocol).toEqual(MAIN_PROTOCOL);
+  });
+
+  it('leave every declared field with a column', async () => {
+    const { database } = sqlStorage();
+    for (const { table, name } of Object.values(COLUMNS).flat()) {
+      expect(await rows(database, `SELECT name FROM pragma_table_info('${table}')`)).toContainEqual({ name });
+    }
   });
 });
 

@@ -1,3 +1,5 @@
+import { logError } from '../../errorLog';
+import { changeOf, TOPICS, type Announce, type Change } from '../changes';
 import { isDamage, StorageFault } from '../storageFault';
 import { dropTables, migrate, MIGRATIONS } from './migrations';
 import type { Connection, DatabaseFiles, Sql } from './sql.types';
@@ -12,8 +14,6 @@ const SETTINGS = `PRAGMA foreign_keys = ON; PRAGMA synchronous = FULL; PRAGMA se
 type Job<Result> = (sql: Sql) => Promise<Result>;
 export type Database = ReturnType<typeof createDatabase>;
 
-const ignore = () => {};
-
 /** One connection, opened on first use, and one queue: expo-sqlite lets overlapping transactions mix. */
 export function createDatabase(files: DatabaseFiles, migrations = MIGRATIONS) {
   let connection: Connection | null = null;
@@ -21,17 +21,19 @@ export function createDatabase(files: DatabaseFiles, migrations = MIGRATIONS) {
   /** Only a file that was found damaged or newer may be set aside. */
   let unusable = false;
   const damageListeners = new Set<() => void>();
+  const changeListeners = new Set<(change: Change) => void>();
+  const announce = (change: Change) => changeListeners.forEach((listener) => listener(change));
 
   function enqueue<Result>(task: () => Promise<Result>): Promise<Result> {
     const result = queue.then(task);
-    queue = result.catch(ignore);
+    queue = Promise.allSettled([result]);
     return result;
   }
 
   async function disconnect() {
     const closing = connection;
     connection = null;
-    await closing?.close().catch(ignore);
+    await closing?.close().catch((error) => logError('database.close', error));
   }
 
   async function connect(): Promise<Connection> {
@@ -67,16 +69,18 @@ export function createDatabase(files: DatabaseFiles, migrations = MIGRATIONS) {
       }
     });
 
-  const write = <Result>(job: Job<Result>): Promise<Result> =>
+  const write = <Result>(job: (sql: Sql, changed: Announce) => Promise<Result>): Promise<Result> =>
     read(async (sql) => {
+      const changes: Change[] = [];
       try {
         await sql.exec('BEGIN IMMEDIATE');
-        const result = await job(sql);
+        const result = await job(sql, (...change) => changes.push(changeOf(...change)));
         await sql.exec('COMMIT');
+        changes.forEach(announce);
         return result;
       } catch (error) {
         // After a disk error the connection's state is unknown. A new one starts from the last commit.
-        await sql.exec('ROLLBACK').catch(ignore);
+        await sql.exec('ROLLBACK').catch((failure) => logError('database.rollback', failure));
         await disconnect();
         throw error;
       }
@@ -92,6 +96,10 @@ export function createDatabase(files: DatabaseFiles, migrations = MIGRATIONS) {
       damageListeners.add(listener);
       return () => damageListeners.delete(listener);
     },
+    onChange(listener: (change: Change) => void): () => void {
+      changeListeners.add(listener);
+      return () => changeListeners.delete(listener);
+    },
     /** Keeps an unusable file untouched, and goes on with an empty database. */
     setAside: (): Promise<void> =>
       enqueue(async () => {
@@ -99,14 +107,18 @@ export function createDatabase(files: DatabaseFiles, migrations = MIGRATIONS) {
         await disconnect();
         await files.setAside();
         unusable = false;
+        announce(changeOf(TOPICS));
       }),
     wipe: (): Promise<void> =>
       enqueue(async () => {
         // A full disk can refuse the drop. Removing the file needs no room, and takes the tables with it.
-        await connect().then(dropTables).catch(ignore);
+        await connect()
+          .then(dropTables)
+          .catch((error) => logError('database.drop', error));
         await disconnect();
         await files.erase();
         unusable = false;
+        announce(changeOf(TOPICS));
       }),
   };
 }

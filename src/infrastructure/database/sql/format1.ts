@@ -1,4 +1,4 @@
-/** Released schemas are never edited: a change is a new entry in `MIGRATIONS`. Columns are named as the fields. */
+/** A released format is never edited. Columns are named as the fields. */
 export const FORMAT_1 = `
 CREATE TABLE profile (
   slot INTEGER PRIMARY KEY CHECK (slot = 1),

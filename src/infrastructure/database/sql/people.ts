@@ -1,34 +1,67 @@
-import { RECORD_SCHEMAS } from '../records/schemas';
-import type { Repository } from '../repository.types';
+import type { DayKey } from '@/shared/domain/day';
+import type { Athlete, Entitlement, Profile } from '@/shared/domain/person.types';
+
+import { selectionOf } from './columns';
 import type { Database } from './database';
-import { insert, OVERWRITE, putSingle, removeWhereIn, select, selectOne } from './rows';
+import { putSingle, remove, save, select, selectByKey } from './rows';
 
-export const profileIn = (database: Database): Repository['profile'] => ({
-  get: () => database.read((sql) => selectOne(sql, 'SELECT * FROM profile')),
-  save: (profile) =>
-    database.write((sql) => putSingle(sql, 'profile', RECORD_SCHEMAS.profile.parse(profile))),
-});
+export interface AthleteOverview extends Athlete {
+  testCount: number;
+  lastTestDay: DayKey | null;
+}
 
-export const entitlementIn = (database: Database): Repository['entitlement'] => ({
-  get: () => database.read((sql) => selectOne(sql, 'SELECT * FROM entitlement')),
-  save: (given) =>
-    database.write((sql) =>
-      putSingle(sql, 'entitlement', given && { plan: given.plan, premiumUntil: given.premiumUntil }),
+export const profileIn = (database: Database) => ({
+  get: (): Promise<Profile | null> =>
+    database.read(
+      async (sql) => (await select<Profile>(sql, 'profile', selectionOf('profile'))).pop() ?? null,
     ),
+
+  save: (profile: Profile): Promise<void> =>
+    database.write(async (sql, changed) => {
+      await save(sql, 'profile', [profile]);
+      changed(['profile']);
+    }),
 });
 
-export const athletesIn = (database: Database): Repository['athletes'] => ({
-  list: () =>
+export const entitlementIn = (database: Database) => ({
+  get: (): Promise<Entitlement | null> =>
+    database.read(
+      async (sql) =>
+        (await sql.query<Entitlement>('SELECT "plan", premiumUntil FROM entitlement')).pop() ?? null,
+    ),
+
+  save: (given: Entitlement | null): Promise<void> =>
+    database.write(async (sql, changed) => {
+      if (given) await putSingle(sql, 'entitlement', { plan: given.plan, premiumUntil: given.premiumUntil });
+      else await sql.query('DELETE FROM entitlement');
+      changed(['entitlement']);
+    }),
+});
+
+export const athletesIn = (database: Database) => ({
+  list: (): Promise<AthleteOverview[]> =>
     database.read((sql) =>
       select(
         sql,
-        `SELECT athletes.*, count(tests.id) AS testCount, max(tests.day) AS lastTestDay
-         FROM athletes LEFT JOIN tests ON tests.athleteId = athletes.id
-         GROUP BY athletes.id ORDER BY createdAt DESC, athletes.id DESC`,
+        'athletes',
+        `(SELECT count(*) FROM tests WHERE athleteId = athletes.id) AS testCount,
+         (SELECT max(day) FROM tests WHERE athleteId = athletes.id) AS lastTestDay,
+         ${selectionOf('athletes')} ORDER BY createdAt DESC, id DESC`,
       ),
     ),
-  get: (id) => database.read((sql) => selectOne(sql, 'SELECT * FROM athletes WHERE id = ?', [id])),
-  save: (athlete) =>
-    database.write((sql) => insert(sql, 'athletes', [RECORD_SCHEMAS.athletes.parse(athlete)], OVERWRITE)),
-  remove: (id) => database.write((sql) => removeWhereIn(sql, 'athletes', 'id', [id])),
+
+  get: (id: string): Promise<Athlete | null> => database.read((sql) => selectByKey(sql, 'athletes', id)),
+
+  save: (athlete: Athlete): Promise<void> =>
+    database.write(async (sql, changed) => {
+      await save(sql, 'athletes', [athlete]);
+      changed(['athletes']);
+    }),
+
+  /** Takes the athlete's tests with it. */
+  remove: (id: string): Promise<void> =>
+    database.write(async (sql, changed) => {
+      await remove(sql, 'athletes', [id]);
+      changed(['athletes', 'tests']);
+    }),
 });

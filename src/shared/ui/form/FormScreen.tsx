@@ -3,7 +3,6 @@ import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-f
 import { useTranslation } from 'react-i18next';
 
 import { useLeaveGuard } from '@/shared/hooks/useLeaveGuard';
-import { useWrite } from '@/shared/hooks/useWrite';
 
 import { Button } from '../Button';
 import { goBack } from '../goBack';
@@ -15,8 +14,8 @@ interface Props<Form extends FieldValues> {
   title: string;
   eyebrow?: string;
   subtitle?: string;
-  /** Stores a form that passed its checks. */
-  save(values: Form): Promise<unknown>;
+  /** Stores a form that passed its checks, and says whether it did. */
+  save(values: Form): Promise<boolean>;
   /** Where to go once it is stored. Back by default. */
   onSaved?(): void;
   children: ReactNode;
@@ -31,17 +30,17 @@ export function FormScreen<Form extends FieldValues>({
   ...heading
 }: Props<Form>): ReactElement {
   const { t } = useTranslation();
-  const { write, writing } = useWrite();
-  const guard = useLeaveGuard(useFormState({ control: form.control }).isDirty);
+  const { isDirty, isSubmitting } = useFormState({ control: form.control });
+  const guard = useLeaveGuard(isDirty);
   const submit = form.handleSubmit(async (values) => {
-    if (await write(() => save(values))) guard.leave(onSaved);
+    if (await save(values)) guard.leave(onSaved);
   });
   return (
     <Screen
       back
       width="form"
       {...heading}
-      footer={<Button label={t('common.save')} busy={writing} onPress={submit} />}
+      footer={<Button label={t('common.save')} busy={isSubmitting} onPress={submit} />}
     >
       {children}
       <UnsavedSheet guard={guard} />

@@ -6,6 +6,7 @@ import { useFormat } from '@/i18n';
 import type { NumberLimit } from '@/shared/domain/limits';
 import { numberProblem, parseDecimal } from '@/shared/domain/typedNumber';
 import { cleanText } from '@/shared/domain/typedText';
+import { limitIn, type Quantity } from '@/shared/domain/units';
 
 import { Choices, type ChoicesProps } from '../Choices';
 import { Field, TextField, type TextFieldProps } from './TextField';
@@ -60,15 +61,17 @@ export function FormText<Form extends FieldValues>({
   return <FormInput {...props} check={check} />;
 }
 
-/** `check` adds a rule of the form's own, for a number that is within the limit. */
+type NumberProps<Form extends FieldValues> = InputProps<Form> & {
+  limit: NumberLimit;
+  /** A rule of the form's own, for a number that is within the limit. */
+  check?(value: number, form: Form): string | undefined;
+};
+
 export function FormNumber<Form extends FieldValues>({
   limit,
   check,
   ...props
-}: InputProps<Form> & {
-  limit: NumberLimit;
-  check?(value: number, form: Form): string | undefined;
-}): ReactElement {
+}: NumberProps<Form>): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const checkText = (text: string, form: Form): string | undefined => {
@@ -79,6 +82,16 @@ export function FormNumber<Form extends FieldValues>({
     return t(`common.field.${problem}`, { field: props.label, min: format.typed(limit.min), max });
   };
   return <FormInput inputMode={limit.whole ? 'numeric' : 'decimal'} {...props} check={checkText} />;
+}
+
+/** A number in the user's unit, against a limit in the stored one. Read it with `fromUnit`. */
+export function FormMeasure<Form extends FieldValues>({
+  quantity,
+  limit,
+  ...props
+}: NumberProps<Form> & { quantity: Quantity }): ReactElement {
+  const unit = useFormat().unit(quantity);
+  return <FormNumber {...props} unit={unit.symbol} limit={limitIn(limit, unit)} />;
 }
 
 export function FormChoice<Form extends FieldValues>({

@@ -4,15 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { useHistoryStart } from '@/features/premium';
 import { NextTest, useReadiness } from '@/features/readiness';
 import { useFormat } from '@/i18n';
-import { repository } from '@/infrastructure/database';
 import type { KickTestSummary } from '@/shared/domain/kickTest.types';
-import { useStored } from '@/shared/hooks/useStored';
+import { MAIN_PROTOCOL } from '@/shared/domain/protocol';
 import { AppText } from '@/shared/ui/AppText';
 import { Chart } from '@/shared/ui/charts/DrawingView';
 import { Card, Section } from '@/shared/ui/layout';
 import { Loaded } from '@/shared/ui/Loaded';
 import { TestRow } from '@/shared/ui/recordRows';
 
+import { useOwnTests } from '../../hooks/queries';
 import { trendDrawing } from '../../presentation/trendDrawing';
 
 /** As many as a phone has room to label. */
@@ -23,10 +23,7 @@ export function OwnResults(): ReactElement {
   const { t } = useTranslation();
   const from = useHistoryStart();
   const readiness = useReadiness().data;
-  const results = useStored(['ownTests', from], async () => ({
-    tests: await repository.tests.list(null, { from, limit: TREND_TESTS }),
-    baseline: await repository.tests.baseline(null),
-  }));
+  const results = useOwnTests({ protocol: MAIN_PROTOCOL.id, from, limit: TREND_TESTS });
   return (
     <>
       {readiness && <NextTest readiness={readiness} />}

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import type { Protocol } from '@/shared/domain/protocol';
 import { AppText } from '@/shared/ui/AppText';
 import { Chart } from '@/shared/ui/charts/DrawingView';
 import { Card, HStack, VStack } from '@/shared/ui/layout';
@@ -9,36 +10,38 @@ import { radius, space } from '@/theme/metrics';
 import { usePalette } from '@/theme/usePalette';
 
 import { placementDrawing } from '../../presentation/placementDrawing';
-import { STEPS } from '../../domain/protocol';
+import { stepsOf } from '../../domain/timetable';
 
 const TIPS = ['stand', 'angle', 'repeat'] as const;
 
 /** The sets and rests to scale. */
-export function ProtocolStrip(): ReactElement {
+export function ProtocolStrip({ protocol }: { protocol: Protocol }): ReactElement {
   const { t } = useTranslation();
 
   const palette = usePalette();
   return (
     <VStack gap="sm">
       <HStack gap="hair" accessible role="img" aria-label={t('kickTest.home.protocol')}>
-        {STEPS.filter(({ kind }) => kind !== 'countdown').map(({ kind, start, end }) => (
-          <View
-            key={start}
-            style={[
-              styles.step,
-              { flex: end - start, backgroundColor: palette[kind === 'set' ? 'ink' : 'sunken'] },
-            ]}
-          >
-            <AppText
-              kind="tag"
-              centered
-              maxFontSizeMultiplier={1.2}
-              color={kind === 'set' ? 'ground' : 'secondary'}
+        {stepsOf(protocol)
+          .filter(({ kind }) => kind !== 'countdown')
+          .map(({ kind, start, end }) => (
+            <View
+              key={start}
+              style={[
+                styles.step,
+                { flex: end - start, backgroundColor: palette[kind === 'set' ? 'ink' : 'sunken'] },
+              ]}
             >
-              {`${(end - start) / 1000} s`}
-            </AppText>
-          </View>
-        ))}
+              <AppText
+                kind="tag"
+                centered
+                maxFontSizeMultiplier={1.2}
+                color={kind === 'set' ? 'ground' : 'secondary'}
+              >
+                {`${(end - start) / 1000} s`}
+              </AppText>
+            </View>
+          ))}
       </HStack>
       <AppText kind="caption">{t('kickTest.home.lastRest')}</AppText>
     </VStack>

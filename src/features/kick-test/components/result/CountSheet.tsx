@@ -11,7 +11,6 @@ import { Sheet } from '@/shared/ui/Sheet';
 
 import { withCounts } from '../../domain/buildKickTest';
 import { cameraCount } from '../../domain/metrics';
-import { perSet, SETS } from '../../domain/protocol';
 
 interface Props {
   test: KickTest;
@@ -22,13 +21,13 @@ interface Props {
 export function CountSheet({ test, onCorrected, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const { control, handleSubmit } = useForm({
-    defaultValues: { counts: perSet((set) => String(test.sets[set].kicks)) },
+    defaultValues: { counts: test.sets.map(({ kicks }) => String(kicks)) },
   });
   const apply = handleSubmit(({ counts }) => {
     onCorrected(
       withCounts(
         test,
-        perSet((set) => parseDecimal(counts[set]) ?? test.sets[set].kicks),
+        test.sets.map(({ kicks }, set) => parseDecimal(counts[set]) ?? kicks),
       ),
     );
     onClose();
@@ -46,13 +45,13 @@ export function CountSheet({ test, onCorrected, onClose }: Props): ReactElement 
         </>
       }
     >
-      {SETS.map((set) => (
+      {test.sets.map((counted, set) => (
         <FormNumber
           key={set}
           control={control}
           name={`counts.${set}`}
           label={t('kickTest.set', { n: set + 1 })}
-          hint={t('kickTest.result.cameraCounted', { n: cameraCount(test.sets[set]) })}
+          hint={t('kickTest.result.cameraCounted', { n: cameraCount(counted) })}
           limit={LIMITS.setKicks}
           selectTextOnFocus
         />

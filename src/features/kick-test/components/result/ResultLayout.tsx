@@ -10,7 +10,7 @@ import { ReportCard } from '@/shared/ui/report/ReportCard';
 import { Screen } from '@/shared/ui/Screen';
 
 import { describeResult } from '../../presentation/describeResult';
-import { useReferences } from '../../hooks/useReferences';
+import { useReferences } from '../../hooks/queries';
 
 interface Props {
   test: KickTest;

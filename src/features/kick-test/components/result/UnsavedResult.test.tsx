@@ -7,10 +7,6 @@ import { renderScreens } from '@/test/renderScreen';
 
 import { UnsavedResult } from './UnsavedResult';
 
-jest.mock('@/infrastructure/database', () => ({
-  repository: jest.requireActual('@/test/memoryRepository').createMemoryRepository(),
-}));
-
 it('keeps the result on screen through a failed write, and saves it once on the next try', async () => {
   await repository.entitlement.save({ plan: 'annual', premiumUntil: Date.now() + 86_400_000 });
   jest.spyOn(repository.tests, 'save').mockRejectedValueOnce(new Error('disk full'));

@@ -5,15 +5,14 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { usePremiumAction } from '@/features/premium';
-import { repository } from '@/infrastructure/database';
 import type { KickTest } from '@/shared/domain/kickTest.types';
 import { useLeaveGuard } from '@/shared/hooks/useLeaveGuard';
-import { useWrite } from '@/shared/hooks/useWrite';
 import { Button } from '@/shared/ui/Button';
 import { Notice } from '@/shared/ui/Notice';
 import { ConfirmSheet } from '@/shared/ui/Sheet';
 import { showToast } from '@/shared/ui/toast';
 
+import { useSaveTest } from '../../hooks/mutations';
 import { CountSheet } from './CountSheet';
 import { ResultLayout } from './ResultLayout';
 
@@ -23,11 +22,11 @@ export function UnsavedResult({ measured, alias }: { measured: KickTest; alias?:
   const [test, setTest] = useState(measured);
   const [correcting, setCorrecting] = useState(false);
   const { premium, run } = usePremiumAction();
-  const { write, writing } = useWrite();
+  const { write, writing } = useSaveTest();
   const guard = useLeaveGuard(true);
 
   async function save() {
-    if (!(await write(() => repository.tests.save(test)))) return;
+    if (!(await write(test))) return;
     showToast(t('common.saved'));
     guard.leave(() => router.replace({ pathname: '/result/[id]', params: { id: test.id, fresh: '1' } }));
   }

@@ -35,7 +35,7 @@ export function Checklist({ runner, alias, warmedUp, onWarmedUp, onRetry, onStar
   return (
     <Screen
       width="form"
-      eyebrow={t(alias === undefined ? 'common.kickTest' : 'kickTest.checklist.club')}
+      eyebrow={t(alias === undefined ? `protocol.${runner.protocol.id}` : 'kickTest.checklist.club')}
       title={alias ?? t('kickTest.checklist.title')}
       footer={
         !fault && (

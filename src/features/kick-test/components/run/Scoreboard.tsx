@@ -6,8 +6,8 @@ import { space } from '@/theme/metrics';
 import type { ColorName } from '@/theme/palette';
 import { usePalette } from '@/theme/usePalette';
 
-import { LAST_SET, type Step } from '../../domain/protocol';
 import type { Live } from '../../domain/recorder';
+import type { Step } from '../../domain/timetable';
 import { StageText } from './StageText';
 
 /** From three metres the band's colour is read before its words. */
@@ -28,7 +28,13 @@ function fit(width: number, height: number) {
   return { size: Math.floor(Math.max(stacked, beside, LABEL_SIZE)), beside: beside > stacked };
 }
 
-export function Scoreboard({ live: { step, secondsLeft, kicks } }: { live: Live }): ReactElement {
+export function Scoreboard({
+  live: { step, secondsLeft, kicks },
+  sets,
+}: {
+  live: Live;
+  sets: number;
+}): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
   const [box, setBox] = useState({ width: 0, height: 0 });
@@ -40,9 +46,9 @@ export function Scoreboard({ live: { step, secondsLeft, kicks } }: { live: Live 
     <>
       <View aria-live="polite" style={[styles.band, { backgroundColor: palette[color] }]}>
         <StageText role="heading" size={32} color="stage">
-          {t(`kickTest.live.${step.kind}`, { n: step.set + 1 })}
+          {t(`kickTest.live.${step.kind}`, { n: step.set + 1, sets })}
         </StageText>
-        {step.kind === 'rest' && step.set === LAST_SET && (
+        {step.kind === 'rest' && step.set === sets - 1 && (
           <StageText size={LABEL_SIZE} color="stage">
             {t('kickTest.live.stayStill')}
           </StageText>

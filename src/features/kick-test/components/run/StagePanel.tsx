@@ -33,7 +33,7 @@ export function StagePanel({ runner, onAbort }: Props): ReactElement {
     <SafeAreaProvider>
       <SafeAreaView role="main" style={styles.fill}>
         {live ? (
-          <Scoreboard live={live} />
+          <Scoreboard live={live} sets={runner.protocol.sets} />
         ) : (
           <View aria-live="polite" style={styles.guidance}>
             <StageText size={wide ? 48 : 42} color={guidance === 'holdStill' ? 'stageGood' : 'stageWarn'}>

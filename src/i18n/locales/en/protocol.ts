@@ -1,0 +1,1 @@
+export default { '3x45': '3×45 test' } as const;

@@ -1,0 +1,96 @@
+import { z } from 'zod';
+
+import { HR_SOURCES } from '@/shared/domain/heartRate.types';
+import { LIMITS, TEXT_LIMITS } from '@/shared/domain/limits';
+import {
+  LOAD_SOURCES,
+  SESSION_TYPES,
+  type Round,
+  type Session,
+  type SpeedEntry,
+  type StrengthSet,
+} from '@/shared/domain/session.types';
+
+import {
+  amount,
+  anyNumber,
+  bulky,
+  count,
+  dated,
+  figure,
+  flag,
+  id,
+  instant,
+  json,
+  listOf,
+  object,
+  oneOf,
+  orNull,
+  text,
+  textThat,
+  within,
+  type Shelf,
+} from './field';
+import { seriesCodec } from './series';
+import { hrSamples, hrSeries, notes, physiology, TIME } from './training';
+
+/** 10⁻⁷ degrees is about a centimetre. */
+const DEGREES = { scale: 1e7, advances: true };
+
+export const routeSeries = seriesCodec([TIME, { field: 'lat', ...DEGREES }, { field: 'lon', ...DEGREES }]);
+
+/** A session as the database and a backup hold it. */
+export type PackedSession = Omit<Session, 'hrSamples' | 'route'> & { hrSamples: string; route: string };
+
+export const packSession = (session: Session): PackedSession => ({
+  ...session,
+  hrSamples: hrSeries.pack(session.hrSamples),
+  route: routeSeries.pack(session.route),
+});
+
+export const unpackSession = (packed: PackedSession): Session => ({
+  ...packed,
+  hrSamples: hrSeries.unpack(packed.hrSamples),
+  route: routeSeries.unpack(packed.route),
+});
+
+const strengthSet = object<StrengthSet>({
+  exercise: text(TEXT_LIMITS.exercise),
+  reps: within(LIMITS.reps),
+  kg: within(LIMITS.liftKg),
+});
+
+export const SESSIONS: Shelf<PackedSession> = {
+  key: 'id',
+  details: 'sessionDetails',
+  fields: {
+    id,
+    ...dated,
+    type: oneOf(SESSION_TYPES),
+    endedAt: instant,
+    activeSec: amount,
+    rounds: orNull(count),
+    distanceM: orNull(amount),
+    volumeKg: orNull(amount),
+    rpe: within(LIMITS.rpe),
+    notes,
+    hrSource: oneOf(HR_SOURCES),
+    avgBpm: figure,
+    peakBpm: figure,
+    zoneSec: json(() => {
+      const seconds = amount.check();
+      return z.tuple([seconds, seconds, seconds, seconds, seconds]);
+    }),
+    trimp: figure,
+    kcal: figure,
+    load: amount,
+    loadSource: oneOf(LOAD_SOURCES),
+    healthExported: flag,
+    physiology,
+    roundSpans: bulky(listOf(object<Round>({ start: anyNumber, end: anyNumber }))),
+    speedEntries: bulky(listOf(object<SpeedEntry>({ t: anyNumber, kmh: amount }))),
+    strengthSets: bulky(listOf(strengthSet)),
+    hrSamples,
+    route: bulky(textThat(routeSeries.isWhole, 'Broken route')),
+  },
+};

@@ -1,0 +1,35 @@
+import { TEXT_LIMITS } from '@/shared/domain/limits';
+import {
+  HRV_KINDS,
+  type CheckIn,
+  type Competition,
+  type HealthDay,
+  type ImportedWorkout,
+} from '@/shared/domain/wellness.types';
+
+import { amount, dated, day, flag, id, instant, oneOf, orNull, text, type Shelf } from './field';
+
+const reading = orNull(amount);
+
+const morning = {
+  day,
+  sleepMin: reading,
+  restingHr: reading,
+  hrvMs: reading,
+  hrvKind: orNull(oneOf(HRV_KINDS)),
+};
+
+export const CHECK_INS: Shelf<CheckIn> = { key: 'day', fields: { ...morning, unwell: flag } };
+
+export const HEALTH_DAYS: Shelf<HealthDay> = { key: 'day', fields: { ...morning, vo2: reading } };
+
+export const IMPORTED_WORKOUTS: Shelf<ImportedWorkout> = {
+  key: 'id',
+  fields: { id, ...dated, endedAt: instant, sourceName: text(Infinity), excluded: flag },
+};
+
+export const COMPETITIONS: Shelf<Competition> = {
+  key: 'id',
+  since: 2,
+  fields: { id, day, name: text(TEXT_LIMITS.alias, 1) },
+};
