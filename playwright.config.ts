@@ -1,6 +1,6 @@
 import { defineConfig } from '@playwright/test';
 
-import { chromiumOptions } from './scripts/lib/chromium';
+import { chromiumOptions, METRIC_ENGLISH } from './scripts/lib/chromium';
 
 // Off the ports of `npm start` and `npm run demo`, so that tests run while those are open.
 const port = Number(process.env.PORT ?? 8081) + 10_000;
@@ -13,31 +13,33 @@ const server = (flag: string, onPort: number) => ({
   timeout: 900_000,
 });
 
-// The demo is a second build, so a run of named files makes it only if one of them needs it.
-const named = process.argv.filter((argument) => /e2e\/|\.spec/.test(argument));
+// The demo is a second build, so a run of named files or projects makes it only if one of them needs it.
+const named = process.argv.filter((argument) => /e2e\/|\.spec|--project/.test(argument));
 const needsDemo = named.length === 0 || named.some((name) => name.includes('demo'));
 
 export default defineConfig({
   testDir: 'e2e/flows',
   timeout: 120_000,
   expect: { timeout: 15_000 },
-  // The camera flows need the whole machine, and nothing may run beside them.
-  workers: 1,
+  fullyParallel: true,
+  workers: '100%',
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   use: {
     baseURL: `http://localhost:${port}`,
     viewport: { width: 360, height: 740 },
-    locale: 'en-US',
+    locale: METRIC_ENGLISH,
     timezoneId: 'Europe/Berlin',
     actionTimeout: 20_000,
     launchOptions: chromiumOptions(),
     screenshot: 'only-on-failure',
   },
   projects: [
-    { name: 'app', testIgnore: /\.(demo|realtime)\.spec/ },
+    { name: 'app', testIgnore: /\.(demo|sweep|realtime)\.spec/ },
     { name: 'demo', testMatch: /\.demo\.spec/, use: { baseURL: `http://localhost:${demoPort}` } },
-    { name: 'realtime', testMatch: /\.realtime\.spec/ },
+    { name: 'sweep', testMatch: /\.sweep\.spec/ },
+    // These run the real model against the clock. They need the whole machine, so they are run by themselves.
+    { name: 'realtime', testMatch: /\.realtime\.spec/, workers: 1 },
   ],
   webServer: [server('', port), ...(needsDemo ? [server('--demo', demoPort)] : [])],
 });
