@@ -11,8 +11,8 @@ import { EmptyState } from '@/shared/ui/EmptyState';
 import { Section } from '@/shared/ui/layout';
 import { Loaded } from '@/shared/ui/Loaded';
 import { DeleteButton } from '@/shared/ui/RecordActions';
-import { TestRow } from '@/shared/ui/recordRows';
 import { Screen } from '@/shared/ui/Screen';
+import { TestRow } from '@/shared/ui/TestRow';
 
 import { WithAthlete } from '../components/WithAthlete';
 import { useRemoveAthlete } from '../hooks/mutations';

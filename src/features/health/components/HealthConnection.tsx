@@ -43,13 +43,11 @@ export function HealthConnection({ store }: { store: HealthStore }): ReactElemen
   const waiting = usePendingExports()?.length;
   const sync = useMutation({
     mutationFn: () => importHealth(store, { full: true }),
-    onError: () => showToast(t('devices.health.failed'), 'low'),
+    onError: () => showToast(t('health.failed'), 'low'),
   });
   const synced = connected ? last : null;
   const statusOf = (found: boolean): { detail: string; tone: Tone } =>
-    found
-      ? { detail: t('devices.health.found'), tone: 'good' }
-      : { detail: t('common.noData'), tone: 'info' };
+    found ? { detail: t('health.found'), tone: 'good' } : { detail: t('common.noData'), tone: 'info' };
 
   return (
     <Screen
@@ -59,7 +57,7 @@ export function HealthConnection({ store }: { store: HealthStore }): ReactElemen
       title={t('settings.health.title')}
       subtitle={
         synced
-          ? t('devices.health.lastSync', {
+          ? t('health.lastSync', {
               day: format.day(dayOf(synced.at)),
               time: format.time(datedAt(synced.at)),
             })
@@ -67,45 +65,41 @@ export function HealthConnection({ store }: { store: HealthStore }): ReactElemen
       }
       footer={
         connected ? (
-          <Button label={t('devices.health.sync')} busy={sync.isPending} onPress={() => sync.mutate()} />
+          <Button label={t('health.sync')} busy={sync.isPending} onPress={() => sync.mutate()} />
         ) : (
           <Button label={t('profile.health.connect')} onPress={connect} />
         )
       }
     >
       {synced?.found.length === 0 && (
-        <Notice tone="fair" message={t('devices.health.nothing', { store: store.name })} />
+        <Notice tone="fair" message={t('health.nothing', { store: store.name })} />
       )}
-      <Section title={t('devices.health.reads')}>
+      <Section title={t('health.reads')}>
         {METRICS.map(([metric, icon]) => (
           <Row
             key={metric}
             icon={icon}
-            title={t(`devices.health.metric.${metric}`)}
+            title={t(`health.metric.${metric}`)}
             {...(synced && statusOf(synced.found.includes(metric)))}
           />
         ))}
       </Section>
-      <Section title={t('devices.health.writes')}>
+      <Section title={t('health.writes')}>
         <Row
           icon={Upload}
-          title={t('devices.health.sessions')}
-          detail={waiting ? t('devices.health.waiting', { count: waiting }) : undefined}
+          title={t('health.sessions')}
+          detail={waiting ? t('health.waiting', { count: waiting }) : undefined}
         />
       </Section>
       {connected && (
         <>
           <Button
             kind="secondary"
-            label={t('devices.health.permissions')}
+            label={t('health.permissions')}
             // The system asks only what it has not asked before. The rest is changed in its own settings.
             onPress={() => connect().then(store.openSettings)}
           />
-          <Button
-            kind="quiet"
-            label={t('devices.health.disconnect')}
-            onPress={() => healthConnected.set(false)}
-          />
+          <Button kind="quiet" label={t('health.disconnect')} onPress={() => healthConnected.set(false)} />
         </>
       )}
     </Screen>

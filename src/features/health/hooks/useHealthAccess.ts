@@ -23,7 +23,7 @@ export function useHealthAccess(): HealthAccess {
         () => healthConnected.set(true),
         (error) => {
           logError('health.access', error);
-          showToast(t('devices.health.failed'), 'low');
+          showToast(t('health.failed'), 'low');
         },
       ),
   };

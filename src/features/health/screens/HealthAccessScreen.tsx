@@ -21,10 +21,10 @@ export function HealthAccessScreen(): ReactElement {
     <Screen back width="form" title={t('settings.health.title')}>
       <EmptyState
         icon={HeartPulse}
-        title={t('devices.health.none')}
-        message={t(Platform.OS === 'android' ? 'devices.health.install' : 'devices.health.elsewhere')}
+        title={t('health.none')}
+        message={t(Platform.OS === 'android' ? 'health.install' : 'health.elsewhere')}
       >
-        <Button label={t('devices.health.checkIn')} onPress={() => router.push('/check-in')} />
+        <Button label={t('health.checkIn')} onPress={() => router.push('/check-in')} />
       </EmptyState>
     </Screen>
   );

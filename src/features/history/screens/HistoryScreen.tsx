@@ -13,8 +13,9 @@ import { Choices } from '@/shared/ui/Choices';
 import { EmptyState } from '@/shared/ui/EmptyState';
 import { List } from '@/shared/ui/List';
 import { Loaded } from '@/shared/ui/Loaded';
-import { SessionRow, TestRow } from '@/shared/ui/recordRows';
 import { Screen } from '@/shared/ui/Screen';
+import { SessionRow } from '@/shared/ui/SessionRow';
+import { TestRow } from '@/shared/ui/TestRow';
 import { space } from '@/theme/metrics';
 
 import type { HistoryRow } from '../domain/historyRows';

@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 
 import type { DayKey } from '@/shared/domain/day';
 import { AppText } from '@/shared/ui/AppText';
-import { SessionRow, TestRow } from '@/shared/ui/recordRows';
+import { SessionRow } from '@/shared/ui/SessionRow';
+import { TestRow } from '@/shared/ui/TestRow';
 
 import type { Training } from '../hooks/useTraining';
 

@@ -2,6 +2,7 @@ import club from './club';
 import common from './common';
 import data from './data';
 import devices from './devices';
+import health from './health';
 import history from './history';
 import kickTest from './kickTest';
 import measuring from './measuring';
@@ -30,4 +31,5 @@ export default {
   readiness,
   data,
   devices,
+  health,
 };

@@ -10,7 +10,7 @@ import { AppText } from '@/shared/ui/AppText';
 import { Chart } from '@/shared/ui/charts/DrawingView';
 import { Card, Section } from '@/shared/ui/layout';
 import { Loaded } from '@/shared/ui/Loaded';
-import { TestRow } from '@/shared/ui/recordRows';
+import { TestRow } from '@/shared/ui/TestRow';
 
 import { useOwnTests } from '../../hooks/queries';
 import { trendDrawing } from '../../presentation/trendDrawing';

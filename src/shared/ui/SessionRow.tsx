@@ -1,23 +1,15 @@
 import { router } from 'expo-router';
-import Zap from 'lucide-react-native/icons/zap';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useFormat } from '@/i18n';
-import type { KickTestSummary } from '@/shared/domain/kickTest.types';
 import type { SessionSummary } from '@/shared/domain/session.types';
+import { joined } from '@/shared/presentation/joined';
 
 import { AppText } from './AppText';
 import { Row } from './Row';
 import { SESSION_ICONS } from './sessionIcons';
-
-/** A line breaks between parts, never between a figure and its unit. */
-const joined = (parts: unknown[]): string =>
-  parts
-    .filter(Boolean)
-    .map((part) => String(part).replace(/(\d) /g, '$1\u00a0'))
-    .join(' · ');
 
 /** Opens the session's report. `dated` shows the day in place of the time, for a list that spans days. */
 export function SessionRow({ session, dated }: { session: SessionSummary; dated?: boolean }): ReactElement {
@@ -42,26 +34,6 @@ export function SessionRow({ session, dated }: { session: SessionSummary; dated?
         </View>
       }
       onPress={() => router.push(`/session/${session.id}`)}
-    />
-  );
-}
-
-export function TestRow({ test, isBaseline }: { test: KickTestSummary; isBaseline?: boolean }): ReactElement {
-  const { t } = useTranslation();
-  const format = useFormat();
-  const detail = joined([
-    format.day(test.day, 'date'),
-    test.fatigueIndexPct !== null && t('common.fatigue', { value: format.percent(test.fatigueIndexPct, 1) }),
-    isBaseline && t('common.baseline'),
-    test.flagged && t('common.flagged'),
-  ]);
-  return (
-    <Row
-      icon={Zap}
-      tone={test.flagged ? 'fair' : 'info'}
-      title={joined([t(`protocol.${test.protocol.id}`), t('common.kicks', { count: test.totalKicks })])}
-      detail={detail}
-      onPress={() => router.push(`/result/${test.id}`)}
     />
   );
 }
