@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { YourDataScreen } from '@/features/backup';
+import { exportCsv } from '@/features/backup/services/exportCsv';
 import { i18n } from '@/i18n';
 import { repository } from '@/infrastructure/database';
 import { files } from '@/infrastructure/files';
@@ -64,6 +64,7 @@ it('runs, shows, saves and exports a protocol that has only a definition and a n
     'Test complete',
   ]);
 
+  await screen.findByText('Coach’s notes');
   await press('Save');
   await screen.findByText('This test is the baseline.');
   expect(await repository.tests.list(null)).toMatchObject([
@@ -74,9 +75,7 @@ it('runs, shows, saves and exports a protocol that has only a definition and a n
 
   let csv = '';
   files.exportText.mockImplementation(async (_name, _type, produce) => produce((text) => (csv += text)));
-  await screen.unmount();
-  await renderScreens({ index: YourDataScreen });
-  await press(/^Export tests/);
+  await exportCsv('tests');
   const [head, row] = csv.split('\r\n').map((line) => line.split(','));
   expect(['protocol', 'set2_kicks', 'set3_kicks'].map((name) => row[head.indexOf(name)])).toEqual([
     '2x20',
