@@ -1,4 +1,5 @@
-import type { WorkerReply, WorkerRequest } from '../../src/features/kick-test/native/browser/worker.types';
+import type { FrameResult, WorkerRequest } from '../../src/features/kick-test/native/browser/worker.types';
+import type { WorkerReply } from '../../src/native/pose/workerCalls';
 
 export interface ReplayWindow extends Window {
   replay?: {
@@ -57,7 +58,7 @@ export function installReplay({ url, width, height, frameMs, floats }: Options) 
   };
 
   class ReplayWorker {
-    onmessage?: (event: { data: WorkerReply }) => void;
+    onmessage?: (event: { data: WorkerReply<FrameResult | null> }) => void;
     private standing = setInterval(() => played || showFrame(), frameMs);
 
     async postMessage(request: WorkerRequest) {
@@ -65,14 +66,14 @@ export function installReplay({ url, width, height, frameMs, floats }: Options) 
         keypoints = new Float32Array(await (await fetch(url)).arrayBuffer());
         steppedNow = Math.ceil(performance.now());
         played = 0;
-        return this.onmessage?.({ data: {} });
+        return this.onmessage?.({ data: { result: null } });
       }
       request.image.close();
       if (played || request.phase !== 'framing') played++;
       const at = Math.min(played * floats, keypoints.length - floats);
       const points = away ? null : keypoints.slice(at, at + floats);
       await Promise.resolve();
-      this.onmessage?.({ data: { frame: { t: request.t, width, height, points }, busyMs: 0 } });
+      this.onmessage?.({ data: { result: { frame: { t: request.t, width, height, points }, busyMs: 0 } } });
     }
 
     terminate() {

@@ -1,27 +1,29 @@
 import { copyFileSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { buildSync } from 'esbuild';
-import { pruneModel } from './pruneModel.mjs';
+import { prepareModel } from './prepareModel.mjs';
 
-const models = 'node_modules/@mediapipe/pose';
 const runtime = 'node_modules/@litertjs/core/wasm';
 const web = 'public/pose';
 const phone = 'assets/generated/pose';
 
+const stock = (name) => readFileSync(`node_modules/@mediapipe/pose/${name}`);
 /** Landmarks, body probability and heatmap. Dropping the segmentation mask saves a quarter of the time. */
-const LANDMARK_OUTPUTS = [0, 1, 3];
-const landmarks = (name) =>
-  pruneModel(readFileSync(`${models}/pose_landmark_${name}.tflite`), LANDMARK_OUTPUTS);
+const landmarks = (name) => ({ file: stock(`pose_landmark_${name}.tflite`), outputs: [0, 1, 3], black: 0 });
 
-const files = {
+const models = {
   // The package's "packed assets" are the person detector's .tflite and nothing else.
-  people: readFileSync(`${models}/pose_solution_packed_assets.data`),
+  people: { file: stock('pose_solution_packed_assets.data'), outputs: [0, 1], black: -1 },
   full: landmarks('full'),
   lite: landmarks('lite'),
 };
 
-for (const folder of [web, phone]) {
+/** The order of a pixel's bytes, as each platform's camera delivers them. */
+const orders = { [web]: 'rgba', [`${phone}/rgba`]: 'rgba', [`${phone}/bgra`]: 'bgra' };
+
+for (const [folder, order] of Object.entries(orders)) {
   mkdirSync(folder, { recursive: true });
-  for (const [name, bytes] of Object.entries(files)) writeFileSync(`${folder}/${name}.tflite`, bytes);
+  for (const [name, model] of Object.entries(models))
+    writeFileSync(`${folder}/${name}.tflite`, prepareModel(model, order));
 }
 
 for (const build of [
@@ -32,10 +34,11 @@ for (const build of [
   for (const file of [`${build}.js`, `${build}.wasm`]) copyFileSync(`${runtime}/${file}`, `${web}/${file}`);
 }
 
-// A classic script of its own, so that it can load LiteRT's threads and none of it is in the app's bundle.
+// Classic scripts of their own, so that they can load LiteRT's threads and none of it is in the app's bundle.
+const camera = 'src/features/kick-test/native/browser';
 buildSync({
-  entryPoints: ['src/features/kick-test/native/browser/pose.worker.ts'],
-  outfile: `${web}/worker.js`,
+  entryPoints: { worker: `${camera}/pose.worker.ts`, lane: `${camera}/lane.worker.ts` },
+  outdir: web,
   bundle: true,
   minify: true,
   target: 'es2020',

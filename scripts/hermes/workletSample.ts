@@ -13,21 +13,14 @@ type Frame = Omit<PoseRecording['frames'][number], 'pixels'> & { buffer: ArrayBu
 function track(frames: Frame[], outputs: Float32Array[][]): { crops: number[]; joints: number[][] } {
   'worklet';
   const crops: number[] = [];
-  const replay = (input: Float32Array): Float32Array[] => {
+  const replay = (input: Int32Array): Float32Array[] => {
     let total = 0;
     for (let i = 0; i < input.length; i++) total += input[i] * (1 + (i % 7));
     return outputs[crops.push(total) - 1];
   };
   const tracker = createTracker(createBodyFinder({ people: replay, landmarks: replay }));
   const joints = frames.map(({ t, width, height, buffer }) => {
-    const layout = {
-      width,
-      height,
-      bytesPerRow: 4 * width,
-      quarterTurns: 0,
-      mirrored: false,
-      blueFirst: false,
-    };
+    const layout = { width, height, bytesPerRow: 4 * width, quarterTurns: 0, mirrored: false };
     return Array.from(tracker.detect(pictureOf(buffer, layout), t, 'set', null).points ?? []);
   });
   return { crops, joints };

@@ -7,7 +7,7 @@ import { createKicker } from '@/test/kicker';
 import { kickerPictures } from '@/test/kicker/video';
 import { pictureFromRgb } from '@/test/pose/rgbPicture';
 import { poseFramesOf } from './video';
-import { loadNetwork, loadNetworks } from './videoNetworks';
+import { loadNetworks } from './videoNetworks';
 
 const scene = { script: [{ stand: 400 }], fps: 10, camera: { width: 320, height: 240 }, bystander: true };
 const HIPS_TO_ANKLES = [23, 24, 25, 26, 27, 28];
@@ -27,16 +27,6 @@ test('the real models find the legs of the athlete, not those of the pad holder'
     legError(tracker.detect(pictureFromRgb(drawn), drawn.t, 'framing', null).points),
   );
   expect(Math.max(...errors)).toBeLessThan(10);
-});
-
-test.each(['full', 'lite'])("the pruned %s model gives Google's own outputs, to the bit", async (name) => {
-  const input = Float32Array.from({ length: 256 * 256 * 3 }, (_, i) => (i % 251) / 251);
-  const original = (await loadNetwork(require.resolve(`@mediapipe/pose/pose_landmark_${name}.tflite`)))(
-    input,
-  );
-  const bytesOf = (output) => Buffer.from(output.slice().buffer).toString('base64');
-  const expected = [0, 1, 3].map((position) => bytesOf(original[position]));
-  expect((await loadNetwork(`${name}.tflite`))(input).map(bytesOf)).toEqual(expected);
 });
 
 const withFfmpeg = spawnSync('ffmpeg', ['-version']).error ? describe.skip : describe;

@@ -10,17 +10,11 @@ import { generateHistory } from '@/test/history';
 // Browser flows never load the phone's tabs, sheets, gestures and drawings. This walk does, on the real routes.
 
 jest.mock('react-native-ble-plx', () => ({ State: {} }));
-jest.mock('react-native-fast-tflite', () => ({ loadTensorflowModel: async () => ({ dispose() {} }) }));
 jest.mock('react-native-vision-camera', () => ({
   Camera: () => null,
   VisionCamera: { cameraPermissionStatus: 'authorized' },
-  getDefaultCameraDevice: async () => ({}),
-  useFrameOutput: () => ({}),
 }));
-jest.mock('@/features/kick-test/native/phone/phoneModels', () => ({
-  phoneSetups: () => [{ model: 'full', delegates: [] }],
-  loadModel: async () => ({ dispose() {} }),
-}));
+jest.mock('@/features/kick-test/components/camera/CameraFeed', () => ({ CameraFeed: () => null }));
 
 let app;
 

@@ -30,8 +30,8 @@ export function createSighting(): Sighting {
 /** `networks` is read on every run, so its landmark model can be replaced without losing the athlete. */
 export function createBodyFinder(networks: Networks): BodyFinder {
   'worklet';
-  const peopleInput = createInputTensor(PEOPLE_INPUT_SIZE, -1);
-  const landmarksInput = createInputTensor(LANDMARKS_INPUT_SIZE, 0);
+  const peopleInput = createInputTensor(PEOPLE_INPUT_SIZE);
+  const landmarksInput = createInputTensor(LANDMARKS_INPUT_SIZE);
   const people = Array.from({ length: MAX_PEOPLE }, createCrop);
   return {
     people,

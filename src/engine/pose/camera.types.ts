@@ -20,4 +20,4 @@ export type CameraStatus =
 export type CameraPermission = 'granted' | 'undetermined' | 'denied';
 
 /** What is asked of every camera. The model sees 256 pixels a side, so a larger picture would only cost time. */
-export const CAMERA_FORMAT = { longSide: 640, shortSide: 480, fps: 30 };
+export const CAMERA_FORMAT = { longSide: 640, shortSide: 480, fps: 30, fastFps: 60 };

@@ -1,7 +1,10 @@
-export { createBodyFinder } from './bodyFinder';
+export { type BodyFinder, createBodyFinder, createSighting } from './bodyFinder';
 export * from './camera.types';
+export { fieldOfView, type Gravity, gravityFromAngles, tiltOf } from './lens';
 export { compileNetwork, type LiteRtFactory, type LiteRtWasm } from './liteRtNetwork';
+export { type Foresight, withLookAhead } from './lookAhead';
+export { createModelChoice, type ModelChoice } from './modelChoice';
 export { pictureOf, rgbaPicture } from './picture';
 export { type FeedListener, startPoseFeed } from './poseFeed';
 export { createTracker } from './tracker';
-export type { Network, Networks, Picture, PoseDetector, Spot } from './tracking.types';
+export type { Crop, Network, Networks, Picture, PoseDetector, Spot } from './tracking.types';

@@ -42,7 +42,9 @@ export async function compileNetwork(
 
   return (input) => {
     for (const output of outputs) output.delete();
-    viewOf(inputs[0]).set(input);
+    const room = viewOf(inputs[0]);
+    if (room.length !== input.length) throw new Error('The pose models are out of date. Run `npm install`.');
+    new Int32Array(room.buffer, room.byteOffset, room.length).set(input);
     // Only the JSPI build, which is not shipped, returns a promise.
     outputs = compiled.run(0, inputs) as typeof inputs;
     return outputs.map(viewOf);

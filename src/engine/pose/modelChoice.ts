@@ -1,4 +1,5 @@
 import { median } from '@/shared/domain/numbers';
+import { CAMERA_FORMAT } from './camera.types';
 
 /** A trial lasts this long and this many frames with a body in view. */
 const TRIAL_MS = 1200;
@@ -6,33 +7,40 @@ const TRIAL_FRAMES = 8;
 const MIN_FPS = 25;
 /** A model quicker than this is not what holds the rate down: a camera in dim light slows by itself. */
 const QUICK_MS = 30;
+/** A model quicker than this keeps up with the camera's faster rate, with a little to spare. */
+const FAST_CAMERA_MS = 15;
 
 export interface ModelChoice {
   /** Index of the setup to run now. */
   readonly wanted: number;
+  /** What to ask of the camera. */
+  readonly fps: number;
   readonly settled: boolean;
   /** Adds a frame in which the wanted setup tracked a body. */
   measure(intervalMs: number, busyMs: number): void;
   /** Rules out the wanted setup, and says whether any is left. */
   reject(): boolean;
+  /** Puts what was chosen on trial again, since the device may have grown hot. */
+  reopen(): void;
 }
 
 /** Tries setups in order of accuracy, and settles on the first that keeps up, or else on the quickest. */
 export function createModelChoice(setupCount: number): ModelChoice {
-  const costs: number[] = [];
+  let costs: number[] = [];
   let busy: number[] = [];
   let trialMs = 0;
 
   function moveOn(cost: number) {
     costs[choice.wanted] = cost;
-    busy = [];
-    trialMs = 0;
+    choice.reopen();
+    choice.fps = CAMERA_FORMAT.fps;
     choice.settled = costs.length === setupCount;
     choice.wanted = choice.settled ? costs.indexOf(Math.min(...costs)) : costs.length;
   }
 
   const choice = {
     wanted: 0,
+    fps: CAMERA_FORMAT.fps,
     settled: false,
     measure(intervalMs: number, busyMs: number) {
       if (choice.settled) return;
@@ -40,12 +48,21 @@ export function createModelChoice(setupCount: number): ModelChoice {
       trialMs += intervalMs;
       if (trialMs < TRIAL_MS || busy.length < TRIAL_FRAMES) return;
       const cost = median(busy) ?? Infinity;
-      if (cost <= QUICK_MS || (1000 * busy.length) / trialMs >= MIN_FPS) choice.settled = true;
-      else moveOn(cost);
+      const keptUp = (1000 * busy.length) / trialMs >= MIN_FPS;
+      if (!keptUp && cost > QUICK_MS) return moveOn(cost);
+      choice.settled = true;
+      choice.fps = keptUp && cost <= FAST_CAMERA_MS ? CAMERA_FORMAT.fastFps : CAMERA_FORMAT.fps;
     },
     reject() {
       moveOn(Infinity);
-      return costs[choice.wanted] !== Infinity;
+      if (costs[choice.wanted] !== Infinity) return true;
+      costs = [];
+      return false;
+    },
+    reopen() {
+      choice.settled = false;
+      busy = [];
+      trialMs = 0;
     },
   };
   return choice;

@@ -8,7 +8,6 @@ export interface PixelLayout {
   quarterTurns: number;
   /** Whether the turned pixels are a mirror image. */
   mirrored: boolean;
-  blueFirst: boolean;
 }
 
 function axisOf(perX: number, perY: number, length: number, layout: PixelLayout): Axis {
@@ -38,20 +37,11 @@ export function pictureOf(buffer: ArrayBufferLike, layout: PixelLayout): Picture
     row: axisOf(0, 1, height, layout),
     width: onItsSide ? height : width,
     height: onItsSide ? width : height,
-    blueFirst: layout.blueFirst,
   };
 }
 
 export function rgbaPicture(buffer: ArrayBufferLike, width: number, height: number): Picture {
-  const layout = {
-    width,
-    height,
-    bytesPerRow: width * 4,
-    quarterTurns: 0,
-    mirrored: false,
-    blueFirst: false,
-  };
-  return pictureOf(buffer, layout);
+  return pictureOf(buffer, { width, height, bytesPerRow: width * 4, quarterTurns: 0, mirrored: false });
 }
 
 export function along(axis: Axis, x: number, y: number): number {

@@ -1,3 +1,4 @@
+import { createModelChoice } from './modelChoice';
 import { startPoseFeed } from './poseFeed';
 
 const CAMERA_CLOCK = 5e8;
@@ -11,7 +12,7 @@ beforeEach(() => {
 afterEach(() => jest.restoreAllMocks());
 
 /** Each setup takes `ms` for a frame, or fails to load. */
-function setUp(...setups) {
+function setUpWith(options, ...setups) {
   const statuses = [];
   const times = [];
   const listener = {
@@ -22,6 +23,9 @@ function setUp(...setups) {
   let running;
   const backEnd = {
     setups,
+    ...options,
+    setFps: jest.fn(),
+    onError: jest.fn(),
     release: jest.fn(),
     async load(setup) {
       if (!setup.ms) throw new Error('no such model');
@@ -40,6 +44,7 @@ function setUp(...setups) {
   return { feed, film, listener, backEnd, statuses, times, running: () => running };
 }
 
+const setUp = (...setups) => setUpWith({}, ...setups);
 const full = (ms) => ({ model: 'full', ms });
 const lite = (ms) => ({ model: 'lite', ms });
 
@@ -55,6 +60,33 @@ test('changes to the lite model when the full one is too slow', async () => {
 test('does not blame the model for a slow camera', async () => {
   const status = await setUp(full(20), lite(10)).film(5000, { cameraFps: 15 });
   expect(status).toMatchObject({ model: 'full', settled: true });
+});
+
+test.each([
+  [[[60]], 'a quick device', { ms: 12 }],
+  [[[60]], 'a device with two lanes', { ms: 24, lanes: 2 }],
+  [[], 'a device with no time to spare', { ms: 24 }],
+  [[], 'a camera that is short of light', { ms: 12, cameraFps: 20 }],
+])('asks for the rates %j on %s', async (rates, _, { ms, lanes, cameraFps }) => {
+  const { film, backEnd } = setUpWith({ lanes }, full(ms), lite(5));
+  await film(4000, { cameraFps });
+  expect(backEnd.setFps.mock.calls).toEqual(rates);
+});
+
+test('a kept choice starts where it ended, and moves on if the device has slowed', async () => {
+  const choice = createModelChoice(3);
+  await setUpWith({ choice }, full(60), full(12), lite(10)).film(5000);
+  const hot = setUpWith({ choice }, full(60), full(55), lite(25));
+  await hot.film(200);
+  expect(hot.running().ms).toBe(55);
+  expect(await hot.film(5000)).toMatchObject({ model: 'lite', settled: true });
+  expect(hot.backEnd.setFps.mock.calls).toEqual([[30]]);
+});
+
+test('a kept choice starts afresh after every setup has failed', async () => {
+  const choice = createModelChoice(2);
+  await setUpWith({ choice }, full(0), lite(0)).film(200);
+  expect(await setUpWith({ choice }, full(60), lite(25)).film(5000)).toMatchObject({ model: 'lite' });
 });
 
 test('settles on the quickest when none keeps up', async () => {
@@ -82,6 +114,7 @@ test('says so and releases the camera when no setup loads', async () => {
   await film(200);
   feed.close();
   expect(statuses).toEqual([{ state: 'starting' }, { state: 'modelFailed' }]);
+  expect(backEnd.onError.mock.calls.join()).toBe('Error: no such model,Error: no such model');
   expect(backEnd.release).toHaveBeenCalledTimes(1);
 });
 

@@ -2,7 +2,7 @@ import type { PoseModel } from '@/shared/domain/kickTest.types';
 import type { PoseFrame } from '../frame.types';
 import type { CameraFault, CameraPhase, CameraStatus } from './camera.types';
 import { createCaptureClock } from './captureClock';
-import { createModelChoice } from './modelChoice';
+import { createModelChoice, type ModelChoice } from './modelChoice';
 
 const STATUS_MS = 1000;
 
@@ -15,9 +15,17 @@ export interface FeedListener {
 export interface FeedBackEnd<Setup> {
   /** Ways to run the landmark model, the most accurate first. */
   setups: readonly Setup[];
+  /** A choice among them that outlives the feed, so that the next one starts from it. */
+  choice?: ModelChoice;
+  /** Frames analysed side by side, if more than one. */
+  lanes?: number;
   /** Resolves when frames are being analysed with this setup. */
   load(setup: Setup): Promise<void>;
-  /** Turns the camera off and frees the models. Called once. */
+  /** Asks the camera for another rate, which it may not have. */
+  setFps(fps: number): void;
+  /** Told why a setup failed. */
+  onError(error: unknown): void;
+  /** Turns the camera off. Called once. */
   release(): void;
 }
 
@@ -26,7 +34,7 @@ export interface PoseFeed {
   /** Takes an analysed frame, still on the camera's clock, and the time that its analysis took. */
   receive(frame: PoseFrame, busyMs: number): void;
   /** The running setup threw, so another is tried. */
-  setupFailed(): void;
+  setupFailed(error: unknown): void;
   fail(fault: CameraFault): void;
   close(): void;
 }
@@ -37,7 +45,8 @@ export function startPoseFeed<Setup extends { model: PoseModel }>(
   listener: () => FeedListener,
 ): PoseFeed {
   const toOurClock = createCaptureClock();
-  const choice = createModelChoice(backEnd.setups.length);
+  const { choice = createModelChoice(backEnd.setups.length), lanes = 1 } = backEnd;
+  let { fps: askedFps } = choice;
   let running = 0;
   let loading = false;
   let lastAt = -Infinity;
@@ -53,9 +62,9 @@ export function startPoseFeed<Setup extends { model: PoseModel }>(
       await backEnd.load(backEnd.setups[wanted]);
       running = wanted;
       loading = false;
-    } catch {
+    } catch (error) {
       loading = false;
-      feed.setupFailed();
+      feed.setupFailed(error);
     }
   }
 
@@ -76,15 +85,17 @@ export function startPoseFeed<Setup extends { model: PoseModel }>(
       frame.t = toOurClock(frame.t, performance.now() - busyMs);
       if (frame.t <= lastAt) return;
       const measurable = frame.points !== null && !loading && listener().phase === 'framing';
-      if (measurable && hadBody) choice.measure(frame.t - lastAt, busyMs);
+      if (measurable && hadBody) choice.measure(frame.t - lastAt, busyMs / lanes);
       hadBody = measurable;
       lastAt = frame.t;
       if (!loading && choice.wanted !== running) void loadWanted();
+      if (choice.fps !== askedFps) backEnd.setFps((askedFps = choice.fps));
       report(frame.t);
       listener().onPose(frame);
     },
-    setupFailed() {
+    setupFailed(error: unknown) {
       if (feed.closed || loading) return;
+      backEnd.onError(error);
       if (choice.reject()) void loadWanted();
       else feed.fail('modelFailed');
     },
@@ -100,6 +111,7 @@ export function startPoseFeed<Setup extends { model: PoseModel }>(
     },
   };
 
+  choice.reopen();
   listener().onStatus({ state: 'starting' });
   void loadWanted();
   return feed;

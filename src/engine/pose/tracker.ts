@@ -120,6 +120,7 @@ export function createTracker(finder: BodyFinder): PoseDetector {
   }
 
   return {
+    cropFor: () => (found ? body : null),
     detect(picture, t, phase, tap) {
       // A turned phone gives another picture, in which no remembered place means anything.
       if (picture.width !== frame.width || picture.height !== frame.height) {

@@ -18,7 +18,6 @@ export interface Picture {
   row: Axis;
   width: number;
   height: number;
-  blueFirst: boolean;
 }
 
 /** A turned square of the picture: its centre, and the vector from there to the middle of its top edge. */
@@ -30,7 +29,7 @@ export interface Crop {
 }
 
 /** Runs a model. What it returns is valid until its next run. */
-export type Network = (input: Float32Array) => Float32Array[];
+export type Network = (input: Int32Array) => Float32Array[];
 
 export interface Networks {
   /** Finds people: boxes, then scores. */
@@ -62,4 +61,6 @@ export interface Spot {
 export interface PoseDetector {
   /** `tap` asks for the lock to move to the person at that spot. The frame returned is reused. */
   detect(picture: Picture, t: number, phase: CameraPhase, tap: Spot | null): PoseFrame;
+  /** The crop in which a frame taken at `t` will first be searched, or null when nobody is being followed. */
+  cropFor(t: number): Crop | null;
 }

@@ -1,52 +1,46 @@
-import { useEffect, useEffectEvent, useState } from 'react';
-import { Platform, StyleSheet } from 'react-native';
-import { Camera, useFrameOutput } from 'react-native-vision-camera';
-import { CAMERA_FORMAT } from '@/engine';
-import { createFrameWorklet } from '../../native/phone/frameWorklet';
-import { startPhoneFeed, type PhoneCamera } from '../../native/phone/phoneFeed';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { Camera } from 'react-native-vision-camera';
+import { cameraThread } from '../../native/phone/cameraThread';
+import { steerOpening } from '../../native/phone/cameraWorklets';
+import { type PhoneCamera, startPhoneFeed } from '../../native/phone/phoneFeed';
 import type { CameraFeedProps } from './poseCamera.types';
-
-// VisionCamera makes a new output, and with it a new thread, whenever this object changes.
-const RESOLUTION = { width: CAMERA_FORMAT.shortSide, height: CAMERA_FORMAT.longSide };
-const ignore = () => {};
 
 export function CameraFeed(props: CameraFeedProps) {
   const { facing, phase, tap } = props;
   const [camera, setCamera] = useState<PhoneCamera | null>(null);
   const latest = useEffectEvent(() => props);
+  // A tap from before this opening was on another picture.
+  const oldTap = useRef(tap);
   useEffect(() => startPhoneFeed(facing, () => latest(), setCamera), [facing]);
+  useEffect(() => cameraThread().run(steerOpening, { phase }), [phase]);
+  useEffect(() => {
+    if (tap && tap !== oldTap.current) cameraThread().run(steerOpening, { tap });
+  }, [tap]);
+  if (!camera) return null;
 
-  return camera && <LiveCamera camera={camera} mirrored={facing === 'front'} phase={phase} tap={tap} />;
-}
-
-type LiveCameraProps = Pick<CameraFeedProps, 'phase' | 'tap'> & { camera: PhoneCamera; mirrored: boolean };
-
-function LiveCamera({ camera, mirrored, phase, tap }: LiveCameraProps) {
-  const output = useFrameOutput({
-    targetResolution: RESOLUTION,
-    pixelFormat: 'rgb',
-    // iOS turns frames in hardware. Android would copy each one, so there the crop reads them turned.
-    enablePhysicalBufferRotation: Platform.OS === 'ios',
-    dropFramesWhileBusy: true,
-    onFrame: createFrameWorklet(camera, mirrored, phase, tap),
-    onFrameDropped: ignore,
-  });
-
+  const { output } = cameraThread();
   return (
     <Camera
       isActive
       device={camera.device}
       outputs={[output]}
-      // The frames' format outranks the preview's, which would otherwise ask for the screen's size and shape.
-      constraints={[{ fps: CAMERA_FORMAT.fps }, { resolutionBias: output }]}
-      mirrorMode={mirrored ? 'on' : 'off'}
+      constraints={[
+        { fps: camera.fps },
+        // The frames' format outranks the preview's, which would otherwise ask for the screen's size and shape.
+        { resolutionBias: output },
+        // Stabilisation crops and turns the picture, after which neither the lens nor gravity describes it.
+        { videoStabilizationMode: 'off' },
+        { previewStabilizationMode: 'off' },
+      ]}
+      mirrorMode={facing === 'front' ? 'on' : 'off'}
       orientationSource="interface"
       resizeMode="contain"
       style={StyleSheet.absoluteFill}
-      onError={camera.onCameraError}
+      onError={camera.onError}
       onInterruptionStarted={(reason) => {
         // iOS resumes by itself on coming back from the background.
-        if (reason !== 'video-device-not-available-in-background') camera.onCameraError();
+        if (reason !== 'video-device-not-available-in-background') camera.onError(reason);
       }}
     />
   );

@@ -1,6 +1,9 @@
 import { type CameraFacing, type FeedListener, type Spot, startPoseFeed } from '@/engine';
+import { logError } from '@/infrastructure/errorLog';
+import { watchBrowserLens } from './browserLens';
 import { browserSetups, startPoseWorker } from './poseWorker';
-import { closeWebcam, openWebcam } from './webcam';
+import { closeWebcam, openWebcam, setWebcamFps } from './webcam';
+import { LANES } from './worker.types';
 
 /** Plays the webcam in `video` and tracks the athlete in it. Returns the function that ends both. */
 export function startBrowserFeed(
@@ -10,20 +13,25 @@ export function startBrowserFeed(
 ): () => void {
   const worker = startPoseWorker();
   let stream: MediaStream | undefined;
+  let lens: ReturnType<typeof watchBrowserLens> | undefined;
   let loaded = false;
-  let busy = false;
-  /** The one frame that may wait for the worker. A newer one replaces it. */
+  let inFlight = 0;
+  /** The one frame that may wait for a lane. A newer one replaces it. */
   let newest: { image: VideoFrame; t: number } | undefined;
   let sentTap = listener().tap;
 
   const feed = startPoseFeed(
     {
       setups: browserSetups(),
+      lanes: LANES,
       async load(setup) {
         await worker.load(setup);
         loaded = true;
       },
+      setFps: (fps) => stream && setWebcamFps(stream.getVideoTracks()[0], fps),
+      onError: (error) => logError('pose.model', error),
       release() {
+        lens?.stop();
         worker.stop();
         newest?.image.close();
         if (stream) closeWebcam(stream);
@@ -34,21 +42,21 @@ export function startBrowserFeed(
   );
 
   function analyseNewest() {
-    if (busy || !newest || feed.closed) return;
+    if (inFlight === LANES || !newest || feed.closed) return;
     const { phase, tap } = listener();
     const request = { ...newest, phase, tap: tap === sentTap ? null : tap };
     sentTap = tap;
     newest = undefined;
-    busy = true;
+    inFlight++;
     worker.analyse(request).then(
       ({ frame, busyMs }) => {
-        busy = false;
+        inFlight--;
         analyseNewest();
-        feed.receive(frame, busyMs);
+        feed.receive({ ...frame, lens: lens?.read() }, busyMs);
       },
-      () => {
-        busy = false;
-        feed.setupFailed();
+      (error) => {
+        inFlight--;
+        feed.setupFailed(error);
       },
     );
   }
@@ -67,14 +75,20 @@ export function startBrowserFeed(
     if (typeof opened === 'string') return feed.fail(opened);
     if (feed.closed) return closeWebcam(opened);
     stream = opened;
-    stream.getVideoTracks()[0].addEventListener('ended', () => feed.fail('cameraLost'));
+    const [track] = stream.getVideoTracks();
+    lens = watchBrowserLens(track);
+    track.addEventListener('ended', () => feed.fail('cameraLost'));
     video.srcObject = stream;
     video.requestVideoFrameCallback(onVideoFrame);
     await video.play();
   }
 
   const capable = 'VideoFrame' in globalThis && 'requestVideoFrameCallback' in video;
-  if (capable) play().catch(() => feed.fail('cameraBusy'));
-  else feed.fail('modelFailed');
+  if (!capable) feed.fail('modelFailed');
+  else
+    play().catch((error) => {
+      if (!feed.closed) logError('camera.play', error);
+      feed.fail('cameraBusy');
+    });
   return feed.close;
 }

@@ -1,8 +1,12 @@
-import type { CameraPhase, PoseFrame, Spot } from '@/engine';
+import type { CameraPhase, Crop, Foresight, Picture, PoseFrame, Spot } from '@/engine';
 import type { PoseModel } from '@/shared/domain/kickTest.types';
+
+/** Frames in flight at once. With two at 60 frames a second, a crop is no older than with one at 30. */
+export const LANES = 2;
 
 export interface BrowserSetup {
   model: PoseModel;
+  /** In each lane. */
   threads: number;
 }
 
@@ -18,6 +22,16 @@ export interface FrameResult {
   busyMs: number;
 }
 
-/** The worker answers each request once, in order: a setup with `{}`, a frame with its result, either with an error. */
 export type WorkerRequest = BrowserSetup | FrameRequest;
-export type WorkerReply = Partial<FrameResult> & { error?: string };
+
+export interface LaneRequest {
+  image: VideoFrame;
+  /** Null when the tracker follows nobody, and wants only the pixels. */
+  crop: Crop | null;
+  spare?: Picture;
+}
+
+export interface LaneResult {
+  picture: Picture;
+  seen: Foresight | null;
+}
