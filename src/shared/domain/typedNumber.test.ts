@@ -1,5 +1,5 @@
 import { LIMITS } from './limits';
-import { numberProblem, parseDecimal } from './typedNumber';
+import { numberProblem, parseDecimal, thousandsReading } from './typedNumber';
 
 it.each(['72,5', '72.5', ' 72.5 ', '72,50', '７２．５', '72.5\u00a0'])(
   'field case 17: reads %j as 72.5',
@@ -20,4 +20,11 @@ it('names the problem with a number', () => {
   expect(numberProblem(1.75, LIMITS.heightCm)).toBe('outOfRange');
   expect(numberProblem(190.5, LIMITS.hrMax)).toBe('notWhole');
   expect(numberProblem(LIMITS.hrMax.max, LIMITS.hrMax)).toBeNull();
+});
+
+it('sees two readings in 1,000, where a field could hold either', () => {
+  const read = (max) =>
+    ['1,000', ' 1.200', '0,125', '72,5', '42.195'].map((text) => thousandsReading(text, { max }));
+  expect(read(1000)).toEqual([1000, 1200, null, null, null]);
+  expect(read(300)).toEqual([null, null, null, null, null]);
 });

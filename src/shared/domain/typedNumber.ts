@@ -8,6 +8,13 @@ export function parseDecimal(text: string): number | null {
   return /^-?(\d+[.,]?\d*|[.,]\d+)$/.test(plain) ? Number(plain.replace(',', '.')) : null;
 }
 
+/** `1,000` is one to some and a thousand to others. Gives the larger reading, if the field could be meant to hold it. */
+export function thousandsReading(text: string, { max }: NumberLimit): number | null {
+  const match = /^([1-9]\d{0,2})[.,](\d{3})$/.exec(text.normalize('NFKC').trim());
+  const large = match && Number(match[1] + match[2]);
+  return large && large <= 2 * max ? large : null;
+}
+
 export function numberProblem(value: number | null, limit: NumberLimit): NumberProblem | null {
   if (value === null) return 'notNumber';
   if (value < limit.min || value > limit.max) return 'outOfRange';

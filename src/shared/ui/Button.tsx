@@ -26,6 +26,8 @@ interface Props {
   icon?: LucideIcon;
   busy?: boolean;
   disabled?: boolean;
+  /** See `Tappable`. */
+  repeats?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -36,6 +38,7 @@ export function Button({
   icon,
   busy,
   disabled,
+  repeats,
   style,
 }: Props): ReactElement {
   const palette = usePalette();
@@ -45,6 +48,7 @@ export function Button({
       aria-label={label}
       aria-busy={busy}
       disabled={disabled}
+      repeats={repeats}
       onPress={() => busy || onPress()}
       style={[
         styles.button,
@@ -71,9 +75,19 @@ export function IconButton({
   onPress,
   color,
   disabled,
-}: Pick<Props, 'label' | 'onPress' | 'disabled'> & { icon: LucideIcon; color?: ColorName }): ReactElement {
+  repeats,
+}: Pick<Props, 'label' | 'onPress' | 'disabled' | 'repeats'> & {
+  icon: LucideIcon;
+  color?: ColorName;
+}): ReactElement {
   return (
-    <Tappable aria-label={label} disabled={disabled} onPress={() => onPress()} style={styles.iconButton}>
+    <Tappable
+      aria-label={label}
+      disabled={disabled}
+      repeats={repeats}
+      onPress={() => onPress()}
+      style={styles.iconButton}
+    >
       <Icon icon={icon} color={color} size={24} />
     </Tappable>
   );

@@ -1,7 +1,7 @@
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Platform, StyleSheet, View } from 'react-native';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 
 import { maxWidth, space } from '@/theme/metrics';
@@ -10,6 +10,7 @@ import { usePalette } from '@/theme/usePalette';
 import { AppText } from './AppText';
 import { IconButton } from './Button';
 import { goBack } from './goBack';
+import { Scroller } from './Scroller';
 
 interface Props {
   title: string;
@@ -67,13 +68,9 @@ export function Screen({
             </View>
           )}
           {scroll ? (
-            <ScrollView
-              tabIndex={0}
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={[column, styles.content, styles.scrolled, !back && styles.top]}
-            >
+            <Scroller contentStyle={[column, styles.content, styles.scrolled, !back && styles.top]}>
               {content}
-            </ScrollView>
+            </Scroller>
           ) : (
             <View style={[column, styles.content, styles.fill, !back && styles.top]}>{content}</View>
           )}

@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { createContext, use, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, KeyboardAvoidingView, Platform, StyleSheet, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
@@ -15,6 +15,8 @@ import { AppText } from './AppText';
 import { Button } from './Button';
 import { IconTile } from './Icon';
 import { VStack } from './layout';
+import { Scroller } from './Scroller';
+import { actOnce } from './Tappable';
 import { ToastHost } from './toast';
 
 interface Props {
@@ -68,7 +70,7 @@ export function Sheet({
       customBackdrop={
         <View
           onStartShouldSetResponder={() => true}
-          onResponderRelease={onClose}
+          onResponderRelease={(event) => actOnce(event, onClose)}
           style={[styles.fill, { backgroundColor: palette.backdrop }]}
         />
       }
@@ -89,14 +91,14 @@ export function Sheet({
             },
           ]}
         >
-          <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <Scroller contentStyle={styles.content}>
             {icon && <IconTile icon={icon} />}
             <VStack gap="xs">
               <AppText kind="heading">{title}</AppText>
               {message ? <AppText color="secondary">{message}</AppText> : null}
             </VStack>
             <InSheet value>{children}</InSheet>
-          </ScrollView>
+          </Scroller>
           {footer && <View style={styles.footer}>{footer}</View>}
         </View>
       </KeyboardAvoidingView>

@@ -59,6 +59,7 @@ export default {
     notWhole: '{{field}} must be a whole number.',
     outOfRange: '{{field}} must be from {{min}} to {{max}}.',
     tooLong: '{{field}} can have up to {{max}} characters. This has {{length}}.',
+    ambiguous: '{{field}}: do you mean {{small}} or {{large}}? Type it one of those ways.',
   },
   unsaved: {
     title: 'Discard changes?',
@@ -70,4 +71,13 @@ export default {
   missing: { title: 'Nothing here', message: 'It was deleted, or the link is wrong.' },
   crashed: { title: 'Something went wrong', message: 'Your saved training is safe.' },
   toToday: 'Go to Today',
+  calendar: {
+    day: 'Day',
+    yesterday: 'Yesterday',
+    earlier: 'Earlier',
+    yearBack: 'A year back',
+    monthBack: 'Previous month',
+    monthOn: 'Next month',
+    yearOn: 'A year on',
+  },
 } as const;

@@ -62,6 +62,7 @@ export default {
     notWhole: '{{field}}: escribe un número entero.',
     outOfRange: '{{field}}: debe estar entre {{min}} y {{max}}.',
     tooLong: '{{field}}: admite hasta {{max}} caracteres y hay {{length}}.',
+    ambiguous: '{{field}}: ¿quieres decir {{small}} o {{large}}? Escríbelo de una de esas formas.',
   },
   unsaved: {
     title: '¿Descartar los cambios?',
@@ -74,4 +75,13 @@ export default {
   missing: { title: 'Aquí no hay nada', message: 'Se eliminó o el enlace es incorrecto.' },
   crashed: { title: 'Algo ha fallado', message: 'Tus entrenamientos guardados están a salvo.' },
   toToday: 'Ir a Hoy',
+  calendar: {
+    day: 'Día',
+    yesterday: 'Ayer',
+    earlier: 'Antes',
+    yearBack: 'Un año antes',
+    monthBack: 'Mes anterior',
+    monthOn: 'Mes siguiente',
+    yearOn: 'Un año después',
+  },
 } satisfies Translation<typeof en>;

@@ -62,6 +62,7 @@ export default {
     notWhole: '{{field}} : saisis un nombre entier.',
     outOfRange: '{{field}} : la valeur doit être entre {{min}} et {{max}}.',
     tooLong: '{{field}} : {{max}} caractères au plus, et il y en a {{length}}.',
+    ambiguous: '{{field}} : tu veux dire {{small}} ou {{large}} ? Écris-le de l’une de ces façons.',
   },
   unsaved: {
     title: 'Abandonner les modifications ?',
@@ -74,4 +75,13 @@ export default {
   missing: { title: 'Il n’y a rien ici', message: 'L’élément a été supprimé ou le lien est incorrect.' },
   crashed: { title: 'Un problème est survenu', message: 'Tes entraînements enregistrés sont intacts.' },
   toToday: 'Aller à Aujourd’hui',
+  calendar: {
+    day: 'Jour',
+    yesterday: 'Hier',
+    earlier: 'Plus tôt',
+    yearBack: 'Un an plus tôt',
+    monthBack: 'Mois précédent',
+    monthOn: 'Mois suivant',
+    yearOn: 'Un an plus tard',
+  },
 } satisfies Translation<typeof en>;

@@ -60,6 +60,7 @@ export default {
     notWhole: '{{field}}: 정수로 입력해 주세요.',
     outOfRange: '{{field}}: {{min}}~{{max}} 사이로 입력해 주세요.',
     tooLong: '{{field}}: {{max}}자까지 쓸 수 있어요. 지금은 {{length}}자예요.',
+    ambiguous: '{{field}}: {{small}}인가요, {{large}}인가요? 둘 중 하나로 입력하세요.',
   },
   unsaved: {
     title: '변경 내용을 버릴까요?',
@@ -71,4 +72,13 @@ export default {
   missing: { title: '내용이 없어요', message: '삭제되었거나 잘못된 링크예요.' },
   crashed: { title: '문제가 생겼어요', message: '저장한 훈련 기록은 안전해요.' },
   toToday: '오늘 화면으로',
+  calendar: {
+    day: '날짜',
+    yesterday: '어제',
+    earlier: '그 이전',
+    yearBack: '1년 전',
+    monthBack: '이전 달',
+    monthOn: '다음 달',
+    yearOn: '1년 후',
+  },
 } satisfies Translation<typeof en>;

@@ -65,6 +65,7 @@ export default {
     notWhole: '{{field}} phải là số nguyên.',
     outOfRange: '{{field}} phải từ {{min}} đến {{max}}.',
     tooLong: '{{field}} chỉ được tối đa {{max}} ký tự, hiện có {{length}}.',
+    ambiguous: '{{field}}: ý bạn là {{small}} hay {{large}}? Hãy nhập theo một trong hai cách đó.',
   },
   unsaved: { title: 'Bỏ các thay đổi?', message: 'Nội dung bạn nhập chưa được lưu.', stay: 'Sửa tiếp' },
   writeFailed: 'Không lưu được. Dữ liệu vẫn còn nguyên. Hãy kiểm tra dung lượng trống rồi thử lại.',
@@ -72,4 +73,13 @@ export default {
   missing: { title: 'Không có gì ở đây', message: 'Mục này đã bị xóa hoặc liên kết sai.' },
   crashed: { title: 'Đã xảy ra lỗi', message: 'Các buổi tập đã lưu vẫn an toàn.' },
   toToday: 'Về Hôm nay',
+  calendar: {
+    day: 'Ngày',
+    yesterday: 'Hôm qua',
+    earlier: 'Trước đó',
+    yearBack: 'Lùi một năm',
+    monthBack: 'Tháng trước',
+    monthOn: 'Tháng sau',
+    yearOn: 'Tiến một năm',
+  },
 } satisfies Translation<typeof en>;

@@ -1,4 +1,12 @@
-import { useEffect, useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import {
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
@@ -7,7 +15,7 @@ import { radius, size, space } from '@/theme/metrics';
 import { usePalette } from '@/theme/usePalette';
 
 import { AppText } from '../AppText';
-import { VStack } from '../layout';
+import { useReveal } from '../Scroller';
 
 export interface FieldText {
   label: string;
@@ -15,20 +23,36 @@ export interface FieldText {
   optional?: boolean;
 }
 
+/** What a form calls on its first field with an error. */
+export interface FieldHandle {
+  focus(): void;
+}
+
+interface FieldProps extends FieldText {
+  error?: string;
+  ref?: Ref<FieldHandle>;
+  /** Gives the input the keyboard. */
+  onReveal?(): void;
+  children: ReactNode;
+}
+
 /** The label above an input, and its error or hint below. */
-export function Field({
-  label,
-  hint,
-  optional,
-  error,
-  children,
-}: FieldText & { error?: string; children: ReactNode }): ReactElement {
+export function Field({ label, hint, optional, error, ref, onReveal, children }: FieldProps): ReactElement {
   const { t } = useTranslation();
+  const box = useRef<View>(null);
+  const reveal = useReveal();
+  useImperativeHandle(ref, () => ({
+    focus() {
+      onReveal?.();
+      // By the next frame, every error has taken its room.
+      requestAnimationFrame(() => box.current && reveal?.(box.current));
+    },
+  }));
   useEffect(() => {
     if (error) AccessibilityInfo.announceForAccessibility(error);
   }, [error]);
   return (
-    <VStack gap="sm">
+    <View ref={box} collapsable={false} style={styles.field}>
       <AppText kind="label">
         {label}
         {optional && <AppText kind="caption">{`  ${t('common.optional')}`}</AppText>}
@@ -41,14 +65,14 @@ export function Field({
       ) : hint ? (
         <AppText kind="caption">{hint}</AppText>
       ) : null}
-    </VStack>
+    </View>
   );
 }
 
 export interface TextFieldProps extends FieldText, Omit<TextInputProps, 'style'> {
   unit?: string;
   error?: string;
-  ref?: Ref<TextInput>;
+  ref?: Ref<FieldHandle>;
 }
 
 export function TextField({
@@ -58,15 +82,25 @@ export function TextField({
   unit,
   error,
   onBlur,
+  ref,
   ...input
 }: TextFieldProps): ReactElement {
   const palette = usePalette();
+  const box = useRef<TextInput>(null);
   const [focused, setFocused] = useState(false);
   const borderColor = error ? palette.low : focused ? palette.ink : palette.inputBorder;
   return (
-    <Field label={label} hint={hint} optional={optional} error={error}>
+    <Field
+      label={label}
+      hint={hint}
+      optional={optional}
+      error={error}
+      ref={ref}
+      onReveal={() => box.current?.focus()}
+    >
       <View style={[styles.shell, { backgroundColor: palette.input, borderColor }]}>
         <TextInput
+          ref={box}
           aria-label={unit ? `${label} (${unit})` : label}
           aria-invalid={Boolean(error)}
           accessibilityHint={error ?? hint}
@@ -91,6 +125,7 @@ export function TextField({
 }
 
 const styles = StyleSheet.create({
+  field: { gap: space.sm },
   shell: { flexDirection: 'row', alignItems: 'center', borderWidth: 1, borderRadius: radius.control },
   input: {
     flex: 1,

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '@/i18n';
 import type { NumberLimit } from '@/shared/domain/limits';
-import { numberProblem, parseDecimal } from '@/shared/domain/typedNumber';
+import { numberProblem, parseDecimal, thousandsReading } from '@/shared/domain/typedNumber';
 import { cleanText } from '@/shared/domain/typedText';
 import { limitIn, type Quantity } from '@/shared/domain/units';
 
@@ -12,7 +12,7 @@ import { Choices, type ChoicesProps } from '../Choices';
 import { Field, TextField, type TextFieldProps } from './TextField';
 
 // Inputs for react-hook-form. A form holds text exactly as typed, and reads it on submit with `parseDecimal`
-// or `cleanText`. A failed submit names the field under it and moves focus there.
+// or `cleanText`. A failed submit names the field under it and scrolls there.
 
 interface Bound<Form extends FieldValues> {
   control: Control<Form>;
@@ -76,6 +76,13 @@ export function FormNumber<Form extends FieldValues>({
   const format = useFormat();
   const checkText = (text: string, form: Form): string | undefined => {
     const value = parseDecimal(text);
+    const large = thousandsReading(text, limit);
+    if (value !== null && large !== null)
+      return t('common.field.ambiguous', {
+        field: props.label,
+        small: format.typed(value),
+        large: format.typed(large),
+      });
     const problem = numberProblem(value, limit);
     if (!problem) return value === null ? undefined : check?.(value, form);
     const max = [format.typed(limit.max), props.unit].filter(Boolean).join(' ');
@@ -102,7 +109,7 @@ export function FormChoice<Form extends FieldValues>({
 }: Bound<Form> & Pick<ChoicesProps<string>, 'label' | 'options'> & { hint?: string }): ReactElement {
   const { t } = useTranslation();
   const {
-    field: { value, onChange },
+    field: { ref, value, onChange },
     fieldState: { error },
   } = useController({
     control,
@@ -110,7 +117,7 @@ export function FormChoice<Form extends FieldValues>({
     rules: { required: t('common.field.choose', { field: choices.label }) },
   });
   return (
-    <Field label={choices.label} hint={hint} error={error?.message}>
+    <Field label={choices.label} hint={hint} ref={ref} error={error?.message}>
       <Choices {...choices} value={value} onChange={onChange} />
     </Field>
   );
