@@ -16,12 +16,13 @@ import { space } from '@/theme/metrics';
 import { AppText } from './AppText';
 import { IconButton } from './Button';
 
-const FIRST_MONTH = '1971-01-01';
+const FIRST_DAY = '1971-01-01';
 
 interface Props {
   month: DayKey;
-  /** No later month can be shown. */
-  today: DayKey;
+  /** No month outside these days can be shown. */
+  min?: DayKey;
+  max: DayKey;
   onMonth(month: DayKey): void;
   /** Fills a day's place, also for the days of the months on either side. */
   renderDay(day: DayKey): ReactNode;
@@ -29,7 +30,14 @@ interface Props {
 }
 
 /** A month in weeks, with steps by month and by year. Seven thumbs need more than a phone's column, so it juts out. */
-export function MonthGrid({ month, today, onMonth, renderDay, renderUnderWeek }: Props): ReactElement {
+export function MonthGrid({
+  month,
+  min = FIRST_DAY,
+  max,
+  onMonth,
+  renderDay,
+  renderUnderWeek,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const weeks = weeksOf(month);
@@ -39,7 +47,7 @@ export function MonthGrid({ month, today, onMonth, renderDay, renderUnderWeek }:
     icon: LucideIcon,
     months: number,
   ): ReactElement {
-    const [wanted, first, last] = [shiftMonth(month, months), FIRST_MONTH, today].map(Date.parse);
+    const [wanted, first, last] = [shiftMonth(month, months), min, max].map(Date.parse);
     const target = monthOf(new Date(clamp(wanted, first, last)).toISOString());
     return (
       <IconButton

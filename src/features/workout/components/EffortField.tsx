@@ -1,6 +1,6 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
-import { useController, type Control, type FieldPath } from 'react-hook-form';
+import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -11,8 +11,6 @@ import { Icon } from '@/shared/ui/Icon';
 import { Tappable } from '@/shared/ui/Tappable';
 import { radius, space } from '@/theme/metrics';
 import { usePalette } from '@/theme/usePalette';
-
-import type { DebriefForm } from '../domain/debriefForm';
 
 interface LevelProps {
   rpe: number;
@@ -52,11 +50,11 @@ function Level({ rpe, selected, onPress }: LevelProps): ReactElement {
 }
 
 /** Every level in view with its word, and none chosen beforehand. */
-export function EffortField<Form extends DebriefForm>({ control }: { control: Control<Form> }): ReactElement {
+export function EffortField<Form extends FieldValues>({ control }: { control: Control<Form> }): ReactElement {
   const { t } = useTranslation();
   const label = t('workout.effort.label');
   const {
-    field: { value, onChange },
+    field: { ref, value, onChange },
     fieldState: { error },
   } = useController({
     control,
@@ -64,7 +62,7 @@ export function EffortField<Form extends DebriefForm>({ control }: { control: Co
     rules: { required: t('common.field.choose', { field: label }) },
   });
   return (
-    <Field label={label} error={error?.message}>
+    <Field label={label} ref={ref} error={error?.message}>
       <View role="radiogroup" aria-label={label} style={styles.levels}>
         {RPE_LEVELS.map((rpe) => (
           <Level key={rpe} rpe={rpe} selected={value === String(rpe)} onPress={() => onChange(String(rpe))} />
