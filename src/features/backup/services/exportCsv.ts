@@ -4,8 +4,9 @@ import { readinessOn } from '@/features/readiness';
 import { repository } from '@/infrastructure/database';
 import { files } from '@/infrastructure/files';
 import { dayOf } from '@/shared/domain/day';
+import { toCsv } from '@/shared/presentation/csv';
 
-import { DAY_COLUMNS, SESSION_COLUMNS, testColumns, toCsv, type NamedTest } from '../domain/csv';
+import { DAY_COLUMNS, SESSION_COLUMNS, testColumns, type NamedTest } from '../presentation/csvColumns';
 
 async function everyonesTests(): Promise<NamedTest[]> {
   const subjects = [{ id: null, alias: null }, ...(await repository.athletes.list())];

@@ -1,8 +1,9 @@
 import Papa from 'papaparse';
 
+import { toCsv } from '@/shared/presentation/csv';
 import { aKickTest, aSession } from '@/test/records';
 
-import { DAY_COLUMNS, SESSION_COLUMNS, testColumns, toCsv } from './csv';
+import { DAY_COLUMNS, SESSION_COLUMNS, testColumns } from './csvColumns';
 
 const rowsOf = (csv) => Papa.parse(csv, { header: true, skipEmptyLines: true }).data;
 const noteAfterExport = (notes) => rowsOf(toCsv(SESSION_COLUMNS, [aSession({ notes })], false))[0].notes;
