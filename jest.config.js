@@ -24,6 +24,7 @@ module.exports = {
       displayName: 'logic',
       testMatch: ['**/*.test.ts'],
       testEnvironment: 'node',
+      transformIgnorePatterns: ['/node_modules/(?!@exodus/bytes/)'],
       transform: { '\\.[jt]sx?$': expo.transform['\\.[jt]sx?$'] },
     },
     { ...phone, displayName: 'app', preset: 'jest-expo', testMatch: ['**/*.test.tsx'] },
