@@ -112,3 +112,28 @@ describe('sessionLoad', () => {
     expect(sessionLoad(figures, 6, 3_600_000)).toEqual(expected);
   });
 });
+
+describe('a pulse that leaps', () => {
+  const figures = (bpmAt) =>
+    analyseHeartRate(
+      Array.from({ length: 61 }, (_, second) => ({ t: second * 1000, bpm: bpmAt(second) })),
+      60_000,
+      aPhysiology({ hrRest: 60, hrMax: 190 }),
+    );
+
+  it.each([
+    ['one sample', [30], 248],
+    ['two samples', [30, 31], 220],
+    ['the first sample', [0], 248],
+    ['one low sample', [30], 40],
+  ])('for %s is neither the peak nor in a zone of its own', (_, seconds, bpm) => {
+    expect(figures((second) => (seconds.includes(second) ? bpm : 150))).toEqual(figures(() => 150));
+  });
+
+  it('and stays there is believed from its first sample', () => {
+    expect(figures((second) => (second < 30 ? 120 : 185))).toMatchObject({
+      peakBpm: 185,
+      zoneSec: [30, 0, 0, 0, 30],
+    });
+  });
+});

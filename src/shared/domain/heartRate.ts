@@ -1,6 +1,6 @@
 import { dayOf } from './day';
 import type { HrSample, Physiology, Zone, ZoneSeconds } from './heartRate.types';
-import { clamp } from './numbers';
+import { clamp, median } from './numbers';
 import type { Body } from './person.types';
 
 export const ZONES = [1, 2, 3, 4, 5] as const;
@@ -67,6 +67,21 @@ export interface HeldPulse {
   bpm: number;
 }
 
+/** No heart leaps this far and back within a few seconds. A dry strap or a flapping dobok makes it seem to. */
+const SPIKE = { bpm: 30, withinMs: 10_000 };
+
+/** A sample's pulse, or its neighbours' where one or two samples stand far apart from them. A real step is kept. */
+function believedBpm(ordered: readonly HrSample[], index: number): number {
+  const { t, bpm } = ordered[index];
+  const isLeap = (other?: HrSample): boolean => other !== undefined && Math.abs(other.bpm - bpm) > SPIKE.bpm;
+  if (!isLeap(ordered[index - 1]) && !isLeap(ordered[index + 1])) return bpm;
+  const around = ordered
+    .slice(Math.max(0, index - 2), index + 3)
+    .flatMap((other) => (other.bpm > 0 && Math.abs(other.t - t) <= SPIKE.withinMs ? other.bpm : []));
+  const usual = around.length >= 3 ? (median(around) ?? bpm) : bpm;
+  return Math.abs(bpm - usual) > SPIKE.bpm ? Math.round(usual) : bpm;
+}
+
 /** The stretches of time, in order, for which the pulse is known. Gaps, disconnects and repeats give none. */
 export function heldPulses(samples: readonly HrSample[], durationMs: number): HeldPulse[] {
   const ordered = [...samples].sort((a, b) => a.t - b.t);
@@ -74,7 +89,8 @@ export function heldPulses(samples: readonly HrSample[], durationMs: number): He
   ordered.forEach(({ t, bpm }, index) => {
     const next = ordered[index + 1]?.t ?? durationMs;
     const [from, to] = [Math.max(0, t), Math.min(next, durationMs)];
-    if (bpm > 0 && next - t <= SAMPLE_HOLD_MS && to > from) held.push({ from, to, bpm });
+    if (bpm > 0 && next - t <= SAMPLE_HOLD_MS && to > from)
+      held.push({ from, to, bpm: believedBpm(ordered, index) });
   });
   return held;
 }

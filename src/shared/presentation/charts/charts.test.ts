@@ -21,9 +21,9 @@ it('leaves a gap in the curve empty', () => {
   expect(xs(curve(samples, 300_000)[0]).filter((x) => x > 132 && x < 232)).toEqual([]);
 });
 
-it('keeps a one-second peak of three hours, in a path that stays small', () => {
+it('keeps a three-second peak of three hours, in a path that stays small', () => {
   const samples = steadyHeartRate(120, 10_800);
-  samples[5000].bpm = 185;
+  for (const index of [5000, 5001, 5002]) samples[index].bpm = 185;
   const paths = curve(samples, 10_800_000);
   expect(paths.map(({ stroke }) => stroke)).toEqual(['zone1', 'zone2', 'zone3', 'zone4', 'zone5']);
   expect(paths.flatMap(xs).length).toBeLessThan(1000);
