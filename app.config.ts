@@ -42,6 +42,7 @@ const config: ExpoConfig = {
     permissions: android(
       'CAMERA',
       'health.READ_SLEEP',
+      'health.READ_HEART_RATE',
       'health.READ_HEART_RATE_VARIABILITY',
       'health.READ_RESTING_HEART_RATE',
       'health.READ_VO2_MAX',

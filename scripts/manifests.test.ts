@@ -79,6 +79,7 @@ describe('Android', () => {
       'WAKE_LOCK',
       'health.READ_EXERCISE',
       'health.READ_HEALTH_DATA_HISTORY',
+      'health.READ_HEART_RATE',
       'health.READ_HEART_RATE_VARIABILITY',
       'health.READ_RESTING_HEART_RATE',
       'health.READ_SLEEP',
