@@ -4,9 +4,9 @@ import { logError } from '@/infrastructure/errorLog';
 
 import { prepareAudio } from './audio';
 import { BELLS } from './sounds';
+import type { Bell } from './strokes';
 
-/** One stroke, three claps, and three strokes. */
-export type Bell = keyof typeof BELLS;
+export type { Bell };
 
 const players: Partial<Record<Bell, AudioPlayer>> = {};
 const playerOf = (bell: Bell): AudioPlayer => (players[bell] ??= createAudioPlayer(BELLS[bell]));
