@@ -30,18 +30,24 @@ jest.mock('expo-file-system', () => {
     open() {
       if (!this.exists) throw new Error('iOS opens no handle on a file that does not exist.');
       mockHandles.open++;
+      const { uri } = this;
       return {
         writeBytes: (bytes) => {
           if (bytes.length > mockHandles.freeBytes) throw new Error('No space left');
           mockHandles.freeBytes -= bytes.length;
           mockDisk.set(this.uri, mockDisk.get(this.uri) + Buffer.from(bytes).toString());
         },
+        offset: 0,
+        readBytes(length) {
+          return Buffer.from(mockDisk.get(uri)).subarray(this.offset, this.offset + length);
+        },
         close: () => mockHandles.open--,
       };
     }
+    bytes = async () => Buffer.from(mockDisk.get(this.uri));
     text = async () => mockDisk.get(this.uri);
   }
-  return { File: Entry, Directory: Entry, Paths: { cache: 'cache' } };
+  return { File: Entry, Directory: Entry, FileMode: { ReadOnly: 'r' }, Paths: { cache: 'cache' } };
 });
 
 beforeEach(() => {
@@ -75,6 +81,16 @@ it("reads a picked file and removes the picker's copy", async () => {
   expect([file.name, file.bytes, await file.text()]).toEqual(['backup.json', 2, '{}']);
   file.release();
   expect(mockDisk.size).toBe(0);
+});
+
+it('hands over the bytes of each of many picked files', async () => {
+  mockDisk.set('cache/DocumentPicker/1', 'a').set('cache/DocumentPicker/2', 'bc');
+  const assets = [1, 2].map((n) => ({ uri: `cache/DocumentPicker/${n}`, name: `${n}.fit` }));
+  getDocumentAsync.mockResolvedValueOnce({ assets: null }).mockResolvedValueOnce({ assets });
+  expect(await files.pickMany(['.fit'])).toEqual([]);
+  const picked = await files.pickMany(['.fit']);
+  expect([picked.length, picked[1].name, [...(await picked[1].read())]]).toEqual([2, '2.fit', [98, 99]]);
+  expect([[...(await picked[1].slice(1, 9))], mockHandles.open]).toEqual([[99], 0]);
 });
 
 it("clears its copies of the user's data, and not the app's own assets", () => {

@@ -2,6 +2,9 @@ export interface PickedFile {
   name: string;
   bytes: number;
   text(): Promise<string>;
+  read(): Promise<Uint8Array>;
+  /** The bytes from `start` up to `end`, for a file too large to hold whole. */
+  slice(start: number, end: number): Promise<Uint8Array>;
   /** Lets go of the app's copy. */
   release(): void;
 }
@@ -15,6 +18,8 @@ export interface Files {
   ): Promise<void>;
   /** Null when the user picks nothing. */
   pickJson(): Promise<PickedFile | null>;
+  /** Empty when the user picks nothing. A browser offers these extensions, and a phone, which knows few, any file. */
+  pickMany(extensions: string[]): Promise<PickedFile[]>;
   /** Removes every PDF, backup and spreadsheet that the app still has a copy of. */
   clearCache(): void;
 }

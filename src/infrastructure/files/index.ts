@@ -1,9 +1,9 @@
-import { getDocumentAsync } from 'expo-document-picker';
-import { Directory, File, Paths } from 'expo-file-system';
+import { getDocumentAsync, type DocumentPickerAsset } from 'expo-document-picker';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
 import { EXPORT_FOLDER, exportFile } from './exportCache';
-import type { Files } from './files.types';
+import type { Files, PickedFile } from './files.types';
 
 /** expo-print and expo-document-picker leave their copies in folders of their own. */
 const CACHE_FOLDERS = [EXPORT_FOLDER, 'Print', 'DocumentPicker'];
@@ -18,6 +18,28 @@ async function writePieces(file: File, produce: Parameters<Files['exportText']>[
   } finally {
     handle.close();
   }
+}
+
+function pickedFile({ name, uri }: DocumentPickerAsset): PickedFile {
+  const copy = new File(uri);
+  return {
+    name,
+    bytes: copy.size,
+    text: () => copy.text(),
+    read: () => copy.bytes(),
+    async slice(start, end) {
+      const handle = copy.open(FileMode.ReadOnly);
+      try {
+        handle.offset = start;
+        return handle.readBytes(end - start);
+      } finally {
+        handle.close();
+      }
+    },
+    release() {
+      if (copy.exists) copy.delete();
+    },
+  };
 }
 
 export const files: Files = {
@@ -37,10 +59,10 @@ export const files: Files = {
     const { assets } = await getDocumentAsync({
       type: ['application/json', 'text/plain', 'application/octet-stream'],
     });
-    if (!assets) return null;
-    const copy = new File(assets[0].uri);
-    return { name: assets[0].name, bytes: copy.size, text: () => copy.text(), release: () => copy.delete() };
+    return assets && pickedFile(assets[0]);
   },
+
+  pickMany: async () => (await getDocumentAsync({ multiple: true })).assets?.map(pickedFile) ?? [],
 
   clearCache() {
     for (const name of CACHE_FOLDERS) {

@@ -1,8 +1,25 @@
 import { getDocumentAsync } from 'expo-document-picker';
 
-import type { Files } from './files.types';
+import type { Files, PickedFile } from './files.types';
 
 let lastDownload = '';
+
+async function pick(type: string[], multiple: boolean): Promise<PickedFile[]> {
+  const { assets } = await getDocumentAsync({ type, multiple, base64: false });
+  return (assets ?? []).flatMap(({ file, uri }) =>
+    file
+      ? {
+          name: file.name,
+          bytes: file.size,
+          text: () => file.text(),
+          read: async () => new Uint8Array(await file.arrayBuffer()),
+          slice: async (start: number, end: number) =>
+            new Uint8Array(await file.slice(start, end).arrayBuffer()),
+          release: () => URL.revokeObjectURL(uri),
+        }
+      : [],
+  );
+}
 
 export const files: Files = {
   async exportText(name, type, produce) {
@@ -14,17 +31,9 @@ export const files: Files = {
     Object.assign(document.createElement('a'), { href: lastDownload, download: name }).click();
   },
 
-  async pickJson() {
-    const { assets } = await getDocumentAsync({ type: ['application/json', '.json', '.txt'], base64: false });
-    if (!assets?.[0]?.file) return null;
-    const { file, uri } = assets[0];
-    return {
-      name: file.name,
-      bytes: file.size,
-      text: () => file.text(),
-      release: () => URL.revokeObjectURL(uri),
-    };
-  },
+  pickJson: async () => (await pick(['application/json', '.json', '.txt'], false))[0] ?? null,
+
+  pickMany: (extensions) => pick(extensions, true),
 
   clearCache: () => URL.revokeObjectURL(lastDownload),
 };
