@@ -24,6 +24,7 @@ async function fill(page: Page) {
       '/check-in',
       '/workout',
       '/log-past',
+      '/watch-files',
       '/test-run',
     ],
     `/day/${shiftDay(dayOf(Date.now()), -1)}`,

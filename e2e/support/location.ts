@@ -16,6 +16,10 @@ export async function allowLocation(page: Page) {
 
 /** Runs a quarter circle through the browser's own geolocation. It needs Playwright's clock. */
 export async function runOutdoors(page: Page, { metres, seconds }: { metres: number; seconds: number }) {
+  // That clock does not move the receiver's, by which fixes are timed.
+  await page.evaluate(
+    () => void Object.defineProperty(GeolocationPosition.prototype, 'timestamp', { get: () => Date.now() }),
+  );
   const radius = metres / (Math.PI / 2);
   for (let second = STEP_SEC; second <= seconds; second += STEP_SEC) {
     const angle = (Math.PI / 2) * (second / seconds);

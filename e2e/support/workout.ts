@@ -13,6 +13,7 @@ export const effort = (page: Page, rpe: number) => page.getByRole('radio', { nam
 export async function startWorkout(page: Page, type: string) {
   await button(page, 'Start workout').click();
   await button(page, new RegExp(`^${type}`)).click();
+  if (type === 'Outdoor run') await button(page, 'Start run').click();
   await expect(button(page, 'Finish')).toBeVisible();
 }
 

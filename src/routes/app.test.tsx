@@ -72,7 +72,16 @@ test('every screen opens without an error, from onboarding on, empty and then fu
   for (const path of tabs) await open(path);
   for (const path of [
     ...[`/session/${session.id}`, `/day/${session.day}`, `/result/${test.id}`, `/athlete/${athlete.id}`],
-    ...['/check-in', '/recovery', '/log-past', '/athlete-form', '/test-run', '/restore', '/settings'],
+    ...[
+      '/check-in',
+      '/recovery',
+      '/log-past',
+      '/watch-files',
+      '/athlete-form',
+      '/test-run',
+      '/restore',
+      '/settings',
+    ],
     ...['profile', 'language', 'devices', 'health', 'data'].map((page) => `/settings/${page}`),
   ]) {
     await open(path);

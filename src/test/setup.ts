@@ -15,5 +15,6 @@ jest.mock('@/infrastructure/database/device/expoFiles', () => ({
   expoFiles: require('./sqlJsFiles').sqlJsFiles(),
 }));
 beforeAll(() => require('./sqlJsFiles').engine);
+jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
 jest.mock('@/native/bell', () => ({ ringBell: jest.fn(), prepareBell: jest.fn() }));
 jest.mock('@/native/keep-alive/waker', () => ({ waker: null }));

@@ -40,7 +40,8 @@ describe('the repository', () => {
     });
     await repository.sessions.save(session);
     expect(await repository.sessions.get(session.id)).toEqual(session);
-    const { physiology, hrSamples, route, roundSpans, speedEntries, strengthSets, ...summary } = session;
+    const { physiology, hrSamples, route, routeBreaks, roundSpans, speedEntries, strengthSets, ...summary } =
+      session;
     expect(await repository.sessions.list()).toEqual([summary]);
     expect(await repository.sessions.get('unknown')).toBeNull();
   });

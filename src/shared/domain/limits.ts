@@ -18,7 +18,7 @@ export const LIMITS = {
   setsAtOnce: { min: 1, max: 20, whole: true },
   liftKg: { min: 0, max: 1000 },
   treadmillKmh: { min: 0, max: 40 },
-  distanceKm: { min: 0.01, max: 300 },
+  distanceM: { min: 10, max: 300_000 },
   roundSec: { min: 10, max: 1800, whole: true },
   setKicks: { min: 0, max: 200, whole: true },
   sleepHours: { min: 0.5, max: 20 },

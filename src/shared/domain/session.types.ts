@@ -21,6 +21,14 @@ export interface RoutePoint {
   lon: number;
 }
 
+/** A stretch that the route does not measure: the athlete paused, GPS was lost, or it was covered in a vehicle. */
+export const BREAK_CAUSES = ['pause', 'lost', 'ride'] as const;
+export interface RouteBreak {
+  start: number;
+  end: number;
+  cause: (typeof BREAK_CAUSES)[number];
+}
+
 export interface Round {
   start: number;
   end: number;
@@ -43,13 +51,15 @@ export interface SessionSummary extends Dated {
   id: string;
   type: SessionType;
   endedAt: number;
+  /** The running clock in kyorugi, and the moving time in a run. */
   activeSec: number;
   rounds: number | null;
   distanceM: number | null;
   volumeKg: number | null;
-  rpe: number;
+  /** Null for an imported session that has not been rated. */
+  rpe: number | null;
   notes: string | null;
-  hrSource: HrSource;
+  hrSource: HrSource | 'file';
   avgBpm: number | null;
   peakBpm: number | null;
   zoneSec: ZoneSeconds;
@@ -63,8 +73,10 @@ export interface SessionSummary extends Dated {
 export interface Session extends SessionSummary {
   physiology: Physiology;
   hrSamples: HrSample[];
-  /** Already filtered: the distance along it is `distanceM`. */
+  /** Already filtered. `distanceM` is the distance along it, unless that was typed or is a watch's own. */
   route: RoutePoint[];
+  /** In order. */
+  routeBreaks: RouteBreak[];
   roundSpans: Round[];
   speedEntries: SpeedEntry[];
   strengthSets: StrengthSet[];

@@ -10,6 +10,6 @@ export function clockText(seconds: number): string {
   return `${lead}:${twoDigits(whole % 60)}`;
 }
 
-/** Minutes and seconds a kilometre, or a dash while there is no distance. */
-export const paceText = (seconds: number, metres: number | null): string =>
-  metres && seconds > 0 ? clockText(Math.round((seconds * 1000) / metres)) : NO_VALUE;
+/** Minutes and seconds for `perM` metres, or a dash while there is no distance. */
+export const paceText = (seconds: number, metres: number | null, perM = 1000): string =>
+  metres && seconds > 0 ? clockText(Math.round((seconds * perM) / metres)) : NO_VALUE;

@@ -1,7 +1,9 @@
 import { linePath, type Drawing, type Point, type Shape } from './charts/drawing';
 import { marker } from './charts/marker';
-import { EARTH_RADIUS_M, KM, RADIANS } from '../domain/route';
+import { EARTH_RADIUS_M, RADIANS } from '../domain/route';
+import { breaksBefore, type Course } from '../domain/runLegs';
 import type { RoutePoint } from '../domain/session.types';
+import { unitOf, type UnitSystem } from '../domain/units';
 
 export interface MapSize {
   width: number;
@@ -65,10 +67,14 @@ export function fitRoute(route: readonly RoutePoint[], { width, height }: MapSiz
   };
 }
 
-function scaleBar({ width, height, metresPerPx }: MapView): Shape[] {
-  const longest = (width / 3) * metresPerPx;
-  const power = 10 ** Math.floor(Math.log10(longest));
-  const metres = power * ([5, 2].find((step) => step * power <= longest) ?? 1);
+const SHORT_UNITS = { metric: { symbol: 'm', size: 1 }, imperial: { symbol: 'ft', size: 0.3048 } };
+
+function scaleBar({ width, height, metresPerPx }: MapView, units: UnitSystem): Shape[] {
+  const [roomM, long] = [(width / 3) * metresPerPx, unitOf('distance', units)];
+  const { symbol, size } = roomM >= long.size ? long : SHORT_UNITS[units];
+  const power = 10 ** Math.floor(Math.log10(roomM / size));
+  const count = power * ([5, 2].find((step) => step * power * size <= roomM) ?? 1);
+  const metres = count * size;
   const [start, end, y] = [MARGIN, MARGIN + metres / metresPerPx, height - 12];
   const bar: Point[] = [
     [start, y - 5],
@@ -82,31 +88,38 @@ function scaleBar({ width, height, metresPerPx }: MapView): Shape[] {
       kind: 'text',
       x: end + 6,
       y: y + 1,
-      text: metres < KM ? `${metres} m` : `${metres / KM} km`,
+      text: `${count} ${symbol}`,
       fill: 'ink',
     },
   ];
 }
 
-/** North is up. The start is a circle, and the end a square. */
-export function routeDrawing(route: readonly RoutePoint[], size: MapSize): Drawing {
+/** North is up. The start is a circle and the end a square, and what was not measured is dashed. */
+export function routeDrawing(course: Course, size: MapSize, units: UnitSystem): Drawing {
+  const { route } = course;
   if (!route.length) return { ...size, shapes: [] };
   const view = fitRoute(route, size);
-  const line: Point[] = [];
+  const breaks = breaksBefore(course);
+  const lines: Point[][] = [];
   route.forEach((point, index) => {
     const [worldX, worldY] = project(point, route[0].lon);
     const [x, y] = [worldX * view.worldPx - view.left, worldY * view.worldPx - view.top];
+    if (!index || breaks[index].length) lines.push([]);
+    const line = lines[lines.length - 1];
     const last = line.at(-1);
     if (!last || index === route.length - 1 || Math.hypot(x - last[0], y - last[1]) >= LEAST_STEP_PX)
       line.push([x, y]);
   });
+  const ends = lines.map((line) => line[line.length - 1]);
+  const gaps = lines.slice(1).map((line, index) => linePath([ends[index], line[0]]));
   return {
     ...size,
     shapes: [
-      { kind: 'path', d: linePath(line), stroke: 'accent', strokeWidth: 3 },
-      marker('circle', line[0], 7, 'good'),
-      marker('square', line[line.length - 1], 5, 'ink'),
-      ...scaleBar(view),
+      { kind: 'path', d: lines.map(linePath).join(''), stroke: 'accent', strokeWidth: 3 },
+      ...gaps.map((d): Shape => ({ kind: 'path', d, stroke: 'secondary', strokeWidth: 2, dash: '4 5' })),
+      marker('circle', lines[0][0], 7, 'good'),
+      marker('square', ends[ends.length - 1], 5, 'ink'),
+      ...scaleBar(view, units),
     ],
   };
 }

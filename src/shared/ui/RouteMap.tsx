@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 
+import { useFormat } from '@/i18n';
 import { fitRoute, routeDrawing, tilesUnder } from '@/shared/presentation/routeDrawing';
-import type { RoutePoint } from '@/shared/domain/session.types';
+import type { Course } from '@/shared/domain/runLegs';
 import { radius } from '@/theme/metrics';
 import { usePalette } from '@/theme/usePalette';
 
@@ -11,26 +12,27 @@ import { bundledTile } from './bundledTiles';
 import { DrawingView, WithWidth } from './charts/DrawingView';
 
 interface Props {
-  route: readonly RoutePoint[];
-  /** Says in words what the map shows. It stands in for the map while the route is empty. */
+  course: Course | null;
+  /** Says in words what the map shows. It stands in for the map while there is no route. */
   label: string;
   height: number;
 }
 
-function Layers({ route, width, height }: Omit<Props, 'label'> & { width: number }): ReactElement {
-  const tiles = tilesUnder(fitRoute(route, { width, height }), bundledTile);
+function Layers({ course, width, height }: { course: Course; width: number; height: number }): ReactElement {
+  const { units } = useFormat();
+  const tiles = tilesUnder(fitRoute(course.route, { width, height }), bundledTile);
   return (
     <View aria-hidden>
       {tiles.map(({ key, image, left, top, size }) => (
         <Image key={key} source={image} style={[styles.tile, { left, top, width: size, height: size }]} />
       ))}
-      <DrawingView drawing={routeDrawing(route, { width, height })} />
+      <DrawingView drawing={routeDrawing(course, { width, height }, units)} />
     </View>
   );
 }
 
 /** A route with its scale bar, as wide as its parent, over whatever tiles the build has. */
-export function RouteMap({ route, label, height }: Props): ReactElement {
+export function RouteMap({ course, label, height }: Props): ReactElement {
   const palette = usePalette();
   return (
     <View
@@ -39,8 +41,8 @@ export function RouteMap({ route, label, height }: Props): ReactElement {
       aria-label={label}
       style={[styles.map, { height, backgroundColor: palette.sunken }]}
     >
-      {route.length ? (
-        <WithWidth>{(width) => <Layers route={route} width={width} height={height} />}</WithWidth>
+      {course ? (
+        <WithWidth>{(width) => <Layers course={course} width={width} height={height} />}</WithWidth>
       ) : (
         <AppText kind="subtitle" centered>
           {label}

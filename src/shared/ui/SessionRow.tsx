@@ -20,7 +20,7 @@ export function SessionRow({ session, dated }: { session: SessionSummary; dated?
     format.duration((session.endedAt - session.startedAt) / 1000),
     session.distanceM && format.measure('distance', session.distanceM, 2),
     session.rounds && t('common.rounds', { count: session.rounds }),
-    `RPE ${session.rpe}`,
+    session.rpe === null ? session.trimp === null && t('watchFiles.unrated.short') : `RPE ${session.rpe}`,
   ]);
   return (
     <Row

@@ -17,7 +17,7 @@ import { useExposure } from '../hooks/queries';
 import { useTask } from '../hooks/useTask';
 import { exportBackup } from '../services/exportBackup';
 import { FailureNotice } from './FailureNotice';
-import { ProgressBar } from './ProgressBar';
+import { ProgressBar } from '@/shared/ui/ProgressBar';
 
 export function BackupCard(): ReactElement {
   const { t } = useTranslation();

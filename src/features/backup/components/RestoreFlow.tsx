@@ -12,7 +12,7 @@ import { Screen } from '@/shared/ui/Screen';
 import { useRestore } from '../hooks/useRestore';
 import { BackupPreview } from './BackupPreview';
 import { FailureNotice } from './FailureNotice';
-import { ProgressBar } from './ProgressBar';
+import { ProgressBar } from '@/shared/ui/ProgressBar';
 import { RecordTally } from './RecordTally';
 
 interface Props {

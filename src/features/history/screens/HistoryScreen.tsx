@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { PremiumOffer } from '@/features/premium';
+import { UnratedRow, WatchFilesButton } from '@/features/watch-files';
 import { useFormat } from '@/i18n';
 import { SESSION_TYPES } from '@/shared/domain/session.types';
 import { AppText } from '@/shared/ui/AppText';
@@ -62,7 +63,13 @@ export function HistoryScreen(): ReactElement {
   ];
 
   return (
-    <Screen scroll={false} eyebrow={t('history.eyebrow')} title={t('common.tabs.history')}>
+    <Screen
+      scroll={false}
+      eyebrow={t('history.eyebrow')}
+      title={t('common.tabs.history')}
+      action={<WatchFilesButton />}
+    >
+      <UnratedRow />
       <Choices
         scroll
         label={t('history.filter')}

@@ -28,10 +28,12 @@ export function LoadSources({
       source:
         session.loadSource === 'trimp'
           ? t('readiness.day.trimp')
-          : t('readiness.day.rpe', {
-              rpe: session.rpe,
-              minutes: format.number((session.endedAt - session.startedAt) / MINUTE_MS),
-            }),
+          : session.rpe === null
+            ? t('watchFiles.unrated.short')
+            : t('readiness.day.rpe', {
+                rpe: session.rpe,
+                minutes: format.number((session.endedAt - session.startedAt) / MINUTE_MS),
+              }),
     })),
     ...training.tests.map((test) => ({
       record: test,

@@ -13,7 +13,9 @@ function figureText(figure: Figure, format: Words['format']): string {
   if ('decimal' in figure) return format.number(figure.decimal, 1);
   if ('typed' in figure) return format.typed(figure.typed);
   if ('duration' in figure) return format.duration(figure.duration);
-  return 'pace' in figure ? paceText(figure.pace, KM) : format.signed(figure.signed);
+  if ('distance' in figure) return format.measure('distance', figure.distance);
+  const { size, symbol } = format.unit('distance');
+  return 'pace' in figure ? `${paceText(figure.pace, KM, size)} /${symbol}` : format.signed(figure.signed);
 }
 
 export function coachSections(context: SessionContext, { t, format }: Words): ReportSection[] {

@@ -1,12 +1,10 @@
 import type { Report, ReportSection } from '@/shared/presentation/report.types';
-import { routeDrawing } from '@/shared/presentation/routeDrawing';
 
 import { coachSections } from './coachSections';
 import type { SessionContext, Words } from './context.types';
-import { heartRateSection, roundsSection, setsSection, splitsSection } from './detailSections';
+import { heartRateSection, roundsSection, setsSection } from './detailSections';
+import { routeSection, splitsSection } from './runSections';
 import { summarySection } from './summarySection';
-
-export const ROUTE_HEIGHT = 240;
 
 export interface SessionReport extends Report {
   /** The same sections as `sections`, grouped for the screen, which shows the route over its map tiles. */
@@ -21,21 +19,12 @@ export function describeSession(context: SessionContext, words: Words): SessionR
   const details = [splitsSection, setsSection, heartRateSection, roundsSection].flatMap(
     (section) => section(session, words) ?? [],
   );
-  const route: ReportSection = {
-    title: t('report.route'),
-    blocks: [
-      {
-        kind: 'chart',
-        label: t('report.route'),
-        draw: (width) => routeDrawing(session.route, { width, height: ROUTE_HEIGHT }),
-      },
-    ],
-  };
+  const route = routeSection(session, words);
   return {
     eyebrow: t('report.eyebrow'),
     title: t(`common.sessionType.${session.type}`),
     subtitle: `${format.day(session.day, 'full')} · ${format.time(session)}`,
-    sections: [...overview, ...(session.route.length > 1 ? [route] : []), ...details],
+    sections: [...overview, ...(route ? [route] : []), ...details],
     overview,
     details,
   };

@@ -1,9 +1,8 @@
 import { heartRateCurve } from '@/shared/presentation/charts/heartRateCurve';
-import { clockText, NO_VALUE, paceText } from '@/shared/presentation/clockText';
+import { clockText, NO_VALUE } from '@/shared/presentation/clockText';
 import { ZONES } from '@/shared/domain/heartRate';
 import { sum } from '@/shared/domain/numbers';
 import type { ReportBlock, ReportSection } from '@/shared/presentation/report.types';
-import { KM, sessionSplits } from '@/shared/domain/route';
 import type { Session } from '@/shared/domain/session.types';
 import { byExercise, volumeKg } from '@/shared/domain/strength';
 
@@ -77,19 +76,6 @@ export const roundsSection: Detail = (session, { t, format }) => {
   if (withPulse)
     blocks.push({ kind: 'text', small: true, text: t('report.roundsKey', { seconds: ROUND_RECOVERY_SEC }) });
   return { title: t('report.rounds'), blocks };
-};
-
-export const splitsSection: Detail = (session, { t, format }) => {
-  const splits = sessionSplits(session);
-  if (!splits.length) return null;
-  const speeds = splits.map(({ metres, seconds }) => metres / Math.max(1, seconds));
-  const bars = splits.map(({ metres, seconds }, index) => ({
-    label: `km ${format.typed(index + metres / KM)}`,
-    value: `${paceText(seconds, metres)} /km`,
-    fraction: speeds[index] / Math.max(...speeds),
-    color: 'info' as const,
-  }));
-  return { title: t('report.splits'), blocks: [{ kind: 'bars', bars }] };
 };
 
 export const setsSection: Detail = ({ strengthSets }, { t, format }) => {

@@ -1,19 +1,21 @@
-import { clockText, paceText } from '@/shared/presentation/clockText';
+import { clockText } from '@/shared/presentation/clockText';
 import { MINUTE_MS } from '@/shared/domain/day';
 import { effortColor, effortKey } from '@/shared/domain/effort';
 import { reserveFraction, zoneOf } from '@/shared/domain/heartRate';
 import { LIMITS } from '@/shared/domain/limits';
 import { sum } from '@/shared/domain/numbers';
 import type { ReportBlock, ReportSection, Stat } from '@/shared/presentation/report.types';
-import { KM } from '@/shared/domain/route';
 import type { Session } from '@/shared/domain/session.types';
 import { FULL_COVERAGE } from '@/shared/domain/sessionLoad';
 
 import type { Words } from './context.types';
 import { durationMs, pulseCoverage } from './measures';
+import { runNotes, runTotals } from './runSections';
 
 function intensityRing({ avgBpm, physiology, rpe, loadSource }: Session, { t, format }: Words): ReportBlock {
   if (avgBpm === null || loadSource === 'rpe') {
+    if (rpe === null)
+      return { kind: 'remarks', remarks: [{ tone: 'fair', text: t('watchFiles.unrated.report') }] };
     return {
       kind: 'ring',
       fraction: rpe / LIMITS.rpe.max,
@@ -36,7 +38,8 @@ function intensityRing({ avgBpm, physiology, rpe, loadSource }: Session, { t, fo
   };
 }
 
-function typeTotals(session: Session, { t, format }: Words): Stat[] {
+function typeTotals(session: Session, words: Words): Stat[] {
+  const { t, format } = words;
   const { rounds, activeSec, distanceM, strengthSets, volumeKg } = session;
   if (rounds) {
     return [
@@ -44,12 +47,7 @@ function typeTotals(session: Session, { t, format }: Words): Stat[] {
       { label: t('report.workTime'), value: clockText(activeSec) },
     ];
   }
-  if (distanceM) {
-    return [
-      { label: t('report.distance'), value: format.number(distanceM / KM, 2), unit: 'km' },
-      { label: t('report.pace'), value: paceText(activeSec, distanceM), unit: '/km' },
-    ];
-  }
+  if (distanceM) return runTotals(session, words);
   if (!strengthSets.length) return [];
   return [
     { label: t('report.sets'), value: format.number(strengthSets.length) },
@@ -62,10 +60,11 @@ function typeTotals(session: Session, { t, format }: Words): Stat[] {
 function loadOrigin(session: Session, { t, format }: Words): string {
   const coverage = pulseCoverage(session);
   const minutes = format.typed(Math.round((10 * durationMs(session)) / MINUTE_MS) / 10);
+  if (session.rpe === null && session.trimp === null) return '';
   const origin =
     session.loadSource === 'trimp'
       ? t('report.loadFromTrimp')
-      : t('report.loadFromEffort', { rpe: session.rpe, minutes });
+      : t('report.loadFromEffort', { rpe: session.rpe ?? 0, minutes });
   const patchy = session.trimp !== null && coverage < FULL_COVERAGE;
   return patchy
     ? `${origin} ${t('report.patchyPulse', { share: format.percent(Math.floor(coverage * 100)) })}`
@@ -83,15 +82,22 @@ export function summarySection(session: Session, words: Words): ReportSection {
   // Otherwise the ring already shows it.
   if (session.loadSource === 'trimp') {
     stats.push(
-      {
-        label: t('report.effort'),
-        value: `${session.rpe}/${LIMITS.rpe.max}`,
-        note: t(effortKey(session.rpe)),
-      },
+      session.rpe === null
+        ? { label: t('report.effort'), value: null }
+        : {
+            label: t('report.effort'),
+            value: `${session.rpe}/${LIMITS.rpe.max}`,
+            note: t(effortKey(session.rpe)),
+          },
       { label: t('report.avgPulse'), value: format.number(session.avgBpm ?? 0), unit: 'bpm' },
     );
   }
   return {
-    blocks: [ring, { kind: 'stats', stats }, { kind: 'text', small: true, text: loadOrigin(session, words) }],
+    blocks: [
+      ring,
+      { kind: 'stats', stats },
+      ...runNotes(session, words),
+      { kind: 'text', small: true, text: loadOrigin(session, words) },
+    ],
   };
 }

@@ -7,16 +7,16 @@ import { HistoryGate } from '@/features/premium';
 import { useFormat } from '@/i18n';
 import type { ReportSection } from '@/shared/presentation/report.types';
 import { Button } from '@/shared/ui/Button';
-import { Card, Columns } from '@/shared/ui/layout';
+import { Columns } from '@/shared/ui/layout';
 import { LoadedRecord } from '@/shared/ui/Loaded';
 import { RecordActions } from '@/shared/ui/RecordActions';
 import { ReportCard } from '@/shared/ui/report/ReportCard';
-import { RouteMap } from '@/shared/ui/RouteMap';
 import { Screen } from '@/shared/ui/Screen';
 
+import { RouteCard } from '../components/RouteCard';
 import { useRemoveSession, useSessionNotes } from '../hooks/mutations';
 import type { SessionContext } from '../presentation/context.types';
-import { describeSession, ROUTE_HEIGHT } from '../presentation/describeSession';
+import { describeSession } from '../presentation/describeSession';
 import { useSessionContext } from '../hooks/useSessionContext';
 
 const cards = (sections: ReportSection[]): ReactElement[] =>
@@ -26,7 +26,7 @@ function SessionReport({ context, fresh }: { context: SessionContext; fresh: boo
   const { t } = useTranslation();
   const format = useFormat();
   const report = describeSession(context, { t, format });
-  const { id, route, notes } = context.session;
+  const { id, notes } = context.session;
   const saveNotes = useSessionNotes(id);
   const remove = useRemoveSession(id);
 
@@ -42,11 +42,7 @@ function SessionReport({ context, fresh }: { context: SessionContext; fresh: boo
         first={cards(report.overview)}
         second={
           <>
-            {route.length > 1 && (
-              <Card title={t('report.route')}>
-                <RouteMap route={route} label={t('report.route')} height={ROUTE_HEIGHT} />
-              </Card>
-            )}
+            <RouteCard session={context.session} />
             {cards(report.details)}
             <ExportPdfButton report={report} notes={notes} />
             <RecordActions

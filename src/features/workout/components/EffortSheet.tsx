@@ -5,13 +5,14 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { useOwnerPhysiology } from '@/features/readiness';
+import { useDistanceHint } from '@/features/run';
 import { useFormat } from '@/i18n';
 import { MINUTE_MS } from '@/shared/domain/day';
 import { LIMITS } from '@/shared/domain/limits';
 import { parseDecimal } from '@/shared/domain/typedNumber';
 import type { LeaveGuard } from '@/shared/hooks/useLeaveGuard';
 import { Button } from '@/shared/ui/Button';
-import { FormNumber } from '@/shared/ui/form/controls';
+import { FormMeasure, FormNumber } from '@/shared/ui/form/controls';
 import { Sheet } from '@/shared/ui/Sheet';
 
 import { EMPTY_DEBRIEF, readDebrief } from '../domain/debriefForm';
@@ -32,6 +33,7 @@ export function EffortSheet({ workout, guard }: { workout: Workout; guard: Leave
   const format = useFormat();
   const finishedMs = useStore(workout.store, (state) => state.finishedMs);
   const physiology = useOwnerPhysiology();
+  const distanceHint = useDistanceHint();
   const { write, writing } = useSaveSession();
   const { control, handleSubmit } = useForm({ defaultValues: EMPTY_DEBRIEF });
   const minutes = Math.floor((finishedMs ?? 0) / MINUTE_MS);
@@ -41,7 +43,11 @@ export function EffortSheet({ workout, guard }: { workout: Workout; guard: Leave
     const recording = workout.recording();
     const typedMin = parseDecimal(form.minutes);
     const durationMs = typedMin ? typedMin * MINUTE_MS : recording.durationMs;
-    const session = sessionOf({ ...recording, durationMs }, readDebrief(form), physiology);
+    const session = sessionOf(
+      { ...recording, durationMs },
+      readDebrief(form, format.unit('distance')),
+      physiology,
+    );
     if (!(await write(session))) return;
     closeWorkout();
     guard.leave(() => router.replace(`/session/${session.id}?fresh=1`));
@@ -78,14 +84,14 @@ export function EffortSheet({ workout, guard }: { workout: Workout; guard: Leave
           optional={minutes <= LIMITS.sessionMin.max}
         />
       )}
-      {workout.type === 'run_treadmill' && (
-        <FormNumber
+      {workout.run && (
+        <FormMeasure
           control={control}
-          name="km"
+          name="distance"
           label={t('workout.distance')}
-          hint={t('workout.treadmill.typedHint')}
-          unit="km"
-          limit={LIMITS.distanceKm}
+          hint={distanceHint(workout.run.type, workout.run.recording())}
+          quantity="distance"
+          limit={LIMITS.distanceM}
           optional
         />
       )}

@@ -7,7 +7,7 @@ import { LIMITS } from '@/shared/domain/limits';
 import { Choices } from '@/shared/ui/Choices';
 import { Field } from '@/shared/ui/form/TextField';
 
-import { NumberSheet } from './NumberSheet';
+import { NumberSheet } from '@/shared/ui/form/NumberSheet';
 
 const PRESETS_SEC = [90, 120];
 

@@ -14,7 +14,7 @@ import { Choices } from '@/shared/ui/Choices';
 import { FormNumber, FormText } from '@/shared/ui/form/controls';
 import { HStack } from '@/shared/ui/layout';
 
-import { FormSheet } from './FormSheet';
+import { FormSheet } from '@/shared/ui/form/FormSheet';
 
 const STAPLES = ['squat', 'deadlift', 'lunge', 'boxJump', 'benchPress', 'pullUp', 'pushUp'] as const;
 const SUGGESTIONS = 12;

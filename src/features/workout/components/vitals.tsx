@@ -11,7 +11,7 @@ import { space } from '@/theme/metrics';
 
 import { useElapsed } from '../hooks/useElapsed';
 import type { Workout } from '../store/workout.store';
-import { Readout } from './Readout';
+import { Readout } from '@/shared/ui/Readout';
 
 /** Beside the title, or `alone` as the screen's main figure. */
 export function Elapsed({ workout, alone }: { workout: Workout; alone?: boolean }): ReactElement {

@@ -1,6 +1,6 @@
-import { KM } from '@/shared/domain/route';
 import { parseDecimal } from '@/shared/domain/typedNumber';
 import { cleanText } from '@/shared/domain/typedText';
+import type { Unit } from '@/shared/domain/units';
 
 import type { Debrief } from './recording';
 
@@ -8,13 +8,17 @@ import type { Debrief } from './recording';
 export interface DebriefForm {
   rpe: string;
   notes: string;
-  km: string;
+  distance: string;
   minutes: string;
 }
 
-export const EMPTY_DEBRIEF: DebriefForm = { rpe: '', notes: '', km: '', minutes: '' };
+export const EMPTY_DEBRIEF: DebriefForm = { rpe: '', notes: '', distance: '', minutes: '' };
 
-export function readDebrief({ rpe, notes, km }: DebriefForm): Debrief {
-  const distance = parseDecimal(km);
-  return { rpe: Number(rpe), notes: cleanText(notes), typedDistanceM: distance && Math.round(distance * KM) };
+export function readDebrief({ rpe, notes, distance }: DebriefForm, distanceUnit: Unit): Debrief {
+  const typed = parseDecimal(distance);
+  return {
+    rpe: Number(rpe),
+    notes: cleanText(notes),
+    typedDistanceM: typed && Math.round(typed * distanceUnit.size),
+  };
 }

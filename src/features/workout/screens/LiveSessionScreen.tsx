@@ -3,6 +3,7 @@ import Flag from 'lucide-react-native/icons/flag';
 import { useState, type ComponentType, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { RunPanel } from '@/features/run';
 import { buzz, useStayAwake } from '@/native/cues';
 import type { SessionType } from '@/shared/domain/session.types';
 import { useLeaveGuard } from '@/shared/hooks/useLeaveGuard';
@@ -10,20 +11,21 @@ import { Button } from '@/shared/ui/Button';
 import { Screen } from '@/shared/ui/Screen';
 
 import { EffortSheet } from '../components/EffortSheet';
-import { OutdoorPanel } from '../components/OutdoorPanel';
 import { RoundsPanel } from '../components/RoundsPanel';
 import { StrengthPanel } from '../components/StrengthPanel';
-import { TreadmillPanel } from '../components/TreadmillPanel';
 import { Elapsed, Pulse } from '../components/vitals';
 import { liveWorkout } from '../services/liveWorkout';
 import type { Workout } from '../store/workout.store';
+
+const Run = ({ workout: { run } }: { workout: Workout }): ReactElement | null =>
+  run && <RunPanel run={run} />;
 
 /** Poomsae and kibon have none: time and pulse fill their screen. */
 const PANELS: Partial<Record<SessionType, ComponentType<{ workout: Workout }>>> = {
   kyorugi: RoundsPanel,
   strength: StrengthPanel,
-  run_outdoor: OutdoorPanel,
-  run_treadmill: TreadmillPanel,
+  run_outdoor: Run,
+  run_treadmill: Run,
 };
 
 function LiveSession({ workout }: { workout: Workout }): ReactElement {

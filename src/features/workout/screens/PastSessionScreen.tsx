@@ -5,12 +5,14 @@ import { useForm, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useOwnerPhysiology } from '@/features/readiness';
+import { useFormat } from '@/i18n';
 import { LIMITS } from '@/shared/domain/limits';
+import { KM } from '@/shared/domain/route';
 import { SESSION_TYPES } from '@/shared/domain/session.types';
 import { parseDecimal } from '@/shared/domain/typedNumber';
 import { useToday } from '@/shared/hooks/useNow';
 import { Choices } from '@/shared/ui/Choices';
-import { FormChoice, FormNumber } from '@/shared/ui/form/controls';
+import { FormChoice, FormMeasure, FormNumber } from '@/shared/ui/form/controls';
 import { FormScreen } from '@/shared/ui/form/FormScreen';
 import { VStack } from '@/shared/ui/layout';
 import { showToast } from '@/shared/ui/toast';
@@ -27,6 +29,7 @@ const USUAL_MINUTES = ['30', '45', '60', '90', '120'];
 
 export function PastSessionScreen(): ReactElement {
   const { t } = useTranslation();
+  const unit = useFormat().unit('distance');
   const today = useToday();
   const physiology = useOwnerPhysiology();
   const { write } = useSaveSession();
@@ -49,14 +52,16 @@ export function PastSessionScreen(): ReactElement {
     form.clearErrors('time');
   }
 
-  function checkSpeed(km: number, values: PastForm): string | undefined {
+  function checkSpeed(distance: number, values: PastForm): string | undefined {
     const hours = (parseDecimal(values.minutes) ?? Infinity) / 60;
-    return km / hours > LIMITS.treadmillKmh.max ? t('workout.past.tooFast') : undefined;
+    return (distance * unit.size) / KM / hours > LIMITS.treadmillKmh.max
+      ? t('workout.past.tooFast')
+      : undefined;
   }
 
   async function save(values: PastForm): Promise<boolean> {
     if (!physiology) return false;
-    const debrief = readDebrief(isRun(values.type) ? values : { ...values, km: '' });
+    const debrief = readDebrief(isRun(values.type) ? values : { ...values, distance: '' }, unit);
     return write(sessionOf(pastRecording(id, values, Date.now()), debrief, physiology));
   }
 
@@ -89,12 +94,12 @@ export function PastSessionScreen(): ReactElement {
         />
       </VStack>
       {isRun(type) && (
-        <FormNumber
+        <FormMeasure
           control={control}
-          name="km"
+          name="distance"
           label={t('workout.distance')}
-          unit="km"
-          limit={LIMITS.distanceKm}
+          quantity="distance"
+          limit={LIMITS.distanceM}
           check={checkSpeed}
           optional
         />

@@ -1,8 +1,9 @@
 import { router, useNavigation } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { HeartRatePicker } from '@/features/heart-rate';
+import { GpsWaitSheet, LocationNotice, useLocationAccess } from '@/features/run';
 import { SESSION_TYPES, type SessionType } from '@/shared/domain/session.types';
 import { Field } from '@/shared/ui/form/TextField';
 import { VStack } from '@/shared/ui/layout';
@@ -10,19 +11,20 @@ import { Row } from '@/shared/ui/Row';
 import { Screen } from '@/shared/ui/Screen';
 import { SESSION_ICONS } from '@/shared/ui/sessionIcons';
 
-import { LocationNotice } from '../components/LocationNotice';
-import { useLocationAccess } from '../hooks/useLocationAccess';
 import { openWorkout } from '../services/liveWorkout';
 
 export function WorkoutPickerScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { refusal, request } = useLocationAccess();
+  const [awaitsGps, setAwaitsGps] = useState(false);
 
-  async function start(type: SessionType): Promise<void> {
-    if (type === 'run_outdoor' && !(await request())) return;
-    // A browser's prompt can be answered long after the athlete has moved on.
+  // A browser's prompt can be answered long after the athlete has moved on.
+  const findGps = async (): Promise<void> => setAwaitsGps((await request()) && navigation.isFocused());
+
+  function start(type: SessionType): void {
     if (!navigation.isFocused()) return;
+    setAwaitsGps(false);
     openWorkout(type);
     // The picker leaves the history, so that Back from the session or its report leads to Today.
     router.replace('/live');
@@ -37,7 +39,7 @@ export function WorkoutPickerScreen(): ReactElement {
           title={t(`common.sessionType.${type}`)}
           detail={t(blockedBy ? 'workout.picker.needsLocation' : `workout.picker.detail.${type}`)}
           disabled={blockedBy !== null}
-          onPress={() => start(type)}
+          onPress={() => (type === 'run_outdoor' ? findGps() : start(type))}
         />
         {blockedBy && <LocationNotice refusal={blockedBy} onRetry={request} />}
       </VStack>
@@ -50,6 +52,7 @@ export function WorkoutPickerScreen(): ReactElement {
         <HeartRatePicker />
       </Field>
       <VStack gap="sm">{types}</VStack>
+      {awaitsGps && <GpsWaitSheet onStart={() => start('run_outdoor')} onClose={() => setAwaitsGps(false)} />}
     </Screen>
   );
 }

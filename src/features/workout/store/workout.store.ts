@@ -1,37 +1,30 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { SessionType, SpeedEntry, StrengthSet } from '@/shared/domain/session.types';
+import type { LiveRun } from '@/features/run';
+import type { SessionType, StrengthSet } from '@/shared/domain/session.types';
 
-import { isUsableFix } from '../domain/gps/fixFilter';
-import type { Fix } from '../domain/gps/gps.types';
 import type { Recording } from '../domain/recording';
 import { changeLength, IDLE_CLOCK, stopClock, toggleClock, type RoundClock } from '../domain/roundClock';
-import { createRunTracker, NO_PROGRESS, type RunProgress } from '../domain/runTracker';
-import { withSpeed } from '../domain/treadmill';
 
 /** Times are ms from the start of the session. */
 export interface WorkoutState {
   /** When Finish was tapped. Null while the session runs. */
   finishedMs: number | null;
   clock: RoundClock;
-  speedEntries: SpeedEntry[];
   strengthSets: StrengthSet[];
-  run: RunProgress;
-  /** When the last fix good enough to use arrived. */
-  lastFixMs: number | null;
 }
 
 /** One session from Start until it is saved or discarded. It lives only in memory. */
 export interface Workout {
   type: SessionType;
   store: StoreApi<WorkoutState>;
+  /** Null unless the session is a run. */
+  run: LiveRun | null;
   /** The session's time at an instant of the wall clock. It stands still once finished. */
   elapsedMs(now: number): number;
   toggleRound(lengthSec: number | null): void;
   setRoundLength(lengthSec: number | null): void;
-  setSpeed(kmh: number): void;
   setSets(sets: StrengthSet[]): void;
-  addFix(fix: Omit<Fix, 't'>): void;
   finish(): void;
   /** Takes back a Finish that was tapped by mistake. */
   resume(): void;
@@ -42,22 +35,23 @@ export interface Workout {
 type Opening = Omit<Recording, 'durationMs'>;
 
 /** `readNow` is the wall clock, because a phone's monotonic one stops while it sleeps. */
-export function createWorkout(opening: Opening, readNow: () => number): Workout {
-  // The route grows with the session, so it stays out of the state that is copied on every change.
-  const tracker = createRunTracker();
+export function createWorkout(
+  opening: Opening,
+  readNow: () => number,
+  openRun?: (elapsedMs: () => number) => LiveRun,
+): Workout {
   const store = createStore<WorkoutState>(() => ({
     finishedMs: null,
     clock: IDLE_CLOCK,
-    speedEntries: [],
     strengthSets: [],
-    run: NO_PROGRESS,
-    lastFixMs: null,
   }));
 
   let latestMs = 0;
   // A device clock that is set back must not put events out of order.
   const elapsedMs = (now: number): number =>
     store.getState().finishedMs ?? Math.max(latestMs, now - opening.startedAt);
+
+  const run = openRun?.(() => elapsedMs(readNow())) ?? null;
 
   function whileRunning(change: (state: WorkoutState, t: number) => Partial<WorkoutState>): void {
     if (store.getState().finishedMs !== null) return;
@@ -68,28 +62,21 @@ export function createWorkout(opening: Opening, readNow: () => number): Workout 
   return {
     type: opening.type,
     store,
+    run,
     elapsedMs,
     toggleRound: (lengthSec) => whileRunning(({ clock }, t) => ({ clock: toggleClock(clock, t, lengthSec) })),
     setRoundLength: (lengthSec) =>
       whileRunning(({ clock }, t) => ({ clock: changeLength(clock, t, lengthSec) })),
-    setSpeed: (kmh) => whileRunning((state, t) => ({ speedEntries: withSpeed(state.speedEntries, t, kmh) })),
     setSets: (strengthSets) => whileRunning(() => ({ strengthSets })),
-    addFix: (position) =>
-      whileRunning((state, t) => {
-        const fix = { ...position, t };
-        tracker.push(fix);
-        return isUsableFix(fix) ? { run: tracker.progress(), lastFixMs: t } : state;
-      }),
     finish: () => whileRunning(({ clock }, t) => ({ finishedMs: t, clock: stopClock(clock, t) })),
     resume: () => store.setState({ finishedMs: null }),
     recording() {
-      const { clock, speedEntries, strengthSets } = store.getState();
+      const { clock, strengthSets } = store.getState();
       return {
         ...opening,
         durationMs: elapsedMs(readNow()),
-        route: tracker.route(),
+        ...run?.recording(),
         rounds: clock.done,
-        speedEntries,
         strengthSets,
       };
     },

@@ -11,6 +11,7 @@ export default {
     },
     needsLocation: 'Needs location',
   },
+  goesOn: 'The session goes on until you finish it.',
   finish: 'Finish',
   elapsed: 'Time',
   duration: 'Duration',
@@ -72,39 +73,6 @@ export default {
       pullUp: 'Pull-up',
       pushUp: 'Push-up',
     },
-  },
-  run: {
-    pace: 'Pace',
-    average: 'Average {{pace}}',
-    route: 'Your route so far',
-    noRoute: 'Your route appears once you move.',
-    splits: 'Splits',
-    noSplits: 'The first one comes at 1 km.',
-    keepOpen:
-      'Keep the app open. GPS pauses while the screen is locked, and that stretch counts as a straight line.',
-    gps: {
-      good: 'GPS ready',
-      searching: 'Looking for GPS. Find open sky.',
-      lost: 'GPS lost. Time keeps running.',
-    },
-  },
-  treadmill: {
-    speed: 'Speed',
-    otherSpeed: 'Match the treadmill',
-    slower: 'Slower',
-    faster: 'Faster',
-    hint: 'Set the speed whenever the belt changes, or just type the distance when you finish.',
-    typedHint: 'From the treadmill’s display. It replaces the one worked out from your speeds.',
-  },
-  location: {
-    denied:
-      'An outdoor run needs your location for distance and pace, and access was refused. Allow it in Settings. Your route stays on this device.',
-    deniedInBrowser:
-      'An outdoor run needs your location for distance and pace, and access was refused. Allow location for this site from the icon beside the address bar.',
-    approximate:
-      'Only your approximate location is allowed, which cannot measure a run. Turn on precise location in Settings.',
-    servicesOff: 'Location is turned off on this device. Turn it on to track an outdoor run.',
-    unsupported: 'This device gives the app no location. Use Treadmill run, or log the run afterwards.',
   },
   past: {
     title: 'Log a past session',

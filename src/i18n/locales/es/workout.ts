@@ -14,6 +14,7 @@ export default {
     },
     needsLocation: 'Necesita la ubicación',
   },
+  goesOn: 'La sesión sigue hasta que la termines.',
   finish: 'Terminar',
   elapsed: 'Tiempo',
   duration: 'Duración',
@@ -78,41 +79,6 @@ export default {
       pullUp: 'Dominada',
       pushUp: 'Flexión',
     },
-  },
-  run: {
-    pace: 'Ritmo',
-    average: 'Medio {{pace}}',
-    route: 'Tu ruta hasta ahora',
-    noRoute: 'Tu ruta aparecerá cuando te muevas.',
-    splits: 'Parciales',
-    noSplits: 'El primero llega al cumplir 1 km.',
-    keepOpen:
-      'Mantén la app abierta. El GPS se detiene con la pantalla bloqueada y ese tramo cuenta como una línea recta.',
-    gps: {
-      good: 'GPS listo',
-      searching: 'Buscando GPS. Sal a cielo abierto.',
-      lost: 'Sin GPS. El tiempo sigue corriendo.',
-    },
-  },
-  treadmill: {
-    speed: 'Velocidad',
-    otherSpeed: 'Copia la de la cinta',
-    slower: 'Más lento',
-    faster: 'Más rápido',
-    hint: 'Ajusta la velocidad cada vez que cambie la cinta, o escribe la distancia al terminar.',
-    typedHint: 'La de la pantalla de la cinta. Sustituye a la calculada con tus velocidades.',
-  },
-  location: {
-    denied:
-      'Correr al aire libre necesita tu ubicación para la distancia y el ritmo, y el acceso se denegó. Permítelo en Ajustes. Tu ruta se queda en este dispositivo.',
-    deniedInBrowser:
-      'Correr al aire libre necesita tu ubicación para la distancia y el ritmo, y el acceso se denegó. Permite la ubicación para este sitio desde el icono junto a la barra de direcciones.',
-    approximate:
-      'Solo se permite tu ubicación aproximada, que no sirve para medir una carrera. Activa la ubicación exacta en Ajustes.',
-    servicesOff:
-      'La ubicación está desactivada en este dispositivo. Actívala para registrar una carrera al aire libre.',
-    unsupported:
-      'Este dispositivo no da la ubicación a la app. Usa Carrera en cinta o anota la carrera después.',
   },
   past: {
     title: 'Anotar una sesión pasada',

@@ -11,8 +11,6 @@ export default {
   effort: 'Effort',
   rounds: 'Rounds',
   workTime: 'Temps de travail',
-  distance: 'Distance',
-  pace: 'Allure',
   sets: 'Séries',
   reps: 'Rép.',
   volume: 'Volume',
@@ -37,8 +35,6 @@ export default {
   change: 'Baisse',
   roundsKey:
     'Le pic est en bpm. La baisse est l’évolution de la FC sur les {{seconds}} premières secondes de repos.',
-  route: 'Parcours',
-  splits: 'Temps au kilomètre',
   insights: 'À retenir',
   nextSteps: 'La suite',
   nextDay: 'Le lendemain',
@@ -71,12 +67,12 @@ export default {
     recoveryHeld: 'Ta FC a baissé de {{drop}} bpm en {{seconds}} s entre les rounds, et ce jusqu’à la fin.',
     recoveryFaded:
       'La récupération a ralenti : en {{seconds}} s de repos, ta FC baissait de {{early}} bpm au début et de {{late}} à la fin.',
-    paceEven: 'Allure régulière : {{first}} /km sur la première moitié, {{second}} sur la seconde.',
-    paceRose: 'Tu as fini {{change}} plus vite qu’au départ : {{first}} /km, puis {{second}}.',
+    paceEven: 'Allure régulière : {{first}} sur la première moitié, {{second}} sur la seconde.',
+    paceRose: 'Tu as fini {{change}} plus vite qu’au départ : {{first}}, puis {{second}}.',
     paceFaded:
-      'Ton allure a baissé de {{change}} : {{first}} /km sur la première moitié, {{second}} sur la seconde.',
-    longestRun: 'Ta plus longue course de ce type : {{km}} km, contre {{previous}} km.',
-    fastestRun: 'Ta course la plus rapide sur cette distance ou plus : {{pace}} /km, contre {{previous}}.',
+      'Ton allure a baissé de {{change}} : {{first}} sur la première moitié, {{second}} sur la seconde.',
+    longestRun: 'Ta plus longue course de ce type : {{distance}}, contre {{previous}}.',
+    fastestRun: 'Ta course la plus rapide sur cette distance ou plus : {{pace}}, contre {{previous}}.',
     mostRounds: 'Ton record de rounds en une séance : {{rounds}}, contre {{previous}}.',
     mostVolume: 'Ton plus gros volume en musculation : {{kg}} kg, contre {{previous}} kg.',
     heaviestLift: 'Nouveau record ({{exercise}}) : {{kg}} kg, contre {{previous}} kg.',
@@ -96,7 +92,8 @@ export default {
     shortenRests: 'Pour travailler au rythme du combat, ramène les repos à {{rest}}.',
     breatheInRests:
       'Reste debout et expire longuement entre les rounds. Arrête quand la récupération ralentit.',
-    startSlower: 'Pars à {{pace}} /km et tiens cette allure.',
+    goByFeel: 'Entraîne-toi comme prévu, selon tes sensations.',
+    startSlower: 'Pars à {{pace}} et tiens cette allure.',
     repeatLift: 'Refais {{kg}} kg ({{exercise}}) proprement avant de charger davantage.',
   },
   delete: {

@@ -14,6 +14,7 @@ export default {
     },
     needsLocation: 'Localisation requise',
   },
+  goesOn: 'La séance continue jusqu’à ce que tu la termines.',
   finish: 'Terminer',
   elapsed: 'Temps',
   duration: 'Durée',
@@ -78,41 +79,6 @@ export default {
       pullUp: 'Traction',
       pushUp: 'Pompe',
     },
-  },
-  run: {
-    pace: 'Allure',
-    average: 'Moyenne {{pace}}',
-    route: 'Ton parcours jusqu’ici',
-    noRoute: 'Ton parcours apparaît dès que tu avances.',
-    splits: 'Temps au kilomètre',
-    noSplits: 'Le premier arrive à 1 km.',
-    keepOpen:
-      'Garde l’app ouverte. Le GPS s’arrête quand l’écran est verrouillé, et ce tronçon compte en ligne droite.',
-    gps: {
-      good: 'GPS prêt',
-      searching: 'Recherche du GPS. Va à ciel ouvert.',
-      lost: 'GPS perdu. Le chrono continue.',
-    },
-  },
-  treadmill: {
-    speed: 'Vitesse',
-    otherSpeed: 'Recopie celle du tapis',
-    slower: 'Moins vite',
-    faster: 'Plus vite',
-    hint: 'Règle la vitesse à chaque changement du tapis, ou saisis simplement la distance à la fin.',
-    typedHint: 'Celle qu’affiche le tapis. Elle remplace la distance calculée d’après tes vitesses.',
-  },
-  location: {
-    denied:
-      'Une course en extérieur a besoin de ta position pour la distance et l’allure, et l’accès a été refusé. Autorise-le dans les Réglages. Ton parcours reste sur cet appareil.',
-    deniedInBrowser:
-      'Une course en extérieur a besoin de ta position pour la distance et l’allure, et l’accès a été refusé. Autorise la localisation pour ce site avec l’icône à côté de la barre d’adresse.',
-    approximate:
-      'Seule ta position approximative est autorisée, ce qui ne permet pas de mesurer une course. Active la position exacte dans les Réglages.',
-    servicesOff:
-      'La localisation est désactivée sur cet appareil. Active-la pour suivre une course en extérieur.',
-    unsupported:
-      'Cet appareil ne donne aucune position à l’app. Utilise Course sur tapis, ou note ta course après coup.',
   },
   past: {
     title: 'Noter une séance passée',

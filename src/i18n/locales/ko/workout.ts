@@ -14,6 +14,7 @@ export default {
     },
     needsLocation: '위치 정보가 필요해요',
   },
+  goesOn: '종료할 때까지 훈련이 계속 기록돼요.',
   finish: '종료',
   elapsed: '시간',
   duration: '운동 시간',
@@ -77,37 +78,6 @@ export default {
       pullUp: '턱걸이',
       pushUp: '팔굽혀펴기',
     },
-  },
-  run: {
-    pace: '페이스',
-    average: '평균 {{pace}}',
-    route: '지금까지 달린 경로',
-    noRoute: '움직이면 경로가 나타나요.',
-    splits: '구간 기록',
-    noSplits: '1 km를 달리면 첫 기록이 나와요.',
-    keepOpen: '앱을 켜 두세요. 화면이 잠기면 GPS가 멈추고, 그 구간은 직선 거리로 계산돼요.',
-    gps: {
-      good: 'GPS 준비됨',
-      searching: 'GPS 찾는 중. 트인 곳으로 나가세요.',
-      lost: 'GPS 끊김. 시간은 계속 흘러요.',
-    },
-  },
-  treadmill: {
-    speed: '속도',
-    otherSpeed: '트레드밀 속도 입력',
-    slower: '느리게',
-    faster: '빠르게',
-    hint: '트레드밀 속도가 바뀔 때마다 맞춰 주거나, 끝나고 거리만 입력하세요.',
-    typedHint: '트레드밀 화면에 나온 거리예요. 속도로 계산한 거리 대신 쓰여요.',
-  },
-  location: {
-    denied:
-      '야외 달리기의 거리와 페이스를 재려면 위치 정보가 필요한데, 접근이 거부됐어요. 설정에서 허용하세요. 경로는 이 기기에만 남아요.',
-    deniedInBrowser:
-      '야외 달리기의 거리와 페이스를 재려면 위치 정보가 필요한데, 접근이 거부됐어요. 주소창 옆 아이콘에서 이 사이트의 위치 접근을 허용하세요.',
-    approximate: '대략적인 위치만 허용되어 있어 달리기를 잴 수 없어요. 설정에서 정확한 위치를 켜세요.',
-    servicesOff: '이 기기의 위치 서비스가 꺼져 있어요. 야외 달리기를 기록하려면 켜 주세요.',
-    unsupported: '이 기기에서는 위치 정보를 받을 수 없어요. 트레드밀 달리기를 쓰거나, 달린 뒤에 기록하세요.',
   },
   past: {
     title: '지난 훈련 기록하기',

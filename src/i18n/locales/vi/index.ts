@@ -12,7 +12,9 @@ import profile from './profile';
 import protocol from './protocol';
 import readiness from './readiness';
 import report from './report';
+import run from './run';
 import settings from './settings';
+import watchFiles from './watchFiles';
 import workout from './workout';
 
 export default {
@@ -26,6 +28,8 @@ export default {
   kickTest,
   measuring,
   workout,
+  run,
+  watchFiles,
   report,
   pdf,
   readiness,

@@ -14,6 +14,7 @@ export default {
     },
     needsLocation: 'Cần quyền vị trí',
   },
+  goesOn: 'Buổi tập tiếp tục cho đến khi bạn kết thúc.',
   finish: 'Kết thúc',
   elapsed: 'Thời gian',
   duration: 'Thời lượng',
@@ -75,39 +76,6 @@ export default {
       pullUp: 'Hít xà',
       pushUp: 'Chống đẩy',
     },
-  },
-  run: {
-    pace: 'Nhịp độ',
-    average: 'Trung bình {{pace}}',
-    route: 'Lộ trình bạn đã chạy',
-    noRoute: 'Lộ trình sẽ hiện khi bạn di chuyển.',
-    splits: 'Từng kilômét',
-    noSplits: 'Mốc đầu tiên là 1 km.',
-    keepOpen: 'Hãy để ứng dụng mở. GPS tạm dừng khi khóa màn hình và đoạn đó được tính theo đường thẳng.',
-    gps: {
-      good: 'GPS sẵn sàng',
-      searching: 'Đang tìm GPS. Hãy ra chỗ thoáng.',
-      lost: 'Mất GPS. Thời gian vẫn chạy.',
-    },
-  },
-  treadmill: {
-    speed: 'Tốc độ',
-    otherSpeed: 'Nhập theo máy chạy',
-    slower: 'Chậm hơn',
-    faster: 'Nhanh hơn',
-    hint: 'Chỉnh tốc độ mỗi khi máy đổi, hoặc chỉ cần nhập quãng đường lúc kết thúc.',
-    typedHint: 'Theo màn hình máy chạy. Số này thay cho quãng đường tính từ tốc độ.',
-  },
-  location: {
-    denied:
-      'Chạy ngoài trời cần vị trí để đo quãng đường và nhịp độ, nhưng quyền đã bị từ chối. Hãy cho phép trong Cài đặt. Lộ trình chỉ nằm trên thiết bị này.',
-    deniedInBrowser:
-      'Chạy ngoài trời cần vị trí để đo quãng đường và nhịp độ, nhưng quyền đã bị từ chối. Hãy cho phép vị trí cho trang này bằng biểu tượng cạnh thanh địa chỉ.',
-    approximate:
-      'Bạn chỉ cho phép vị trí gần đúng nên không đo được buổi chạy. Hãy bật vị trí chính xác trong Cài đặt.',
-    servicesOff: 'Định vị đang tắt trên thiết bị này. Hãy bật lên để ghi buổi chạy ngoài trời.',
-    unsupported:
-      'Thiết bị này không cung cấp vị trí cho ứng dụng. Hãy dùng Chạy máy, hoặc ghi lại sau khi chạy.',
   },
   past: {
     title: 'Ghi buổi tập đã qua',

@@ -3,15 +3,18 @@ import { z } from 'zod';
 import { HR_SOURCES } from '@/shared/domain/heartRate.types';
 import { LIMITS, TEXT_LIMITS } from '@/shared/domain/limits';
 import {
+  BREAK_CAUSES,
   LOAD_SOURCES,
   SESSION_TYPES,
   type Round,
+  type RouteBreak,
   type Session,
   type SpeedEntry,
   type StrengthSet,
 } from '@/shared/domain/session.types';
 
 import {
+  added,
   amount,
   anyNumber,
   bulky,
@@ -72,9 +75,9 @@ export const SESSIONS: Shelf<PackedSession> = {
     rounds: orNull(count),
     distanceM: orNull(amount),
     volumeKg: orNull(amount),
-    rpe: within(LIMITS.rpe),
+    rpe: orNull(within(LIMITS.rpe)),
     notes,
-    hrSource: oneOf(HR_SOURCES),
+    hrSource: oneOf([...HR_SOURCES, 'file']),
     avgBpm: figure,
     peakBpm: figure,
     zoneSec: json(() => {
@@ -88,6 +91,10 @@ export const SESSIONS: Shelf<PackedSession> = {
     healthExported: flag,
     physiology,
     roundSpans: bulky(listOf(object<Round>({ start: anyNumber, end: anyNumber }))),
+    routeBreaks: added(
+      bulky(listOf(object<RouteBreak>({ start: amount, end: amount, cause: oneOf(BREAK_CAUSES) }))),
+      [],
+    ),
     speedEntries: bulky(listOf(object<SpeedEntry>({ t: anyNumber, kmh: amount }))),
     strengthSets: bulky(listOf(strengthSet)),
     hrSamples,

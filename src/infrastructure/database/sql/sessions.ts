@@ -10,9 +10,23 @@ import type { Sql } from './sql.types';
 const storedDay = async (sql: Sql, id: string): Promise<DayKey[]> =>
   (await sql.query<{ day: DayKey }>('SELECT day FROM sessions WHERE id = ?', [id])).map(({ day }) => day);
 
+const saveAll = (database: Database, sessions: readonly Session[]): Promise<void> =>
+  database.write(async (sql, changed) => {
+    const days = sessions.map(({ day }) => day);
+    for (const { id } of sessions) days.push(...(await storedDay(sql, id)));
+    changed(['sessions', 'loads', 'exports'], ...days);
+    await save(sql, 'sessions', sessions.map(packSession));
+  });
+
 export const sessionsIn = (database: Database) => ({
-  list: (query: ListQuery & { type?: SessionType } = {}): Promise<SessionSummary[]> =>
-    database.read((sql) => selectNewest(sql, 'sessions', query, { 'type = ?': query.type })),
+  /** `unrated` keeps those with neither an effort nor a pulse, which have no load yet. */
+  list: (query: ListQuery & { type?: SessionType; unrated?: true } = {}): Promise<SessionSummary[]> =>
+    database.read((sql) =>
+      selectNewest(sql, 'sessions', query, {
+        'type = ?': query.type,
+        'coalesce(rpe, trimp) IS ?': query.unrated && null,
+      }),
+    ),
 
   get: (id: string): Promise<Session | null> =>
     database.read(async (sql) => {
@@ -21,11 +35,10 @@ export const sessionsIn = (database: Database) => ({
     }),
 
   /** Also queues the session for the health store, unless it is marked as exported. */
-  save: (session: Session): Promise<void> =>
-    database.write(async (sql, changed) => {
-      changed(['sessions', 'loads', 'exports'], session.day, ...(await storedDay(sql, session.id)));
-      await save(sql, 'sessions', [packSession(session)]);
-    }),
+  save: (session: Session): Promise<void> => saveAll(database, [session]),
+
+  /** All or none. */
+  saveMany: (sessions: readonly Session[]): Promise<void> => saveAll(database, sessions),
 
   setNotes: (id: string, notes: string | null): Promise<void> =>
     database.write(async (sql, changed) => {

@@ -1,14 +1,8 @@
 import type { SessionContext } from '../context.types';
 import type { Insight, NextStep } from './insight.types';
 import { againstUsual, feltAgainstMeasured, hardTime, weekLoad } from './loadRules';
-import {
-  biggestSession,
-  fastestRun,
-  heaviestLift,
-  paceFade,
-  recoveryBetweenRounds,
-  workToRest,
-} from './sportRules';
+import { fastestRun, longestRun, paceFade } from './runRules';
+import { biggestSession, heaviestLift, recoveryBetweenRounds, workToRest } from './sportRules';
 
 const RULES = [
   againstUsual,
@@ -19,6 +13,7 @@ const RULES = [
   recoveryBetweenRounds,
   paceFade,
   biggestSession,
+  longestRun,
   fastestRun,
   heaviestLift,
 ];
@@ -35,11 +30,13 @@ function nextDay({
   if (restingHrWarning) return { key: 'mainSessionOnly' };
   if (form?.band === 'overloaded') return { key: 'restDay', figures: { tsb: { signed: form.tsb } } };
   if (form?.band === 'tired') return { key: 'lightTired', figures: { tsb: { signed: form.tsb } } };
-  if (rpe >= HARD_RPE) return { key: 'lightAfterHard', figures: { rpe } };
+  if (rpe !== null && rpe >= HARD_RPE) return { key: 'lightAfterHard', figures: { rpe } };
   if (testDueNextDay) return { key: 'testNext' };
   return form && form.tsb >= 0
     ? { key: 'roomToTrain', figures: { tsb: { signed: form.tsb } } }
-    : { key: 'trainAsPlanned', figures: { rpe } };
+    : rpe === null
+      ? { key: 'goByFeel' }
+      : { key: 'trainAsPlanned', figures: { rpe } };
 }
 
 /** The few things about a session that matter most, and what to do next. The first step is about the next day. */

@@ -11,7 +11,9 @@ export type Figure =
   | { decimal: number }
   | { typed: number }
   | { duration: number }
+  /** Seconds a kilometre. */
   | { pace: number }
+  | { distance: number }
   | { signed: number };
 
 export interface NextStep {

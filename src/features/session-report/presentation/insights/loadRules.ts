@@ -16,12 +16,18 @@ const changePct = (value: number, from: number): number => (100 * (value - from)
 function usualOf(sessions: SessionSummary[], key: 'load' | 'rpe'): number | null {
   return sessions.length < USUAL.atLeast
     ? null
-    : median(sessions.slice(0, USUAL.sessions).map((session) => session[key]));
+    : median(sessions.slice(0, USUAL.sessions).flatMap((session) => session[key] ?? []));
 }
 
-export const againstUsual: Rule = ({ session: { load, loadSource }, earlier }): Insight | null => {
+export const againstUsual: Rule = ({
+  session: { load, loadSource, rpe, trimp },
+  earlier,
+}): Insight | null => {
+  if (rpe === null && trimp === null) return null;
   // TRIMP and the effort load are on different scales.
-  const alike = earlier.filter((other) => other.loadSource === loadSource);
+  const alike = earlier.filter(
+    (other) => other.loadSource === loadSource && (other.rpe ?? other.trimp) !== null,
+  );
   const usual = usualOf(alike, 'load');
   if (!usual) {
     const last = alike[0]?.load;
@@ -39,7 +45,8 @@ export const againstUsual: Rule = ({ session: { load, loadSource }, earlier }): 
 export const feltAgainstMeasured: Rule = ({ session, earlier }): Insight | null => {
   const { rpe, avgBpm, physiology, type } = session;
   // A lift is hard long before it raises the average pulse.
-  if (avgBpm === null || type === 'strength' || pulseCoverage(session) < FULL_COVERAGE) return null;
+  if (rpe === null || avgBpm === null || type === 'strength' || pulseCoverage(session) < FULL_COVERAGE)
+    return null;
 
   const atThisPulse = earlier.filter(
     (other) =>

@@ -1,5 +1,4 @@
-import { mean, sum } from '@/shared/domain/numbers';
-import { KM, sessionSplits } from '@/shared/domain/route';
+import { mean } from '@/shared/domain/numbers';
 import type { SessionSummary } from '@/shared/domain/session.types';
 import { byExercise, findExercise, topSet } from '@/shared/domain/strength';
 
@@ -9,8 +8,6 @@ import type { Insight, Rule } from './insight.types';
 /** A match is two minutes of work to one of rest. */
 const MATCH_RATIO = 2;
 const RECOVERY_FADE_BPM = 5;
-const PACE_CHANGE_PCT = 3;
-const FEWEST_SPLITS = 3;
 /** A best means little against one or two earlier sessions. */
 const FEWEST_FOR_BEST = 3;
 
@@ -54,69 +51,22 @@ export const recoveryBetweenRounds: Rule = ({ session }): Insight | null => {
     : { key: 'recoveryHeld', figures: { drop, seconds }, tone: 'good', weight: 58 };
 };
 
-export const paceFade: Rule = ({ session }): Insight | null => {
-  const paces = sessionSplits(session).flatMap(({ metres, seconds }) => (metres >= KM ? seconds : []));
-  if (paces.length < FEWEST_SPLITS) return null;
-  const [first, second] = halves(paces);
-  const fadePct = (100 * (second - first)) / first;
-  const figures = {
-    first: { pace: first },
-    second: { pace: second },
-    change: { percent: Math.abs(fadePct) },
-  };
-  if (Math.abs(fadePct) < PACE_CHANGE_PCT) return { key: 'paceEven', figures, tone: 'good', weight: 55 };
-  if (fadePct < 0) return { key: 'paceRose', figures, tone: 'good', weight: 62 };
-  return {
-    key: 'paceFaded',
-    figures,
-    tone: 'fair',
-    weight: 72,
-    step: { key: 'startSlower', figures: { pace: { pace: sum(paces) / paces.length } } },
-  };
-};
-
 /** The earlier best that this session beats, if it does. */
 function beaten(
   session: SessionSummary,
   earlier: SessionSummary[],
-  key: 'distanceM' | 'rounds' | 'volumeKg',
+  key: 'rounds' | 'volumeKg',
 ): [value: number, previous: number] | null {
   const values = earlier.flatMap((other) => other[key] || []);
   const [value, previous] = [session[key] ?? 0, Math.max(...values)];
-  // A hundredth is within what GPS can tell.
   return values.length >= FEWEST_FOR_BEST && value > previous * 1.01 ? [value, previous] : null;
 }
 
 export const biggestSession: Rule = ({ session, earlier }): Insight | null => {
-  const [run, rounds, volume] = (['distanceM', 'rounds', 'volumeKg'] as const).map((key) =>
-    beaten(session, earlier, key),
-  );
+  const [rounds, volume] = (['rounds', 'volumeKg'] as const).map((key) => beaten(session, earlier, key));
   const best = { tone: 'good', weight: 85 } as const;
-  if (run)
-    return {
-      key: 'longestRun',
-      figures: { km: { typed: run[0] / KM }, previous: { typed: run[1] / KM } },
-      ...best,
-    };
   if (rounds) return { key: 'mostRounds', figures: { rounds: rounds[0], previous: rounds[1] }, ...best };
   return volume && { key: 'mostVolume', figures: { kg: volume[0], previous: volume[1] }, ...best };
-};
-
-export const fastestRun: Rule = ({ session, earlier }): Insight | null => {
-  const metres = session.distanceM ?? 0;
-  const paceOf = ({ activeSec, distanceM }: SessionSummary): number =>
-    Math.round((activeSec * KM) / (distanceM ?? 0));
-  const asLong = earlier.filter(({ distanceM }) => (distanceM ?? 0) >= 0.9 * metres);
-  if (metres < KM || asLong.length < FEWEST_FOR_BEST) return null;
-  const [pace, previous] = [paceOf(session), Math.min(...asLong.map(paceOf))];
-  return pace < previous
-    ? {
-        key: 'fastestRun',
-        figures: { pace: { pace }, previous: { pace: previous } },
-        tone: 'good',
-        weight: 90,
-      }
-    : null;
 };
 
 export const heaviestLift: Rule = ({ session, earlierSets }): Insight | null => {

@@ -1,0 +1,1 @@
+export { WatchFilesScreen as default } from '@/features/watch-files';

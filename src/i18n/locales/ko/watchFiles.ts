@@ -1,0 +1,56 @@
+import type { Translation } from '../../translation.types';
+import type en from '../en/watchFiles';
+
+export default {
+  title: '워치 파일',
+  open: '가져오기',
+  intro:
+    '워치가 기록한 FIT, TCX, GPX 파일을 가져와요. 여러 개도, 압축 파일도 돼요. 추가하기 전에 내용을 먼저 보여 드려요.',
+  overlap:
+    '이미 기록된 훈련과 시간이 겹치는 파일은 그 훈련에 심박수를 더해요. 같은 내용은 두 번 추가되지 않아요.',
+  choose: '파일 선택',
+  chooseOthers: '다른 파일 선택',
+  reading: '파일 읽는 중',
+  storing: '기록에 추가하는 중',
+  stop: '중지',
+  import_other: '활동 {{count}}개 가져오기',
+  unanswered_other: '활동 {{count}}개는 종류를 고르지 않으면 가져오지 않아요.',
+  effect: {
+    pulse: '기록된 훈련에 심박수 추가',
+    known: '이미 있음',
+  },
+  chooseType: '종류 선택',
+  type: '훈련 종류',
+  leaveOut: '제외',
+  leftOut: '제외됨',
+  alike_other: '같은 종목의 다른 활동 {{count}}개에도 적용돼요.',
+  effort: '운동 자각도(RPE)',
+  effortOptional: '선택 사항이에요. 부하는 심박수로 계산해요.',
+  effortNeeded: '심박수가 없는 파일이라 지금이나 나중에 강도를 매겨야 부하에 들어가요.',
+  withPulse: '심박수 있음',
+  noEffort: '심박수 없음: 강도를 입력하세요',
+  faults_other: '파일 {{count}}개를 쓸 수 없어요',
+  moreFaults_other: '외 {{count}}개.',
+  fault: {
+    tooLarge: '50MB가 넘어요. zip이라면 압축을 풀고 안의 파일을 선택하세요.',
+    damaged: '손상됐거나 잘렸어요. 다시 내보내 주세요.',
+    otherKind: 'FIT 파일도, UTF-8로 된 TCX나 GPX 파일도 아니에요.',
+    noActivity: '기록된 활동이 없어요.',
+    noDate: '시간이 없거나 올바르지 않아요.',
+    tooLong: '12시간이 넘어요.',
+  },
+  added_other: '훈련 {{count}}개를 기록에 추가했어요.',
+  pulsesAdded_other: '기록된 훈련 {{count}}개에 심박수를 더했어요.',
+  readFailed: '파일을 열지 못했어요. 다시 시도해 주세요.',
+  storeFailed: '일부를 저장하지 못했어요. 공간을 확보하고 다시 가져오세요. 두 번 추가되지는 않아요.',
+  stopped: '중지했어요. 추가된 것은 그대로 있고, 다시 가져오면 나머지가 추가돼요.',
+  unrated: {
+    title: '강도 입력 대기',
+    message: '심박수가 없어서 강도를 매기기 전에는 부하에 들어가지 않아요.',
+    count_other: '훈련 {{count}}개가 강도 입력을 기다려요',
+    report: '심박수도 강도도 없는 훈련이라 강도를 매기기 전에는 부하에 들어가지 않아요.',
+    short: '강도 미입력',
+  },
+  export: 'GPX 내보내기',
+  exportFailed: '파일을 만들지 못했어요. 공간을 확보하고 다시 시도해 주세요.',
+} satisfies Translation<typeof en>;
