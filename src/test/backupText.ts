@@ -7,7 +7,7 @@ export function backupText(records: Records, createdAt: number): string {
   const pieces: string[] = [];
   const writer = createBackupWriter(createdAt, (piece) => pieces.push(piece));
   const archive = archiveOf(records);
-  for (const kind of RECORD_KINDS) writer.add(kind, archive[kind]);
+  for (const kind of RECORD_KINDS) writer.add({ kind, records: archive[kind] });
   writer.finish();
   return pieces.join('');
 }

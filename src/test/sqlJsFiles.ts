@@ -1,11 +1,12 @@
 import initSqlJs, { type Database } from 'sql.js';
-import type { DatabaseFiles } from '@/infrastructure/database/sql/sql.types';
+import type { Connection, DatabaseFiles } from '@/infrastructure/database/sql/sql.types';
 
 export const engine = initSqlJs();
 
 /** The app's own SQL on sql.js. `before` sees each statement, and can throw to make it fail. */
 export function sqlJsFiles(image?: Uint8Array) {
   let live: Database | null = null;
+  let next: { image?: Uint8Array; before(statement: string): void; open(): Promise<Connection> } | undefined;
   const files = {
     /** The file as it was when last closed. */
     image,
@@ -40,9 +41,15 @@ export function sqlJsFiles(image?: Uint8Array) {
         },
       };
     },
+    async openNext(): Promise<Connection> {
+      next ??= sqlJsFiles();
+      next.before = files.before;
+      return next.open();
+    },
     async setAside() {
       files.setAsideImages.push(files.image);
-      files.image = undefined;
+      files.image = next?.image;
+      next = undefined;
     },
     async erase() {
       files.setAsideImages = [];

@@ -1,12 +1,15 @@
-/** Why the database cannot be used: it is broken, a later release wrote it, or another browser tab has it. */
-export type FaultKind = 'damaged' | 'newer' | 'otherTab' | 'unavailable';
+/** Why the database cannot be used: it is broken, a later release wrote it, another tab has it, or the browser cannot. */
+export type FaultKind = 'damaged' | 'newer' | 'otherTab' | 'unsupported' | 'unavailable';
 
 export class StorageFault extends Error {
+  readonly detail: string;
+
   constructor(
     readonly kind: FaultKind,
     cause?: unknown,
   ) {
     super(`Database ${kind}${cause ? `: ${String(cause)}` : ''}`);
+    this.detail = String(cause ?? '');
   }
 }
 

@@ -2,9 +2,7 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { readBackup } from '@/features/backup/services/readBackup';
-import { restoreBackup, writeBackup } from '@/features/backup/services/transfer';
-
+import { backUp, restore } from '../backups';
 import { engine } from '../sqlJsFiles';
 import { everythingIn, sqlStorage } from '../storedData';
 import expected from './expected.json';
@@ -50,9 +48,7 @@ it('leaves the file in format 1 when its migration fails at any statement', asyn
 
 it('gives its tests the 3×45 protocol, and carries everything on through a backup of today', async () => {
   const [old, fresh] = [sqlStorage(frozen('tracker.db')).repository, sqlStorage().repository];
-  let text = '';
-  await writeBackup(old, 0, (piece) => (text += piece));
-  await restoreBackup(fresh, await readBackup({ bytes: text.length, text: async () => text }));
+  await restore(fresh, (await backUp(old)).text);
   const restored = await everythingIn(fresh);
   expect(restored).toEqual(await everythingIn(old));
   expect(restored.tests.map(({ protocol }) => protocol)).toEqual(
@@ -62,10 +58,6 @@ it('gives its tests the 3×45 protocol, and carries everything on through a back
 
 it('restores a backup of format 1', async () => {
   const { repository } = sqlStorage();
-  const file = frozen('backup.json');
-  await restoreBackup(
-    repository,
-    await readBackup({ bytes: file.length, text: async () => file.toString() }),
-  );
+  expect((await restore(repository, frozen('backup.json'))).previewed.losses).toEqual([]);
   expect(await everythingIn(repository)).toMatchObject(expected);
 });

@@ -10,14 +10,15 @@ import { AppText } from '@/shared/ui/AppText';
 import { Button } from '@/shared/ui/Button';
 import { Card, VStack } from '@/shared/ui/layout';
 import { Loaded } from '@/shared/ui/Loaded';
+import { ProgressBar } from '@/shared/ui/ProgressBar';
 import { Sheet } from '@/shared/ui/Sheet';
 
 import { useConfirmBackup } from '../hooks/mutations';
 import { useExposure } from '../hooks/queries';
 import { useTask } from '../hooks/useTask';
-import { exportBackup } from '../services/exportBackup';
+import { exportBackup, type MadeBackup } from '../services/exportBackup';
 import { FailureNotice } from './FailureNotice';
-import { ProgressBar } from '@/shared/ui/ProgressBar';
+import { LossNotice } from './LossNotice';
 
 export function BackupCard(): ReactElement {
   const { t } = useTranslation();
@@ -26,7 +27,7 @@ export function BackupCard(): ReactElement {
   const { run, progress, failure } = useTask('backup.make');
   const { write, writing } = useConfirmBackup();
   // No share sheet says whether it was cancelled, and a date that claims a backup must be true. So we ask.
-  const [made, setMade] = useState<{ name: string; at: number } | null>(null);
+  const [made, setMade] = useState<MadeBackup | null>(null);
 
   const backUp = () => run(async (onProgress) => setMade(await exportBackup(onProgress)));
 
@@ -76,7 +77,9 @@ export function BackupCard(): ReactElement {
               <Button kind="secondary" label={t('data.backup.ask.no')} onPress={() => setMade(null)} />
             </>
           }
-        />
+        >
+          <LossNotice title={t('data.backup.partial')} losses={made.losses} />
+        </Sheet>
       )}
     </Card>
   );

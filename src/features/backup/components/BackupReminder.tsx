@@ -11,6 +11,7 @@ import { Notice } from '@/shared/ui/Notice';
 import { isReminderDue } from '../domain/reminder';
 import { useDismissReminder } from '../hooks/mutations';
 import { useExposure } from '../hooks/queries';
+import { EvictionNotice } from './EvictionNotice';
 
 /** Nothing, until enough training is in no backup. */
 export function BackupReminder(): ReactElement | null {
@@ -20,16 +21,20 @@ export function BackupReminder(): ReactElement | null {
   const due = useClockValue((now) => data !== undefined && isReminderDue(data, now));
   if (!data || !due) return null;
 
+  const actions = (
+    <HStack wrap>
+      <Button
+        kind="secondary"
+        label={t('data.reminder.open')}
+        onPress={() => router.push('/settings/data')}
+      />
+      <Button kind="quiet" label={t('data.reminder.later')} onPress={() => dismiss.write()} />
+    </HStack>
+  );
+  if (!data.persistent) return <EvictionNotice>{actions}</EvictionNotice>;
   return (
     <Notice icon={HardDriveDownload} message={t('data.backup.exposed', { count: data.count })}>
-      <HStack wrap>
-        <Button
-          kind="secondary"
-          label={t('data.reminder.open')}
-          onPress={() => router.push('/settings/data')}
-        />
-        <Button kind="quiet" label={t('data.reminder.later')} onPress={() => dismiss.write()} />
-      </HStack>
+      {actions}
     </Notice>
   );
 }

@@ -2,6 +2,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { usePremium } from '@/features/premium';
 import { Button } from '@/shared/ui/Button';
 import { ConfirmSheet } from '@/shared/ui/Sheet';
 
@@ -15,7 +16,12 @@ export function DeleteAll(): ReactElement {
   const [asking, setAsking] = useState(false);
   const { run, progress, failure } = useTask('data.delete');
   const count = useExposure().data?.count;
-  const exposed = count ? `\n\n${t('data.backup.exposed', { count })}` : '';
+  const premium = usePremium();
+  const message = [
+    t('data.deleteAll.message'),
+    count && t('data.backup.exposed', { count }),
+    premium && t('data.deleteAll.premium'),
+  ];
 
   return (
     <>
@@ -24,7 +30,7 @@ export function DeleteAll(): ReactElement {
       <ConfirmSheet
         visible={asking}
         title={t('data.deleteAll.title')}
-        message={t('data.deleteAll.message') + exposed}
+        message={message.filter(Boolean).join('\n\n')}
         confirmLabel={t('data.deleteAll.confirm')}
         busy={progress !== null}
         onConfirm={() => run(() => deleteAllData().finally(() => setAsking(false)))}

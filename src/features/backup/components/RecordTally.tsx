@@ -3,16 +3,28 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '@/i18n';
 import type { RecordCounts } from '@/infrastructure/database';
+import { AppText } from '@/shared/ui/AppText';
 import { StatGrid } from '@/shared/ui/StatGrid';
 
-const SHOWN = ['sessions', 'tests', 'athletes', 'checkIns', 'healthDays', 'importedWorkouts'] as const;
+const COUNTED = [
+  'sessions',
+  'tests',
+  'athletes',
+  'checkIns',
+  'competitions',
+  'healthDays',
+  'importedWorkouts',
+] as const;
 
-export function RecordTally({ counts }: { counts: RecordCounts }): ReactElement {
+/** Each kind that there is any of, or else the words for `none`. */
+export function RecordTally({ counts, none }: { counts: RecordCounts; none: string }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
+  const kinds = COUNTED.filter((kind) => counts[kind] > 0);
+  if (!kinds.length) return <AppText kind="subtitle">{none}</AppText>;
   return (
     <StatGrid
-      stats={SHOWN.map((kind) => ({ label: t(`data.kind.${kind}`), value: format.number(counts[kind]) }))}
+      stats={kinds.map((kind) => ({ label: t(`data.kind.${kind}`), value: format.number(counts[kind]) }))}
     />
   );
 }

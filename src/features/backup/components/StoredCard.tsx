@@ -5,28 +5,29 @@ import { useFormat } from '@/i18n';
 import { AppText } from '@/shared/ui/AppText';
 import { Card } from '@/shared/ui/layout';
 import { Loaded } from '@/shared/ui/Loaded';
-import { Notice } from '@/shared/ui/Notice';
 
-import { useUsage } from '../hooks/queries';
+import { useExposure, useUsage } from '../hooks/queries';
+import { EvictionNotice } from './EvictionNotice';
 import { RecordTally } from './RecordTally';
 
 export function StoredCard(): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const usage = useUsage();
+  const evictable = useExposure().data?.persistent === false;
   return (
     <Card title={t('data.stored.title')}>
       <Loaded query={usage}>
-        {({ counts, bytes, persistent }) => (
+        {({ counts, bytes }) => (
           <>
-            <RecordTally counts={counts} />
+            <RecordTally counts={counts} none={t('data.stored.none')} />
             <AppText kind="subtitle">
               {t('data.stored.about', { size: format.number(bytes / 1e6, 1) })}
             </AppText>
-            {!persistent && <Notice message={t('data.stored.evictable')} />}
           </>
         )}
       </Loaded>
+      {evictable && <EvictionNotice />}
     </Card>
   );
 }

@@ -1,18 +1,26 @@
 import { DAY_MS } from '@/shared/domain/day';
 
-const DUE_AFTER_RECORDS = 20;
-const DUE_AFTER_MS = 30 * DAY_MS;
-const QUIET_FOR_MS = 14 * DAY_MS;
+const DUE = {
+  kept: { records: 20, afterMs: 30 * DAY_MS, quietMs: 14 * DAY_MS },
+  /** Safari clears a site's storage after a week without a visit. */
+  evictable: { records: 5, afterMs: DAY_MS / 2, quietMs: 5 * DAY_MS },
+};
 
 export interface Exposure {
-  /** Sessions and tests that no backup holds, and when the first of them was. */
-  count: number;
+  /** The user's own records that changed after the last backup, and when the first of them did. */
+  ownCount: number;
   firstAt: number | null;
   reminderDismissedAt: number | null;
+  /** The system has promised not to clear the data. */
+  persistent: boolean;
 }
 
-export function isReminderDue({ count, firstAt, reminderDismissedAt }: Exposure, now: number): boolean {
+export function isReminderDue(
+  { ownCount, firstAt, reminderDismissedAt, persistent }: Exposure,
+  now: number,
+): boolean {
+  const { records, afterMs, quietMs } = DUE[persistent ? 'kept' : 'evictable'];
   if (firstAt === null) return false;
-  if (reminderDismissedAt !== null && now - reminderDismissedAt < QUIET_FOR_MS) return false;
-  return count >= DUE_AFTER_RECORDS || now - firstAt >= DUE_AFTER_MS;
+  if (reminderDismissedAt !== null && now - reminderDismissedAt < quietMs) return false;
+  return ownCount >= records || now - firstAt >= afterMs;
 }

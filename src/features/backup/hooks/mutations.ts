@@ -1,5 +1,6 @@
 import { repository } from '@/infrastructure/database';
 import { deviceDatabase } from '@/infrastructure/database/device/deviceDatabase';
+import type { Loss } from '@/infrastructure/database/records/mend';
 import { useWrite, type Writer } from '@/shared/hooks/useWrite';
 
 /** Notes that the backup made at this instant was saved somewhere. */
@@ -11,3 +12,7 @@ export const useDismissReminder = (): Writer =>
 
 /** Sets an unusable database aside. */
 export const useStartEmpty = (): Writer => useWrite('database.setAside', deviceDatabase.setAside);
+
+/** Goes on with what can be read of a damaged database. */
+export const useRebuild = (onDone: (losses: Loss[]) => void): Writer =>
+  useWrite('database.rebuild', () => repository.archive.rebuild().then(onDone));

@@ -2,15 +2,13 @@ import { repository, TOPICS } from '@/infrastructure/database';
 import { storageHost } from '@/infrastructure/database/device/host';
 import { useStored } from '@/shared/hooks/useStored';
 
-/** When the last backup was made, and the training that it lacks. */
-export const useExposure = () =>
-  useStored(['backupExposure'], ['backupState', 'sessions', 'tests'], async () => {
-    const state = await repository.archive.backupState();
-    return { ...state, ...(await repository.archive.activitySince(state.lastBackupAt ?? 0)) };
-  });
+const RECORDS = TOPICS.filter((topic) => topic !== 'drafts' && topic !== 'exports');
 
-export const useUsage = () =>
-  useStored(['storageUsage'], TOPICS, async () => ({
-    ...(await repository.archive.usage()),
+/** When the last backup was made, what it lacks, and whether the system may clear the data. */
+export const useExposure = () =>
+  useStored(['backupExposure'], RECORDS, async () => ({
+    ...(await repository.archive.backupState()),
     persistent: await storageHost.isPersistent(),
   }));
+
+export const useUsage = () => useStored(['storageUsage'], RECORDS, repository.archive.usage);

@@ -2,7 +2,7 @@ import { useRef, useState } from 'react';
 
 import { logError } from '@/infrastructure/errorLog';
 
-import type { OnProgress } from '../services/progress';
+import type { OnProgress } from '../services/readBackup';
 
 /** One long job at a time. `progress` is null between jobs, and `failure` holds what the last one threw. */
 export function useTask(place: string) {

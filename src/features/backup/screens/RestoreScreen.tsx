@@ -1,10 +1,27 @@
-import { router } from 'expo-router';
+import FileSearch from 'lucide-react-native/icons/file-search';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
-import { goBack } from '@/shared/ui/goBack';
+import { EmptyState } from '@/shared/ui/EmptyState';
 
-import { RestoreFlow } from '../components/RestoreFlow';
+import { Outcome } from '../components/restore/Outcome';
+import { RestoreFrame } from '../components/restore/RestoreFrame';
+import { Review } from '../components/restore/Review';
+import { useRestore } from '../hooks/useRestore';
 
 export function RestoreScreen(): ReactElement {
-  return <RestoreFlow onBack={goBack} onDone={() => router.dismissTo('/')} />;
+  const { t } = useTranslation();
+  const state = useRestore();
+  const { reviewed, restored } = state;
+  if (reviewed && restored) return <Outcome state={state} preview={reviewed.preview} restored={restored} />;
+  if (reviewed) return <Review state={state} preview={reviewed.preview} fileName={reviewed.file.name} />;
+  return (
+    <RestoreFrame state={state}>
+      <EmptyState
+        icon={FileSearch}
+        title={t('data.restore.find.title')}
+        message={t('data.restore.find.message')}
+      />
+    </RestoreFrame>
+  );
 }

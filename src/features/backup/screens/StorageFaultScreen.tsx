@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { deviceDatabase } from '@/infrastructure/database/device/deviceDatabase';
 import { storageHost } from '@/infrastructure/database/device/host';
+import type { Loss } from '@/infrastructure/database/records/mend';
 import type { StorageFault } from '@/infrastructure/database/storageFault';
 import { AppText } from '@/shared/ui/AppText';
 import { Button } from '@/shared/ui/Button';
@@ -10,40 +10,56 @@ import { Notice } from '@/shared/ui/Notice';
 import { Screen } from '@/shared/ui/Screen';
 import { ConfirmSheet } from '@/shared/ui/Sheet';
 
-import { RestoreFlow } from '../components/RestoreFlow';
-import { useStartEmpty } from '../hooks/mutations';
+import { LossNotice } from '../components/LossNotice';
+import { useRebuild, useStartEmpty } from '../hooks/mutations';
 
+/** Needs no router, since it shows when the app cannot start. */
 export function StorageFaultScreen({ fault, reopen }: { fault: StorageFault; reopen(): void }): ReactElement {
   const { t } = useTranslation();
-  const { write, writing } = useStartEmpty();
-  const [choice, setChoice] = useState<'restore' | 'startEmpty' | null>(null);
+  const [losses, setLosses] = useState<Loss[] | null>(null);
+  const [asking, setAsking] = useState(false);
+  const rebuild = useRebuild(setLosses);
+  const startEmpty = useStartEmpty();
   const { kind } = fault;
-  const replaceable = kind === 'damaged' || kind === 'newer';
 
-  if (choice === 'restore') {
-    return <RestoreFlow makeRoom={deviceDatabase.setAside} onBack={() => setChoice(null)} onDone={reopen} />;
+  if (losses) {
+    return (
+      <Screen
+        width="form"
+        title={t(losses.length ? 'data.fault.rescued.some' : 'data.fault.rescued.all')}
+        subtitle={losses.length ? t('data.fault.rescued.next') : undefined}
+        footer={<Button label={t('common.continue')} onPress={reopen} />}
+      >
+        <LossNotice title={t('data.fault.rescued.lost')} losses={losses} />
+      </Screen>
+    );
   }
 
-  function retry() {
+  function retry(): void {
     storageHost.restart();
     reopen();
   }
 
-  async function startEmpty() {
-    if (await write()) reopen();
-  }
-
-  const retryButton = (
-    <Button kind={replaceable ? 'secondary' : 'primary'} label={t('common.retry')} onPress={retry} />
-  );
-  const footer = replaceable ? (
+  const footer = kind !== 'otherTab' && kind !== 'unsupported' && (
     <>
-      <Button label={t('data.restore.title')} onPress={() => setChoice('restore')} />
-      {retryButton}
-      <Button kind="quiet" label={t('data.fault.startEmpty.start')} onPress={() => setChoice('startEmpty')} />
+      {kind === 'damaged' && (
+        <Button label={t('data.fault.rescue')} busy={rebuild.writing} onPress={() => rebuild.write()} />
+      )}
+      <Button
+        kind={kind === 'damaged' ? 'secondary' : 'primary'}
+        label={t('common.retry')}
+        disabled={rebuild.writing}
+        onPress={retry}
+      />
+      {kind !== 'unavailable' && (
+        <Button
+          kind="quiet"
+          label={t('data.fault.startEmpty.start')}
+          disabled={rebuild.writing}
+          onPress={() => setAsking(true)}
+        />
+      )}
     </>
-  ) : (
-    kind === 'unavailable' && retryButton
   );
 
   return (
@@ -51,19 +67,19 @@ export function StorageFaultScreen({ fault, reopen }: { fault: StorageFault; reo
       width="form"
       eyebrow={t('common.appName')}
       title={t(`data.fault.${kind}.title`)}
-      subtitle={t(`data.fault.${kind}.message`)}
+      subtitle={t(`data.fault.${kind}.message`, { lacking: fault.detail })}
       footer={footer}
     >
-      {replaceable && <Notice message={t('data.fault.kept')} />}
+      {(kind === 'damaged' || kind === 'newer') && <Notice message={t('data.fault.kept')} />}
       {kind === 'unavailable' && <AppText kind="caption">{fault.message}</AppText>}
       <ConfirmSheet
-        visible={choice === 'startEmpty'}
+        visible={asking}
         title={t('data.fault.startEmpty.title')}
         message={t('data.fault.startEmpty.message')}
         confirmLabel={t('data.fault.startEmpty.confirm')}
-        busy={writing}
-        onConfirm={startEmpty}
-        onCancel={() => setChoice(null)}
+        busy={startEmpty.writing}
+        onConfirm={async () => (await startEmpty.write()) && reopen()}
+        onCancel={() => setAsking(false)}
       />
     </Screen>
   );

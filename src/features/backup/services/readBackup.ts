@@ -1,127 +1,143 @@
-import { z } from 'zod';
-
 import {
-  checkFor,
   FORMAT,
-  shelfOf,
   RECORD_KINDS,
-  type Archive,
-  type RecordCounts,
+  shelfOf,
+  type AnyRecord,
+  type Batch,
   type RecordKind,
 } from '@/infrastructure/database/records';
 import { instant } from '@/infrastructure/database/records/field';
+import { labelOf, mend, type Loss } from '@/infrastructure/database/records/mend';
 import type { PickedFile } from '@/infrastructure/files/files.types';
+import { dayOf, shiftDay, type DayKey } from '@/shared/domain/day';
+import type { Profile } from '@/shared/domain/person.types';
 
-import { BACKUP_APP, BACKUP_LIMIT_BYTES } from './backupFormat';
-import { trackProgress, type OnProgress } from './progress';
+import { createJsonSplitter, SplitFault, type Piece } from '../domain/splitJson';
+import { BACKUP_APP, BACKUP_LIMIT_BYTES, BackupRefusal } from './backupFormat';
 
-export type RefusalReason =
-  'tooLarge' | 'empty' | 'notBackup' | 'cutOff' | 'brokenText' | 'newer' | 'badRecord';
+export type BackupFile = Pick<PickedFile, 'bytes' | 'slice'>;
 
-export class BackupRefusal extends Error {
-  /** `place` is a path into the file, such as `sessions[12].rpe`. */
-  constructor(
-    readonly reason: RefusalReason,
-    readonly place = '',
-  ) {
-    super(`${reason} ${place}`.trim());
-  }
-}
+/** From 0 to 1. */
+export type OnProgress = (fraction: number) => void;
 
-export interface Backup {
+/** What reading a whole file has shown of it. */
+export interface Survey {
   createdAt: number;
-  archive: Archive;
-  counts: RecordCounts;
+  profile: Profile | null;
+  /** The tests of the file's owner. */
+  ownTests: number;
+  /** The days of its first and last session or test. */
+  span: [DayKey, DayKey] | null;
+  losses: Loss[];
+  /** The file stops before its end. */
+  cutOff: boolean;
 }
 
-/** How long checking may hold the thread before the screen gets a turn. */
-const SLICE_MS = 40;
-const RECORDS_A_GLANCE = 100;
-/** How much of each end of a file that is not JSON is searched for what it was meant to be. */
-const EDGE = 500;
+const CHUNK_BYTES = 256 * 1024;
+const RECORDS_A_BATCH = 200;
+/** A file with more bad records than this is not a backup with some damage. */
+const MOST_LOSSES = 1000;
+/** Travel puts a record a day ahead, and a wrong clock a little more. Only a competition lies further on. */
+const FURTHEST_AHEAD_DAYS = 366;
 
-const heading = z.object({ format: z.int().min(1), createdAt: instant.check() });
-const list = z.array(z.unknown());
+const isKind = (key: string): key is RecordKind => RECORD_KINDS.some((kind) => kind === key);
 
-/** A file holds the kinds of record that its format had. */
-const kindsOf = (format: number): RecordKind[] =>
-  RECORD_KINDS.filter((kind) => (shelfOf(kind).since ?? 1) <= format);
-
-function checked<Value>(schema: z.ZodType<Value>, value: unknown, path: PropertyKey[] = []): Value {
-  const { data, error } = schema.safeParse(value);
-  if (error) throw new BackupRefusal('badRecord', z.core.toDotPath([...path, ...error.issues[0].path]));
-  return data;
-}
-
-function parse(text: string): { createdAt: number; lists: Record<RecordKind, unknown[]> } {
-  // Trimming also drops the byte-order mark that some editors add.
-  const json = text.trim();
-  if (!json) throw new BackupRefusal('empty');
-  let file: Record<string, unknown> | null;
-  try {
-    file = JSON.parse(json);
-  } catch {
-    if (!json.slice(0, EDGE).includes(BACKUP_APP)) throw new BackupRefusal('notBackup');
-    const closes = /\]\s*\}[^"]*$/.test(json.slice(-EDGE));
-    const complete =
-      closes &&
-      kindsOf(Number(/"format"\s*:\s*(\d+)/.exec(json)?.[1] ?? FORMAT)).every((kind) =>
-        json.includes(`"${kind}"`),
-      );
-    throw new BackupRefusal(complete ? 'brokenText' : 'cutOff');
-  }
-  if (file?.app !== BACKUP_APP) throw new BackupRefusal('notBackup');
-  if (Number(file.format) > FORMAT) throw new BackupRefusal('newer');
-  const { format, createdAt } = checked(heading, file);
-  const held = kindsOf(format);
-  const lists = RECORD_KINDS.map((kind) => [
-    kind,
-    held.includes(kind) ? checked(list, file[kind], [kind]) : [],
-  ]);
-  return { createdAt, lists: Object.fromEntries(lists) };
-}
-
-/** Finds a record that appears twice, or that refers to one that the file lacks. */
-function checkLinks(archive: Archive) {
-  const keys = {} as Record<RecordKind, Set<unknown>>;
-  for (const kind of RECORD_KINDS) {
-    const seen = (keys[kind] = new Set<unknown>());
-    archive[kind].forEach((record, index) => {
-      const key = record[shelfOf(kind).key as keyof typeof record];
-      const isOrphan =
-        ('athleteId' in record && record.athleteId !== null && !keys.athletes.has(record.athleteId)) ||
-        ('testId' in record && !keys.tests.has(record.testId));
-      if (isOrphan || seen.has(key) || (kind === 'profile' && index > 0)) {
-        throw new BackupRefusal('badRecord', `${kind}[${index}]`);
-      }
-      seen.add(key);
-    });
-  }
-}
-
-/** Checks the whole file and stores nothing. Rejects with a `BackupRefusal` that names the first fault. */
-export async function readBackup(
-  file: Pick<PickedFile, 'bytes' | 'text'>,
+/** One reading of a file. `batches` rejects with a `BackupRefusal`, and `survey` is complete once it has ended. */
+export function readBackup(
+  file: BackupFile,
   onProgress?: OnProgress,
-): Promise<Backup> {
-  if (file.bytes > BACKUP_LIMIT_BYTES) throw new BackupRefusal('tooLarge');
-  const { createdAt, lists } = parse(await file.text());
-  const counts = Object.fromEntries(RECORD_KINDS.map((kind) => [kind, lists[kind].length])) as RecordCounts;
+): { batches: AsyncIterable<Batch>; survey: Survey } {
+  const survey: Survey = { createdAt: 0, profile: null, ownTests: 0, span: null, losses: [], cutOff: false };
+  const heading = new Map<string, unknown>();
+  const keys = new Map<RecordKind, Set<unknown>>();
+  let lastDay = shiftDay(dayOf(Date.now()), FURTHEST_AHEAD_DAYS);
 
-  let fraction = 0;
-  const advance = trackProgress(counts, (done) => (fraction = done));
-  let sliceStart = performance.now();
-  for (const kind of RECORD_KINDS) {
-    for (let index = 0; index < counts[kind]; index++) {
-      lists[kind][index] = checked<unknown>(checkFor(kind), lists[kind][index], [kind, index]);
-      advance(kind, 1);
-      if ((index + 1) % RECORDS_A_GLANCE || performance.now() - sliceStart < SLICE_MS) continue;
-      onProgress?.(fraction);
-      await new Promise((resume) => setTimeout(resume));
-      sliceStart = performance.now();
+  function noteHeading(key: string, value: unknown): void {
+    if (key === 'app' && value !== BACKUP_APP) throw new BackupRefusal('notBackup');
+    if (['app', 'format', 'createdAt', 'profileLost'].includes(key)) heading.set(key, value);
+    if (heading.has('app') && Number(heading.get('format')) > FORMAT) throw new BackupRefusal('newer');
+    if (key !== 'createdAt') return;
+    survey.createdAt = instant.check().safeParse(value).data ?? 0;
+    lastDay = shiftDay(dayOf(Math.max(Date.now(), survey.createdAt)), FURTHEST_AHEAD_DAYS);
+  }
+
+  /** The field by which a sound record does not belong in this file. */
+  function misfit(kind: RecordKind, record: AnyRecord): string | null {
+    const { key } = shelfOf(kind);
+    const seen = keys.get(kind) ?? new Set();
+    const own = kind === 'profile' ? kind : record[key as keyof AnyRecord];
+    if (seen.has(own)) return key;
+    if (kind !== 'competitions' && 'day' in record && record.day > lastDay) return 'day';
+    seen.add(own);
+    return null;
+  }
+
+  function take(kind: RecordKind, index: number, value: unknown): AnyRecord | null {
+    const { record, fault } = mend(kind, value);
+    const unfit = record && misfit(kind, record);
+    const field = unfit ?? fault;
+    if (field !== null) {
+      const place = `${kind}[${index}]${field && '.'}${field}`;
+      survey.losses.push({ ...labelOf(kind, value), extent: record && !unfit ? 'details' : 'record', place });
+      if (survey.losses.length > MOST_LOSSES) throw new SplitFault('notJson');
+    }
+    if (!record || unfit) return null;
+    if (kind === 'profile') survey.profile = record as Profile;
+    if ('athleteId' in record && record.athleteId === null) survey.ownTests++;
+    if ('load' in record) {
+      const [first, last] = survey.span ?? [record.day, record.day];
+      survey.span = [record.day < first ? record.day : first, record.day > last ? record.day : last];
+    }
+    return record;
+  }
+
+  function batchesIn(pieces: Iterable<Piece>): Batch[] {
+    const batches: Batch[] = [];
+    for (const piece of pieces) {
+      const kind = piece.key;
+      if (piece.part === 'value') noteHeading(piece.key, piece.value);
+      if (!isKind(kind)) continue;
+      if (piece.part === 'list' && !keys.has(kind)) keys.set(kind, new Set());
+      const record = piece.part === 'item' && take(kind, piece.index, piece.value);
+      if (!record) continue;
+      const open = batches[batches.length - 1];
+      if (open?.kind === kind && open.records.length < RECORDS_A_BATCH) open.records.push(record);
+      else batches.push({ kind, records: [record] });
+    }
+    return batches;
+  }
+
+  function conclude(state: 'empty' | 'open' | 'closed'): void {
+    if (state === 'empty') throw new BackupRefusal('empty');
+    if (!heading.has('app')) throw new BackupRefusal('notBackup');
+    survey.cutOff = state === 'open';
+    const profileDamaged =
+      heading.get('profileLost') === true || survey.losses.some(({ kind }) => kind === 'profile');
+    if (!survey.profile && !profileDamaged) throw new BackupRefusal(survey.cutOff ? 'cutOff' : 'noProfile');
+    const format = Number(heading.get('format')) || FORMAT;
+    for (const kind of RECORD_KINDS) {
+      const missing = !keys.has(kind) && (shelfOf(kind).since ?? 1) <= format;
+      if (missing && !survey.cutOff) survey.losses.push({ kind, extent: 'several', place: kind });
     }
   }
-  const archive = lists as Archive;
-  checkLinks(archive);
-  return { createdAt, archive, counts };
+
+  async function* batches(): AsyncGenerator<Batch> {
+    if (file.bytes > BACKUP_LIMIT_BYTES) throw new BackupRefusal('tooLarge');
+    const [decoder, splitter] = [new TextDecoder(), createJsonSplitter()];
+    try {
+      for (let start = 0; start < file.bytes; start += CHUNK_BYTES) {
+        const end = Math.min(start + CHUNK_BYTES, file.bytes);
+        yield* batchesIn(splitter.push(decoder.decode(await file.slice(start, end), { stream: true })));
+        onProgress?.(end / file.bytes);
+      }
+    } catch (error) {
+      if (!(error instanceof SplitFault)) throw error;
+      throw new BackupRefusal(
+        !heading.has('app') ? 'notBackup' : error.reason === 'notJson' ? 'brokenText' : 'pastLimit',
+      );
+    }
+    conclude(splitter.state());
+  }
+
+  return { batches: batches(), survey };
 }

@@ -12,18 +12,19 @@ export default {
     checkIns: 'Ghi nhận buổi sáng',
     healthDays: 'Ngày có dữ liệu sức khỏe',
     importedWorkouts: 'Buổi tập từ ứng dụng khác',
+    competitions: 'Giải đấu',
   },
   stored: {
     title: 'Trên thiết bị này',
     about: 'Tổng cộng {{size}} MB, gồm hồ sơ, dữ liệu nhịp tim và lộ trình. Video không bao giờ được lưu.',
-    evictable: 'Trình duyệt này có thể xóa dữ liệu khi thiếu dung lượng. Hãy sao lưu thường xuyên.',
+    none: 'Hiện chỉ có hồ sơ của bạn.',
   },
   backup: {
     title: 'Sao lưu',
     never: 'Chưa có bản sao lưu',
     last: 'Sao lưu lần cuối: {{day}}',
     about: 'Một tệp chứa toàn bộ quá trình tập luyện. Bạn chọn nơi cất giữ.',
-    exposed_other: 'Có {{count}} buổi tập và bài kiểm tra chưa được sao lưu.',
+    exposed_other: 'Có {{count}} mục mới hoặc đã sửa chưa được sao lưu.',
     start: 'Sao lưu ngay',
     working: 'Đang tạo bản sao lưu',
     failed: 'Chưa tạo được bản sao lưu',
@@ -34,12 +35,12 @@ export default {
       yes: 'Rồi, đã lưu',
       no: 'Chưa',
     },
+    partial: 'Bị hỏng trên thiết bị nên không trọn vẹn trong bản sao lưu',
   },
   reminder: { open: 'Sao lưu', later: 'Để sau' },
   restore: {
     title: 'Khôi phục từ bản sao lưu',
-    subtitle:
-      'Bổ sung những gì thiết bị này còn thiếu. Dữ liệu sẵn có không thay đổi, và Premium không được chuyển theo.',
+    subtitle: 'Không có gì bị xóa, và Premium không được chuyển theo.',
     find: {
       title: 'Tìm tệp sao lưu của bạn',
       message: 'Tên tệp bắt đầu bằng “taekwondo-backup”. Bạn sẽ xem nội dung trước khi khôi phục.',
@@ -53,19 +54,66 @@ export default {
     working: 'Đang khôi phục',
     failed: 'Chưa khôi phục gì cả',
     done: 'Đã khôi phục bản sao lưu',
-    allHere: 'Mọi thứ trong tệp giờ đã có trên thiết bị này.',
-    nothingNew: 'Mọi thứ trong tệp đã có sẵn ở đây nên không có gì thay đổi.',
     added: 'Đã thêm',
+    cutOff: 'Tệp bị cắt giữa chừng nên thiếu phần sau. Nếu được, hãy sao chép hoặc tải lại.',
+    damaged: 'Bị hỏng hoặc có giá trị vô lý trong tệp',
+    whose: {
+      question: 'Bản sao lưu này của ai?',
+      mine: 'Của tôi',
+      other: 'Của người khác',
+      seems: {
+        mine: 'Tệp đến từ một lần cài khác, với hồ sơ giống bạn: {{profile}}.',
+        other: 'Hồ sơ trong tệp không giống bạn: {{profile}}.',
+      },
+    },
+    comes: 'Sẽ được thêm',
+    nothingComes: 'Không có mục nào mới với thiết bị này.',
+    differs_other: '{{count}} mục khác nhau',
+    newerIn: {
+      file: '{{record}}: bản trong tệp mới hơn',
+      device: '{{record}}: bản trên thiết bị mới hơn',
+      all: 'Tổng cộng, mới hơn trong tệp: {{file}}. Trên thiết bị: {{device}}.',
+    },
+    prefer: { newer: 'Giữ bản mới hơn', device: 'Bản trên thiết bị', file: 'Bản trong tệp' },
+    stays: 'Giữ nguyên',
+    same_other: '{{count}} mục giống nhau ở cả hai nơi.',
+    nothingRemoved: 'Những gì chỉ có trên thiết bị này vẫn được giữ.',
+    newBaseline: 'Với bản sao lưu này, mốc chuẩn của bạn là bài kiểm tra ngày {{day}}: {{kicks}}.',
+    profile: {
+      comes: 'Hồ sơ của bạn: {{inFile}}.',
+      none: 'Không đọc được hồ sơ. Bạn sẽ nhập lại sau.',
+      take: 'Dùng hồ sơ trong tệp',
+      both: 'Tệp: {{inFile}}\nỞ đây: {{onDevice}}',
+      taken: 'Hồ sơ của bạn được lấy từ tệp.',
+      kept: 'Hồ sơ của bạn không thay đổi.',
+    },
+    replaced_other: '{{count}} mục đã được thay bằng bản trong tệp.',
+    kept_other: '{{count}} mục khác nhau, và bản trên thiết bị được giữ lại.',
+    undo: 'Hoàn tác khôi phục',
+    undone: 'Đã hoàn tác. Mọi thứ trở lại như trước.',
+    undoFailed: 'Chưa hoàn tác được',
+    club: {
+      only_other:
+        'Có thể đưa {{count}} bài kiểm tra của họ vào CLB. Không lấy gì khác, và không có gì thành của bạn.',
+      noTests: 'Chỉ có thể lấy bài kiểm tra từ bản sao lưu của người khác, mà tệp này không có bài nào.',
+      which: 'Vận động viên nào?',
+      new: 'Vận động viên mới',
+      name: 'Tên hoặc biệt danh',
+      start: 'Thêm các bài vào CLB',
+      done: 'Các bài đã có trong CLB',
+    },
   },
   refusal: {
-    tooLarge: 'Tệp vượt quá giới hạn {{limit}} MB. Hãy kiểm tra xem bạn đã chọn đúng bản sao lưu chưa.',
+    tooLarge: 'Bản sao lưu tối đa {{gigabytes}} GB.',
     empty: 'Tệp trống. Hãy sao chép hoặc tải lại bản sao lưu.',
     notBackup:
       'Đây không phải bản sao lưu của ứng dụng này. Hãy chọn tệp “taekwondo-backup”, lưu dạng văn bản UTF-8.',
     cutOff: 'Tệp bị cắt giữa chừng. Hãy sao chép hoặc tải lại bản sao lưu.',
-    brokenText: 'Tệp đã bị sửa hoặc hỏng và không còn là JSON hợp lệ. Hãy dùng bản nguyên vẹn.',
+    brokenText: 'Tệp bị sửa hoặc hỏng đến mức không tìm được các mục. Hãy dùng bản nguyên vẹn.',
     newer: 'Bản sao lưu này do phiên bản mới hơn tạo ra. Hãy cập nhật ứng dụng rồi thử lại.',
-    badRecord: 'Mục {{place}} bị thiếu, trùng hoặc không hợp lệ. Hãy dùng bản sao lưu nguyên vẹn.',
+    pastLimit:
+      'Một mục trong tệp vượt {{megabytes}} MB, có quá nhiều phần hoặc sâu hơn {{levels}} cấp. Ứng dụng không tạo mục như vậy: hãy dùng bản nguyên vẹn.',
+    noProfile: 'Tệp không có hồ sơ nên không phải bản sao lưu trọn vẹn. Hãy dùng bản nguyên vẹn.',
   },
   failure: {
     diskFull: 'Thiết bị đã hết dung lượng. Hãy giải phóng bớt rồi thử lại.',
@@ -85,16 +133,18 @@ export default {
       'Hồ sơ, buổi tập, bài kiểm tra, vận động viên và cài đặt sẽ bị xóa vĩnh viễn khỏi thiết bị này. Các tệp đã chia sẻ và buổi tập trong ứng dụng sức khỏe vẫn giữ nguyên.',
     confirm: 'Xóa tất cả',
     failed: 'Chưa xóa được hết',
+    premium: 'Premium trên thiết bị này cũng sẽ kết thúc.',
   },
   fault: {
     damaged: {
       title: 'Không đọc được dữ liệu của bạn',
-      message: 'Cơ sở dữ liệu trên thiết bị này bị hỏng. Hãy khôi phục bản sao lưu gần nhất để tiếp tục.',
+      message:
+        'Cơ sở dữ liệu trên thiết bị này bị hỏng. Ứng dụng có thể chép mọi thứ còn đọc được sang bản mới và cho bạn biết những gì đã mất.',
     },
     newer: {
       title: 'Ứng dụng này đã cũ',
       message:
-        'Dữ liệu của bạn do phiên bản mới hơn lưu. Hãy cập nhật ứng dụng để mở, hoặc khôi phục bản sao lưu của phiên bản này.',
+        'Dữ liệu do phiên bản mới hơn lưu. Hãy cập nhật ứng dụng, hoặc bắt đầu lại rồi khôi phục bản sao lưu của phiên bản này.',
     },
     otherTab: {
       title: 'Đang mở ở thẻ khác',
@@ -113,6 +163,42 @@ export default {
         'Ứng dụng sẽ mở trống và ngừng dùng cơ sở dữ liệu cũ. Bạn vẫn có thể khôi phục bản sao lưu sau.',
       confirm: 'Bắt đầu lại',
     },
+    unsupported: {
+      title: 'Trình duyệt này không chạy được ứng dụng',
+      message:
+        'Còn thiếu: {{lacking}}. Hãy mở ứng dụng ở địa chỉ https, bằng Chrome, Edge, Firefox hoặc Safari bản mới.',
+    },
+    rescue: 'Giữ những gì còn đọc được',
+    rescued: {
+      all: 'Không mất gì cả',
+      some: 'Đã giữ mọi thứ còn đọc được',
+      next: 'Nếu có bản sao lưu, hãy khôi phục để lấy lại phần còn lại.',
+      lost: 'Không đọc được',
+    },
   },
   demo: { label: 'Demo: vận động viên mẫu, cảm biến mô phỏng', reset: 'Đặt lại' },
+  record: {
+    profile: 'Hồ sơ',
+    athletes: 'Vận động viên',
+    sessions: 'Buổi tập',
+    tests: 'Bài kiểm tra',
+    baselines: 'Lựa chọn mốc chuẩn',
+    checkIns: 'Ghi nhận buổi sáng',
+    healthDays: 'Dữ liệu sức khỏe',
+    importedWorkouts: 'Buổi tập từ ứng dụng khác',
+    competitions: 'Giải đấu',
+  },
+  loss: {
+    record: '{{record}}: đã mất',
+    details: '{{record}}: còn giữ, nhưng thiếu một phần nhịp tim, lộ trình, hiệp hoặc cú đá',
+    several: '{{record}}: có thể đã mất, không rõ bao nhiêu',
+    showAll: 'Xem cả {{n}} mục',
+  },
+  evictable: {
+    notInstalled:
+      'Trình duyệt có thể xóa dữ liệu tập luyện: Safari làm vậy sau một tuần không truy cập. Hãy sao lưu và cài ứng dụng.',
+    install: 'Cài ứng dụng',
+    how: 'Trong menu Chia sẻ hoặc menu chính của trình duyệt, chọn Thêm vào MH chính hoặc Cài đặt. Trên iPhone hay iPad, hãy khôi phục bản sao lưu trong ứng dụng vừa cài.',
+    installed: 'Trình duyệt này có thể xóa dữ liệu khi thiếu dung lượng. Hãy sao lưu thường xuyên.',
+  },
 } satisfies Translation<typeof en>;

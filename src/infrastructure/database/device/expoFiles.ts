@@ -7,6 +7,7 @@ import { storageHost } from './host';
 
 // A browser cannot rename a database, so one is set aside by moving on to the next number.
 const SET_ASIDE_KEY = `${DATABASE_NAME}.setAside`;
+const NEWEST_KEY = `${DATABASE_NAME}.newest`;
 const fileName = (setAside: number) => `${DATABASE_NAME}${setAside ? `-${setAside + 1}` : ''}.db`;
 const countSetAside = async () => Number(await AsyncStorage.getItem(SET_ASIDE_KEY));
 
@@ -24,17 +25,25 @@ const connectionTo = (database: SQLiteDatabase): Connection => ({
   close: () => database.closeAsync(),
 });
 
+async function open(ahead: 0 | 1): Promise<Connection> {
+  const setAside = await countSetAside();
+  // Room for this one, and for the next in case this one turns out to be damaged.
+  await storageHost.claim(setAside + 2);
+  // Noted first, so that Delete all data finds the file even if the app is killed while it is being filled.
+  if (ahead) await AsyncStorage.setItem(NEWEST_KEY, String(setAside + ahead));
+  return connectionTo(await openDatabaseAsync(fileName(setAside + ahead), { useNewConnection: true }));
+}
+
 export const expoFiles: DatabaseFiles = {
-  async open() {
-    const setAside = await countSetAside();
-    // Room for this one, and for the next in case this one turns out to be damaged.
-    await storageHost.claim(setAside + 2);
-    return connectionTo(await openDatabaseAsync(fileName(setAside), { useNewConnection: true }));
-  },
+  open: () => open(0),
+  openNext: () => open(1),
   async setAside() {
     await AsyncStorage.setItem(SET_ASIDE_KEY, String((await countSetAside()) + 1));
   },
   async erase() {
+    const unfinished = Number(await AsyncStorage.getItem(NEWEST_KEY));
+    await AsyncStorage.removeItem(NEWEST_KEY);
+    if (unfinished > (await countSetAside())) await deleteDatabaseAsync(fileName(unfinished));
     for (let file = await countSetAside(); file >= 0; file--) {
       await deleteDatabaseAsync(fileName(file));
       if (file > 1) await AsyncStorage.setItem(SET_ASIDE_KEY, String(file - 1));

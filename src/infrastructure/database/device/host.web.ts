@@ -27,8 +27,21 @@ async function fillPool(files: number) {
   for (; present < files; present++) await folder.getFileHandle(crypto.randomUUID(), { create: true });
 }
 
+function lackingFeatures(): string[] {
+  if (!isSecureContext) return ['HTTPS'];
+  const features = {
+    WebAssembly: globalThis.WebAssembly,
+    'Web Workers': globalThis.Worker,
+    'Web Locks': navigator.locks,
+    'Origin Private File System': navigator.storage?.getDirectory,
+  };
+  return Object.entries(features).flatMap(([name, feature]) => (feature ? [] : name));
+}
+
 export const storageHost: typeof phoneHost = {
   async claim(databases) {
+    const lacking = lackingFeatures();
+    if (lacking.length) throw new StorageFault('unsupported', lacking.join(', '));
     // A second tab must not touch the pool: expo-sqlite's worker never recovers from finding it taken.
     const ours = whenFree().then(() => true);
     const taken = new Promise((waited) => setTimeout(waited, HANDOVER_MS))

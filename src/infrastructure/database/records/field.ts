@@ -64,7 +64,31 @@ export const optional = <Value>(field: Field<Value>): Field<Value | undefined> =
   check: () => field.check().optional(),
 });
 
-export const listOf = <Value>(item: Field<Value>): Field<Value[]> => json(() => z.array(item.check()));
+/** These two keep any record far smaller than the largest that a restore accepts. */
+const LONGEST_LIST = 5000;
+const LONGEST_TEXT = 2_000_000;
+
+/** It stops at the first bad item: a fault for each of thousands would cost more than all the good records. */
+export const listOf = <Value>(item: Field<Value>): Field<Value[]> =>
+  json(() => {
+    const check = item.check();
+    return z
+      .array(z.unknown())
+      .max(LONGEST_LIST)
+      .transform((items, context) => {
+        const checked: Value[] = [];
+        for (const given of items) {
+          const { data, error } = check.safeParse(given);
+          if (!error) checked.push(data);
+          else {
+            const [{ message, path }] = error.issues;
+            context.addIssue({ code: 'custom', message, path: [checked.length, ...path] });
+            break;
+          }
+        }
+        return checked;
+      });
+  });
 
 export const flag: Field<boolean> = { column: 'flag', check: () => z.boolean() };
 
@@ -74,8 +98,10 @@ export const within = ({ min, max, whole }: NumberLimit): Field<number> => ({
 });
 
 export const anyNumber: Field<number> = { column: 'number', check: () => z.number() };
-export const amount = within({ min: 0, max: Infinity });
-export const count = within({ min: 0, max: Infinity, whole: true });
+/** Of any unit: beyond every real figure, and small enough to add up and to draw. */
+const FAR = 10_000_000;
+export const amount = within({ min: 0, max: FAR });
+export const count = within({ min: 0, max: FAR, whole: true });
 export const figure = orNull(anyNumber);
 export const instant = within({ min: 0, max: Date.UTC(2200, 0, 1) });
 
@@ -89,6 +115,7 @@ export const textThat = (holds: (text: string) => boolean, fault: string): Field
   check: () =>
     z
       .string()
+      .max(LONGEST_TEXT)
       // SQLite's bindings would cut a text off at a NUL.
       .overwrite((value) => value.replace(/\0/g, ''))
       .refine(holds, fault),
@@ -102,7 +129,7 @@ export const text = (longest: number, shortest = 0): Field<string> =>
   );
 
 export const id = text(200, 1);
-export const day = textThat((value) => isDayKey(value) && value >= '1970' && value < '2200', 'Not a day');
+export const day = textThat((value) => isDayKey(value) && value >= '1970' && value <= '2100', 'Not a day');
 
 const DAY_MIN = 24 * 60;
 

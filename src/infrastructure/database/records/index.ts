@@ -34,7 +34,17 @@ export type ArchiveRecords = {
   [Kind in RecordKind]: (typeof DECLARED)[Kind] extends Shelf<infer Stored> ? Stored & Stamp : never;
 };
 export type Archive = { [Kind in RecordKind]: ArchiveRecords[Kind][] };
+export type AnyRecord = ArchiveRecords[RecordKind];
+
+export interface Batch {
+  kind: RecordKind;
+  records: AnyRecord[];
+}
+
 export type RecordCounts = Record<RecordKind, number>;
+
+export const noRecords = (): RecordCounts =>
+  Object.fromEntries(RECORD_KINDS.map((kind) => [kind, 0])) as RecordCounts;
 
 export const shelfOf = (kind: RecordKind) => DECLARED[kind] as unknown as Shelf<Record<string, unknown>>;
 

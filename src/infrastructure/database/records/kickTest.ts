@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { DOUBTS } from '@/shared/domain/doubt';
 import { LEGS, POSE_MODELS, type Kick, type KickTest, type TestSet } from '@/shared/domain/kickTest.types';
+import { sum } from '@/shared/domain/numbers';
 import { MAIN_PROTOCOL, PROTOCOLS, type Protocol, type ProtocolId } from '@/shared/domain/protocol';
 
 import {
@@ -115,7 +116,12 @@ export const TESTS: Shelf<PackedTest> = {
     kicks: bulky(listOf(kick)),
     hrSamples,
   },
-  faultIn: (test) => (test.sets.length === test.protocol.sets ? null : 'sets'),
+  faultIn: (test) =>
+    test.sets.length !== test.protocol.sets
+      ? 'sets'
+      : test.totalKicks !== sum(test.sets.map(({ kicks }) => kicks))
+        ? 'totalKicks'
+        : null,
 };
 
 /** The tests that were chosen as a baseline: one for each subject and protocol. */

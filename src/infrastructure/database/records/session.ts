@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { DAY_MS } from '@/shared/domain/day';
 import { HR_SOURCES } from '@/shared/domain/heartRate.types';
 import { LIMITS, TEXT_LIMITS } from '@/shared/domain/limits';
 import {
@@ -63,6 +64,10 @@ const strengthSet = object<StrengthSet>({
   kg: within(LIMITS.liftKg),
 });
 
+/** Wider than the forms' limits, since a recording that was left running has to be saved before it is corrected. */
+const FURTHEST_M = 2_000_000;
+const LONGEST_MS = 7 * DAY_MS;
+
 export const SESSIONS: Shelf<PackedSession> = {
   key: 'id',
   details: 'sessionDetails',
@@ -73,7 +78,7 @@ export const SESSIONS: Shelf<PackedSession> = {
     endedAt: instant,
     activeSec: amount,
     rounds: orNull(count),
-    distanceM: orNull(amount),
+    distanceM: orNull(within({ min: 0, max: FURTHEST_M })),
     volumeKg: orNull(amount),
     rpe: orNull(within(LIMITS.rpe)),
     notes,
@@ -100,4 +105,6 @@ export const SESSIONS: Shelf<PackedSession> = {
     hrSamples,
     route: bulky(textThat(routeSeries.isWhole, 'Broken route')),
   },
+  faultIn: ({ startedAt, endedAt }) =>
+    endedAt < startedAt || endedAt - startedAt > LONGEST_MS ? 'endedAt' : null,
 };

@@ -25,12 +25,17 @@ export function toSqlValue(value: unknown): SqlValue {
   return typeof value === 'object' && value !== null ? JSON.stringify(value) : ((value ?? null) as SqlValue);
 }
 
+export function decodeValue({ column }: Column, stored: unknown): unknown {
+  if (stored === null) return null;
+  return column === 'flag' ? stored === 1 : column === 'json' ? JSON.parse(stored as string) : stored;
+}
+
 /** Turns rows into records, in place. A column that is no field of the kind stays as it is. */
 export function decodeRows(kind: RecordKind, rows: Record<string, unknown>[]): void {
-  for (const { name, column } of COLUMNS[kind]) {
-    if (rows[0]?.[name] === undefined) continue;
-    if (column === 'flag') for (const row of rows) row[name] = row[name] === null ? null : row[name] === 1;
-    if (column === 'json') for (const row of rows) row[name] = JSON.parse(row[name] as string);
+  for (const field of COLUMNS[kind]) {
+    const { name, column } = field;
+    if (rows[0]?.[name] === undefined || column === 'text' || column === 'number') continue;
+    for (const row of rows) row[name] = decodeValue(field, row[name]);
   }
 }
 

@@ -14,12 +14,16 @@ const SETTINGS = `PRAGMA foreign_keys = ON; PRAGMA synchronous = FULL; PRAGMA se
 type Job<Result> = (sql: Sql) => Promise<Result>;
 export type Database = ReturnType<typeof createDatabase>;
 
+const close = (connection: Connection): Promise<void> =>
+  connection.close().catch((error) => logError('database.close', error));
+
 /** One connection, opened on first use, and one queue: expo-sqlite lets overlapping transactions mix. */
 export function createDatabase(files: DatabaseFiles, migrations = MIGRATIONS) {
   let connection: Connection | null = null;
   let queue: Promise<unknown> = Promise.resolve();
   /** Only a file that was found damaged or newer may be set aside. */
   let unusable = false;
+  let wiped = false;
   const damageListeners = new Set<() => void>();
   const changeListeners = new Set<(change: Change) => void>();
   const announce = (change: Change) => changeListeners.forEach((listener) => listener(change));
@@ -33,15 +37,26 @@ export function createDatabase(files: DatabaseFiles, migrations = MIGRATIONS) {
   async function disconnect() {
     const closing = connection;
     connection = null;
-    await closing?.close().catch((error) => logError('database.close', error));
+    if (closing) await close(closing);
+  }
+
+  async function prepare(opened: Connection): Promise<void> {
+    await opened.exec(SETTINGS);
+    await migrate(opened, migrations);
+  }
+
+  async function moveOn(): Promise<void> {
+    await files.setAside();
+    unusable = false;
+    announce(changeOf(TOPICS));
   }
 
   async function connect(): Promise<Connection> {
     if (connection) return connection;
     try {
       connection = await files.open();
-      await connection.exec(SETTINGS);
-      await migrate(connection, migrations);
+      await prepare(connection);
+      wiped = false;
       return connection;
     } catch (error) {
       await disconnect();
@@ -105,9 +120,33 @@ export function createDatabase(files: DatabaseFiles, migrations = MIGRATIONS) {
       enqueue(async () => {
         if (!unusable) return;
         await disconnect();
-        await files.setAside();
-        unusable = false;
-        announce(changeOf(TOPICS));
+        await moveOn();
+      }),
+    /** Sets the file aside too, but only once `fill` has copied what it can to the new one. */
+    replace: <Result>(fill: (old: Sql, fresh: Sql) => Promise<Result>): Promise<Result> =>
+      enqueue(async () => {
+        await disconnect();
+        const opened: Connection[] = [];
+        let result: Result;
+        try {
+          opened.push(await files.open());
+          opened.push(await files.openNext());
+          const [old, fresh] = opened;
+          await prepare(fresh);
+          await fresh.exec('BEGIN IMMEDIATE');
+          result = await fill(old, fresh);
+          await fresh.exec('COMMIT');
+        } finally {
+          for (const each of opened) await close(each);
+        }
+        await moveOn();
+        return result;
+      }),
+    /** A read that needs no database straight after a wipe, when a full disk may refuse a new one. */
+    readOrNull: <Result>(job: Job<Result | null>): Promise<Result | null> =>
+      read(job).catch((error: unknown) => {
+        if (wiped) return null;
+        throw error;
       }),
     wipe: (): Promise<void> =>
       enqueue(async () => {
@@ -117,6 +156,7 @@ export function createDatabase(files: DatabaseFiles, migrations = MIGRATIONS) {
           .catch((error) => logError('database.drop', error));
         await disconnect();
         await files.erase();
+        wiped = true;
         unusable = false;
         announce(changeOf(TOPICS));
       }),

@@ -41,6 +41,21 @@ export async function insertBaseline(
   return written.length > 0;
 }
 
+export async function selectBaseline(
+  sql: Sql,
+  athleteId: string | null,
+  protocol: ProtocolId,
+): Promise<KickTestSummary | null> {
+  const found = await select<KickTestSummary>(
+    sql,
+    'tests',
+    `${selectionOf('tests', 'summary')} WHERE athleteId IS ? AND ${PROTOCOL_ID} = ? AND ${CAN_BE_BASELINE}
+         ORDER BY id IN (SELECT testId FROM baselines) DESC, startedAt, id LIMIT 1`,
+    [athleteId, protocol],
+  );
+  return found.pop() ?? null;
+}
+
 /** Announces a change to the test as it is stored now. Only the owner's bear on load. */
 async function announce(sql: Sql, id: string, changed: Announce): Promise<void> {
   const [own] = await sql.query<{ day: string }>('SELECT day FROM tests WHERE id = ? AND athleteId IS NULL', [
@@ -95,16 +110,7 @@ export const testsIn = (database: Database) => ({
 
   /** Of this protocol, the test that was chosen, else the subject's earliest that can be a baseline. */
   baseline: (athleteId: string | null, protocol: ProtocolId): Promise<KickTestSummary | null> =>
-    database.read(async (sql) => {
-      const found = await select<KickTestSummary>(
-        sql,
-        'tests',
-        `${selectionOf('tests', 'summary')} WHERE athleteId IS ? AND ${PROTOCOL_ID} = ? AND ${CAN_BE_BASELINE}
-         ORDER BY id IN (SELECT testId FROM baselines) DESC, startedAt, id LIMIT 1`,
-        [athleteId, protocol],
-      );
-      return found.pop() ?? null;
-    }),
+    database.read((sql) => selectBaseline(sql, athleteId, protocol)),
 
   chooseBaseline: (testId: string): Promise<void> =>
     database.write(async (sql, changed) => {

@@ -12,7 +12,7 @@ export interface AthleteOverview extends Athlete {
 
 export const profileIn = (database: Database) => ({
   get: (): Promise<Profile | null> =>
-    database.read(
+    database.readOrNull(
       async (sql) => (await select<Profile>(sql, 'profile', selectionOf('profile'))).pop() ?? null,
     ),
 
@@ -25,7 +25,7 @@ export const profileIn = (database: Database) => ({
 
 export const entitlementIn = (database: Database) => ({
   get: (): Promise<Entitlement | null> =>
-    database.read(
+    database.readOrNull(
       async (sql) =>
         (await sql.query<Entitlement>('SELECT "plan", premiumUntil FROM entitlement')).pop() ?? null,
     ),

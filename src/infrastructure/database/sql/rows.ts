@@ -25,7 +25,7 @@ export function inBatches<Item>(items: readonly Item[], size = ROWS_A_STATEMENT)
   );
 }
 
-const placeholders = (count: number): string => `(${Array(count).fill('?').join()})`;
+export const placeholders = (count: number): string => `(${Array(count).fill('?').join()})`;
 
 /** Runs a query, given from after SELECT, whose columns are fields of this kind. */
 export async function select<Stored>(

@@ -14,6 +14,8 @@ export interface Connection extends Sql {
 /** Where the database lives: expo-sqlite in the app, sql.js in tests. */
 export interface DatabaseFiles {
   open(): Promise<Connection>;
+  /** Opens the file that `setAside` would move on to. */
+  openNext(): Promise<Connection>;
   /** Leaves the current file as it is, and makes `open` use a new one. */
   setAside(): Promise<void>;
   /** Removes the current file and those set aside. */
