@@ -30,6 +30,8 @@ export default defineConfig({
     viewport: { width: 360, height: 740 },
     locale: METRIC_ENGLISH,
     timezoneId: 'Europe/Berlin',
+    // Each new browser context would store the whole app again. The offline flows allow it.
+    serviceWorkers: 'block',
     actionTimeout: 20_000,
     launchOptions: chromiumOptions(),
     screenshot: 'only-on-failure',

@@ -103,3 +103,12 @@ test('an error is logged without the data behind it, outlasts a reload, and goes
   await page.goto('/settings');
   await expect(shown(page, 'No errors recorded')).toBeVisible();
 });
+
+test('the tab labels stay whole above a bottom safe area', async ({ page }) => {
+  const devtools = await page.context().newCDPSession(page);
+  await devtools.send('Emulation.setSafeAreaInsetsOverride', { insets: { bottom: 34 } });
+  await seed(page);
+  const label = await page.getByRole('tab', { name: 'History' }).getByText('History').boundingBox();
+  expect(label.height).toBeGreaterThanOrEqual(16);
+  expect(label.y + label.height).toBeLessThanOrEqual(page.viewportSize().height - 34);
+});

@@ -11,12 +11,15 @@ import {
 } from 'node:fs';
 import { join } from 'node:path';
 
+import { writeServiceWorker } from '../web/writeServiceWorker';
 import { expoExport } from './expoExport';
 
 const INPUTS = [
   'src',
   'assets',
   'public/index.html',
+  'public/manifest.webmanifest',
+  'scripts/web',
   'scripts/assets',
   'app.config.ts',
   'index.ts',
@@ -48,6 +51,7 @@ export function buildWeb({ demo = false } = {}): string {
   expoExport('web', folder, { demo });
   // Most static hosts serve this page for an unknown path, which lets any screen be reloaded.
   copyFileSync(`${folder}/index.html`, `${folder}/404.html`);
+  writeServiceWorker(folder);
   mkdirSync('.cache', { recursive: true });
   writeFileSync(stamp, sources);
   return folder;

@@ -3,6 +3,8 @@ import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import sirv from 'sirv';
 
+import { ISOLATION_HEADERS } from '../web/isolation';
+
 export interface WebServer {
   url: string;
   close(): void;
@@ -13,10 +15,7 @@ export async function serveWeb(folder: string, { port = 0, isolated = true } = {
   // `dev` looks each file up when it is asked for, so a rebuild does not break a running server.
   const files = sirv(folder, { single: true, etag: true, dev: true });
   const server = createServer((request, response) => {
-    if (isolated) {
-      response.setHeader('Cross-Origin-Opener-Policy', 'same-origin');
-      response.setHeader('Cross-Origin-Embedder-Policy', 'require-corp');
-    }
+    if (isolated) response.setHeaders(new Headers(ISOLATION_HEADERS));
     files(request, response);
   }).listen(port, '127.0.0.1');
   await once(server, 'listening');

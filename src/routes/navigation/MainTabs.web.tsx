@@ -1,6 +1,7 @@
 import { Tabs } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from '@/shared/ui/Icon';
 import { font } from '@/theme/fonts';
@@ -11,6 +12,8 @@ import { TABS } from './tabs';
 export function MainTabs(): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
+  // The bar pads itself by the inset, inside its height.
+  const { bottom } = useSafeAreaInsets();
   return (
     <Tabs
       screenOptions={{
@@ -25,7 +28,7 @@ export function MainTabs(): ReactElement {
           lineHeight: 16,
           marginHorizontal: -5,
         },
-        tabBarStyle: { height: 60, backgroundColor: palette.ground, borderColor: palette.hairline },
+        tabBarStyle: { height: 60 + bottom, backgroundColor: palette.ground, borderColor: palette.hairline },
       }}
     >
       {TABS.map(({ route, label, icon }) => (

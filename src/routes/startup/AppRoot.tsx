@@ -5,6 +5,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
+import { listenForInstallOffer } from '@/features/backup';
 import { DemoBanner } from '@/features/demo';
 import { showPreferences } from '@/features/profile';
 import { deviceDatabase } from '@/infrastructure/database/device/deviceDatabase';
@@ -20,11 +21,13 @@ import { loadFonts } from '@/theme/fonts';
 import { useIsDark, usePalette } from '@/theme/usePalette';
 
 import { RootStack } from '../navigation/RootStack';
+import { keepOffline } from './keepOffline';
 import { StorageGate } from './StorageGate';
 
 void SplashScreen.preventAutoHideAsync();
 listenBeforeRouter();
 logUncaughtErrors();
+listenForInstallOffer();
 
 const noteAtStart = (error: unknown): void => logError('startUp', error);
 keepErrorLog().catch(noteAtStart);
@@ -49,7 +52,10 @@ export function AppRoot(): ReactElement | null {
       setReady(true);
       SplashScreen.hide();
     });
-    const timer = setTimeout(() => warmUpChecks(), AFTER_START_MS);
+    const timer = setTimeout(() => {
+      warmUpChecks();
+      keepOffline().catch(noteAtStart);
+    }, AFTER_START_MS);
     return () => clearTimeout(timer);
   }, []);
 
