@@ -1,5 +1,6 @@
 import { button, expect, onboard, openTab, test } from '../support/app';
 import { expectResult, fakeCamera, startTest, tableRow } from '../support/camera';
+import { openDetails } from '../support/result';
 
 test.use({ launchOptions: fakeCamera() });
 
@@ -27,6 +28,7 @@ test('the whole protocol in real time, from the camera through the real model', 
   await expectResult(page);
   expect(Math.abs(lastRestMs - 30_000)).toBeLessThan(2000);
 
+  await openDetails(page);
   const counts = (await tableRow(page, 'Kicks')).slice(0, 3).map(Number);
   const frameRates = await tableRow(page, 'Frames a second');
   console.log(`Counted ${counts.join(', ')} of ${TRUE_KICKS}, at ${frameRates.join(', ')} frames a second.`);

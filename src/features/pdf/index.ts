@@ -1,1 +1,2 @@
 export { ExportPdfButton } from './components/ExportPdfButton';
+export { usePdfExport } from './hooks/usePdfExport';

@@ -10,6 +10,9 @@ export type Leg = (typeof LEGS)[number];
 export const POSE_MODELS = ['full', 'lite'] as const;
 export type PoseModel = (typeof POSE_MODELS)[number];
 
+export const TEST_SOURCES = ['camera', 'video', 'hand'] as const;
+export type TestSource = (typeof TEST_SOURCES)[number];
+
 export interface Kick {
   /** Time of the top. In a stored test, ms from the start of set 1. */
   t: number;
@@ -20,12 +23,22 @@ export interface Kick {
   heightCm: number | null;
   powerW: number | null;
   doubt: Doubt | null;
+  /** Enough keypoints to show the kick again, packed as text. */
+  replay?: string;
+}
+
+/** A coach's word on the camera's kick at `t`, or on one that it missed there. */
+export interface Ruling {
+  t: number;
+  leg: Leg;
+  counts: boolean;
 }
 
 export interface TestSet {
-  /** The count that stands: the camera's, unless a coach corrected it. */
+  /** The count that stands: `leftKicks + rightKicks`, unless a coach typed another. */
   kicks: number;
-  /** The camera's own count is `leftKicks + rightKicks`. */
+  /** The camera's own count, once a ruling has changed the legs' counts. */
+  cameraKicks?: number;
   leftKicks: number;
   rightKicks: number;
   tooLow: number;
@@ -36,6 +49,8 @@ export interface TestSet {
   trackedPct: number;
   longestHoleMs: number;
   fps: number;
+  /** Over the slowest 3 s. Tests of format 1 lack it. */
+  slowestFps?: number;
   flagged: boolean;
 }
 
@@ -45,6 +60,7 @@ export interface KickTestSummary extends Dated {
   /** Null for the owner's own test. */
   athleteId: string | null;
   protocol: Protocol;
+  source: TestSource;
   sets: TestSet[];
   totalKicks: number;
   flagged: boolean;
@@ -63,9 +79,12 @@ export interface KickTestSummary extends Dated {
 }
 
 export interface KickTest extends KickTestSummary {
+  /** As the camera saw them. `rulings` say what a coach changed. */
   kicks: Kick[];
+  rulings: Ruling[];
   hrSamples: HrSample[];
   body: Body;
   physiology: Physiology;
-  poseModel: PoseModel;
+  /** Null in a test that was counted by hand. */
+  poseModel: PoseModel | null;
 }

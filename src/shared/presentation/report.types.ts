@@ -26,7 +26,30 @@ export interface Bar {
   color: ColorName;
 }
 
+/** The one figure that a report leads with, and what it means. */
+export interface Verdict {
+  kind: 'verdict';
+  label: string;
+  value: string;
+  tone: Tone;
+  title?: string;
+  /** Worth a trophy. */
+  triumph?: boolean;
+  lines: string[];
+  tags: string[];
+  /** Stands beside the figure. */
+  chart?: { label: string; draw(width: number): Drawing };
+}
+
+/** A place in a chart that was drawn this wide. */
+export interface ChartSpot {
+  x: number;
+  y: number;
+  width: number;
+}
+
 export type ReportBlock =
+  | Verdict
   | { kind: 'stats'; stats: Stat[] }
   | { kind: 'ring'; fraction: number | null; color: ColorName; value: string; title: string; text: string }
   | { kind: 'bars'; bars: Bar[] }
@@ -40,6 +63,8 @@ export type ReportBlock =
 export interface ReportSection {
   title?: string;
   blocks: ReportBlock[];
+  /** Folded away on screen, and after a page break in the PDF. */
+  detail?: boolean;
 }
 
 /** A session report or a test result, already in the reader's language. The screen and the PDF both show it. */

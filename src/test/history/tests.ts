@@ -40,6 +40,7 @@ export function sampleTest(n: number, startedAt: number, form: number, subject: 
     ...datedAt(startedAt),
     ...subject,
     protocol,
+    source: 'camera',
     poseModel: 'full',
     kicks,
     quality: setsOf(protocol).map(() => ({ trackedPct: 99, longestHoleMs: 100, fps: 30 })),

@@ -1,6 +1,6 @@
 import { builtKickTest, evenKicks, fallingPulse, TESTED_BODY } from '@/test/builtKickTest';
 
-import { withCounts } from './buildKickTest';
+import { buildHandTest, datedOn, withCounts } from './buildKickTest';
 import { overall } from './metrics';
 
 const good = { trackedPct: 90, longestHoleMs: 2999, fps: 30 };
@@ -40,8 +40,33 @@ it.each([
   [good, false],
   [{ ...good, trackedPct: 89 }, true],
   [{ ...good, longestHoleMs: 3000 }, true],
+  [{ ...good, slowestFps: 10 }, false],
+  [{ ...good, slowestFps: 9.7 }, true],
 ])('flags %j: %s', (quality, flagged) => {
   expect(builtKickTest({ quality: [good, quality, good] }).flagged).toBe(flagged);
+});
+
+it('gives no fatigue index from a flagged set, until a coach types its count', () => {
+  const test = builtKickTest({
+    kicks: evenKicks([90, 90, 47]),
+    quality: [good, good, { ...good, slowestFps: 7 }],
+  });
+  expect(test).toMatchObject({ fatigueIndexPct: null, asymmetryPct: null });
+  expect(withCounts(test, [90, 90, 81])).toMatchObject({ fatigueIndexPct: 10, flagged: true });
+});
+
+it('makes a sound test of counts alone, with none of the camera’s figures', () => {
+  const { id, protocol, athleteId, body, physiology, startedAt } = builtKickTest();
+  const given = { id, protocol, athleteId, body, physiology, ...datedOn('2025-01-31', startedAt) };
+  expect(buildHandTest(given, [60, 54, 45])).toMatchObject({
+    source: 'hand',
+    day: '2025-01-31',
+    totalKicks: 159,
+    fatigueIndexPct: 25,
+    asymmetryPct: null,
+    flagged: false,
+    sets: Array(3).fill({ avgVelocityMs: null, doubt: null }),
+  });
 });
 
 it('weights a figure by kicks, and withholds it when under half were measured', () => {

@@ -3,7 +3,7 @@ import type { Protocol } from '@/shared/domain/protocol';
 import { stepsOf, testMs, type Step } from './timetable';
 
 /** Signals start and stop the athlete, and always sound. */
-type Signal = 'getReady' | 'three' | 'two' | 'one' | 'go' | 'stop' | 'stopLast' | 'done';
+type Signal = 'getReady' | 'three' | 'two' | 'one' | 'go' | 'stop' | 'stopLast' | 'stopDone' | 'done';
 /** Coaching is silent while the athlete is out of sight. */
 const COACHING = ['thirtyLeft', 'fifteenLeft', 'fiveLeft', 'backToMark', 'keepStill'] as const;
 export type Cue = Signal | (typeof COACHING)[number] | 'stepIntoFrame';
@@ -38,7 +38,7 @@ export const isCoaching = (cue: Cue): boolean => COACHING.some((coaching) => coa
 export function createCueSheet(protocol: Protocol): (from: number, to: number) => Cue | null {
   const cues: Timed[] = [
     ...stepsOf(protocol).flatMap((step) => cuesIn(step, protocol)),
-    [testMs(protocol), 'done'],
+    [testMs(protocol), protocol.recoveryMs ? 'done' : 'stopDone'],
   ];
   return (from, to) => {
     const since = Math.max(from, to - STALE_AFTER_MS);

@@ -1,5 +1,4 @@
-import { setFigures } from '@/engine';
-import type { Kick, Leg } from '@/shared/domain/kickTest.types';
+import type { Kick } from '@/shared/domain/kickTest.types';
 import type { Protocol } from '@/shared/domain/protocol';
 
 import { isDuring, type Step } from './timetable';
@@ -11,25 +10,16 @@ const windowsIn = (setMs: number): number => Math.max(2, Math.ceil(setMs / LONGE
 
 export const cadenceWindowMs = ({ setMs }: Protocol): number => setMs / windowsIn(setMs);
 
-export const kicksOfSet = (kicks: readonly Kick[], set: Step): Kick[] =>
+export const kicksOfSet = <Timed extends Pick<Kick, 't'>>(kicks: readonly Timed[], set: Step): Timed[] =>
   kicks.filter(({ t }) => isDuring(t, set));
 
 const counted = (kicks: readonly Kick[]): Kick[] => kicks.filter(({ tooLow }) => !tooLow);
 
-/** The camera's count in each window of a set. */
+/** The count in each window of a set. */
 export function cadenceOf(kicks: readonly Kick[], set: Step): number[] {
   const setMs = set.end - set.start;
   const windows = new Array<number>(windowsIn(setMs)).fill(0);
   for (const { t } of counted(kicksOfSet(kicks, set)))
     windows[Math.floor(((t - set.start) * windows.length) / setMs)]++;
   return windows;
-}
-
-export function legFigures(
-  kicks: readonly Kick[],
-  leg: Leg,
-): ReturnType<typeof setFigures> & { kicks: number; tooLow: number } {
-  const attempts = kicks.filter((kick) => kick.leg === leg);
-  const count = counted(attempts).length;
-  return { ...setFigures(attempts), kicks: count, tooLow: attempts.length - count };
 }

@@ -15,11 +15,22 @@ const KICKS_SPREAD = 30;
 export const USUAL_RECOVERY = { bpm: 15, spread: 7 };
 const VO2_PER_SPREAD = { kicks: 1.5, recovery: 0.5 };
 
-export const cameraCount = (set: TestSet): number => set.leftKicks + set.rightKicks;
+/** The kicks that stand one by one, whatever count was typed over them. */
+export const listedKicks = (set: TestSet): number => set.leftKicks + set.rightKicks;
+
+export const cameraCount = (set: TestSet): number => set.cameraKicks ?? listedKicks(set);
+
+export const isTyped = (set: TestSet): boolean => set.kicks !== listedKicks(set);
 
 export function fatigueIndex(counts: readonly number[]): number | null {
   const best = Math.max(...counts);
   return best > 0 && counts.length > 1 ? ((best - Math.min(...counts)) / best) * 100 : null;
+}
+
+/** How far the total fell short of every set being the best one. */
+export function decrement(counts: readonly number[]): number | null {
+  const ideal = counts.length * Math.max(...counts);
+  return ideal > 0 ? (100 * (ideal - sum(counts))) / ideal : null;
 }
 
 export const asymmetry = (left: number, right: number): number | null =>
@@ -56,7 +67,7 @@ export type SetFigure = 'avgVelocityMs' | 'avgPowerW' | 'impactHeightCm';
 /** A figure over the whole test, each set weighted by its kicks. Withheld when it would rest on under half of them. */
 export function overall(sets: readonly TestSet[], figure: SetFigure): number | null {
   const measured = sets.filter((set) => set[figure] !== null);
-  const kicks = sum(measured.map(cameraCount));
-  if (kicks === 0 || kicks * 2 < sum(sets.map(cameraCount))) return null;
-  return sum(measured.map((set) => (set[figure] ?? 0) * cameraCount(set))) / kicks;
+  const kicks = sum(measured.map(listedKicks));
+  if (kicks === 0 || kicks * 2 < sum(sets.map(listedKicks))) return null;
+  return sum(measured.map((set) => (set[figure] ?? 0) * listedKicks(set))) / kicks;
 }

@@ -1,6 +1,7 @@
-import { MAIN_PROTOCOL } from '@/shared/domain/protocol';
+import { MAIN_PROTOCOL, protocolOf } from '@/shared/domain/protocol';
 import { createKicker } from '@/test/kicker';
 
+import { flagOf } from './trackingQuality';
 import { createRecorder } from './recorder';
 import { COUNTDOWN_MS } from './timetable';
 
@@ -44,7 +45,7 @@ it('runs sets of 45 s and rests of 30 s, and counts each set by itself', () => {
   expect([46_000, 75_000, 121_000, 196_000].map((t) => lives.get(t).kicks)).toEqual([20, 0, 18, 15]);
   expect(lives.get(195_000)).toMatchObject({ step: { kind: 'rest', set: 2 }, secondsLeft: 30 });
   expect(end).toEqual({ live: null, cue: 'done' });
-  expect(quality).toEqual(Array(3).fill({ trackedPct: 100, longestHoleMs: 40, fps: 25 }));
+  expect(quality).toEqual(Array(3).fill({ trackedPct: 100, longestHoleMs: 40, fps: 25, slowestFps: 25 }));
 });
 
 it('pauses coaching after 3 s without a body, and still sounds the stop', () => {
@@ -67,6 +68,35 @@ it('lets the athlete walk about in a rest', () => {
 it('counts a stalled camera as a hole, and a crawling one as not tracking', () => {
   expect(run((frame, t) => (t > 80_000 && t < 84_000 ? null : frame)).quality[1].longestHoleMs).toBe(4000);
   expect(run((frame, t) => (t % 200 ? null : frame)).quality[0]).toMatchObject({ trackedPct: 75, fps: 5 });
+});
+
+it.each([
+  ['a whole set', 150_000, 195_000],
+  ['its first 4 s', 150_000, 154_000],
+  ['4 s in the middle', 170_000, 174_000],
+  ['its last 4 s', 191_000, 195_000],
+])('flags a camera that drops to 8 frames a second for %s', (_, from, to) => {
+  const { quality } = run((frame, t) => (t >= from && t < to && t % 120 ? null : frame));
+  expect(quality[2].trackedPct).toBeGreaterThan(95);
+  expect(quality.map(flagOf)).toEqual([null, null, 'slow']);
+});
+
+it('warns of a slow camera during the set, and forgives a short dip and a slow rest', () => {
+  const slowed = (from, to) => run((frame, t) => (t >= from && t < to && t % 120 ? null : frame));
+  const { lives } = slowed(10_000, 20_000);
+  expect([9000, 16_000, 24_000].map((t) => lives.get(t).warning)).toEqual([null, 'slowCamera', null]);
+  expect(slowed(10_000, 12_000).quality.map(flagOf)).toEqual([null, null, null]);
+  expect(slowed(45_000, 75_000).quality.map(flagOf)).toEqual([null, null, null]);
+});
+
+it('stops a short test on time, and waits for the frames of its last kick', () => {
+  const recorder = createRecorder(protocolOf('fskt-10'), kicker.body, 0);
+  recorder.advance(COUNTDOWN_MS + 9990);
+  expect(recorder.advance(COUNTDOWN_MS + 10_000)).toMatchObject({
+    cue: 'stopDone',
+    live: { secondsLeft: 0 },
+  });
+  expect(recorder.advance(COUNTDOWN_MS + 10_600)).toEqual({ cue: null, live: null });
 });
 
 it('gives no burst of late cues after a jump of the clock', () => {

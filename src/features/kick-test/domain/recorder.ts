@@ -3,11 +3,14 @@ import type { Kick } from '@/shared/domain/kickTest.types';
 import type { Protocol } from '@/shared/domain/protocol';
 
 import { type Cue, createCueSheet, isCoaching } from './cues';
-import { COUNTDOWN_MS, isDuring, LOST_AFTER_MS, setsOf, type Step, stepsOf } from './timetable';
-import { type AnalysedFrame, type TrackingQuality, trackingQuality } from './trackingQuality';
+import { packReplay, REPLAY_SPAN, type Sighted } from './replay';
+import { COUNTDOWN_MS, isDuring, lastSetEnd, LOST_AFTER_MS, setsOf, type Step, stepsOf } from './timetable';
+import { type AnalysedFrame, isCrawling, type TrackingQuality, trackingQuality } from './trackingQuality';
 
 /** How long "Higher" shows after a low attempt. */
 const LOW_SHOWN_MS = 1200;
+/** A test that ends with a set is watched this much longer, for the frames of its last kick. */
+const FOLLOW_THROUGH_MS = 600;
 
 /** What the screen shows. It changes with a second, a kick or a warning, never with a frame. */
 export interface Live {
@@ -15,7 +18,9 @@ export interface Live {
   secondsLeft: number;
   /** Of this set, or in a rest of the one before. */
   kicks: number;
-  warning: 'stepIntoFrame' | 'higher' | null;
+  /** Of the best set before this one. */
+  bestBefore: number;
+  warning: 'stepIntoFrame' | 'slowCamera' | 'higher' | null;
 }
 
 /** Times are from the start of set 1. */
@@ -46,7 +51,7 @@ export function createRecorder(protocol: Protocol, body: KickerBody, createdAt: 
   const counter = createKickCounter(body);
   const showsFeet = createFeetCheck();
   const sightings: AnalysedFrame[] = [];
-
+  const poses: Sighted[] = [];
   const counts = sets.map(() => 0);
   let seenAt = -Infinity;
   let lowAt = -Infinity;
@@ -61,6 +66,20 @@ export function createRecorder(protocol: Protocol, body: KickerBody, createdAt: 
     if (!tooLow) counts[set]++;
   }
 
+  const bearsOnKicks = (t: number) =>
+    sets.some(({ start, end }) => t >= start + REPLAY_SPAN.from && t < end + REPLAY_SPAN.to);
+
+  function warningIn(set: Step, t: number): Live['warning'] {
+    if (isCrawling(sightings, set)) return 'slowCamera';
+    return t - lowAt < LOW_SHOWN_MS ? 'higher' : null;
+  }
+
+  function recorded(kick: Kick): Kick {
+    const t = Math.floor(kick.t - startsAt);
+    const replay = packReplay(poses, t);
+    return replay ? { ...kick, t, replay } : { ...kick, t };
+  }
+
   return {
     startsAt,
 
@@ -68,6 +87,8 @@ export function createRecorder(protocol: Protocol, body: KickerBody, createdAt: 
       const sighting = { t: frame.t - startsAt, seen: showsFeet(frame) };
       sightings.push(sighting);
       if (sighting.seen) seenAt = sighting.t;
+      if (frame.points && bearsOnKicks(sighting.t))
+        poses.push({ t: sighting.t, points: frame.points.slice() });
       const kick = counter.push(frame);
       if (kick) tally(kick);
     },
@@ -75,7 +96,9 @@ export function createRecorder(protocol: Protocol, body: KickerBody, createdAt: 
     advance(now) {
       const t = now - startsAt;
       // The step follows from the time alone, so nothing can skip, pause or stretch one.
-      const step = steps.find(({ end }) => t < end);
+      const step =
+        steps.find(({ end }) => t < end) ??
+        (t < lastSetEnd(protocol) + FOLLOW_THROUGH_MS ? sets[sets.length - 1] : null);
       const kicking = step?.kind === 'set';
       const lost = kicking && t - Math.max(seenAt, step.start) >= LOST_AFTER_MS;
       const due = cueDue(advancedTo, t);
@@ -84,16 +107,22 @@ export function createRecorder(protocol: Protocol, body: KickerBody, createdAt: 
       wasLost = lost;
       if (!step) return { live: null, cue };
 
-      const warning = lost ? 'stepIntoFrame' : kicking && t - lowAt < LOW_SHOWN_MS ? 'higher' : null;
+      const warning = lost ? 'stepIntoFrame' : kicking ? warningIn(step, t) : null;
       return {
-        live: { step, secondsLeft: Math.ceil((step.end - t) / 1000), kicks: counts[step.set], warning },
+        live: {
+          step,
+          secondsLeft: Math.max(0, Math.ceil((step.end - t) / 1000)),
+          kicks: counts[step.set],
+          bestBefore: Math.max(0, ...counts.slice(0, step.set)),
+          warning,
+        },
         cue,
       };
     },
 
     finish: () => ({
       protocol,
-      kicks: counter.finish().map((kick) => ({ ...kick, t: Math.floor(kick.t - startsAt) })),
+      kicks: counter.finish().map(recorded),
       quality: sets.map((set) => trackingQuality(sightings, set)),
     }),
   };

@@ -1,38 +1,30 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
 import { repository } from '@/infrastructure/database';
-import type { DayKey } from '@/shared/domain/day';
-import type { KickTest, KickTestSummary } from '@/shared/domain/kickTest.types';
-import type { ProtocolId } from '@/shared/domain/protocol';
+import type { KickTest } from '@/shared/domain/kickTest.types';
+import { PROTOCOL_IDS, type ProtocolId } from '@/shared/domain/protocol';
 import { useStored } from '@/shared/hooks/useStored';
 
-import type { References } from '../domain/comparison';
+import type { TestFile } from '../domain/comparison';
+import { readDraft } from '../services/draft';
 
 export const useSavedTest = (id: string): UseQueryResult<KickTest | null> =>
   useStored(['savedTest', id], ['tests'], () => repository.tests.get(id));
 
-/** The baseline and the test before, both of this test's own subject and protocol. */
-export function useReferences({
-  athleteId,
-  protocol,
-  startedAt,
-}: KickTestSummary): UseQueryResult<References> {
-  return useStored(['testReferences', athleteId, protocol.id, startedAt], ['tests'], async () => {
-    const [baseline, [previous = null]] = await Promise.all([
-      repository.tests.baseline(athleteId, protocol.id),
-      repository.tests.list(athleteId, { protocol: protocol.id, until: startedAt - 1, limit: 1 }),
-    ]);
-    return { baseline, previous };
-  });
-}
+export const useDraftTest = (): UseQueryResult<KickTest | null> =>
+  useStored(['draftTest'], ['drafts'], readDraft);
 
-/** The owner's latest tests, newest first. */
-export const useOwnTests = (query: {
-  protocol: ProtocolId;
-  from?: DayKey;
-  limit: number;
-}): UseQueryResult<{ tests: KickTestSummary[]; baseline: KickTestSummary | null }> =>
-  useStored(['ownTests', query], ['tests'], async () => ({
-    tests: await repository.tests.list(null, query),
-    baseline: await repository.tests.baseline(null, query.protocol),
-  }));
+/** All of one subject's tests, by protocol. An `athleteId` of null means the owner. */
+export const useTestFiles = (athleteId: string | null): UseQueryResult<Record<ProtocolId, TestFile>> =>
+  useStored(['testFiles', athleteId], ['tests'], async () => {
+    const all = (await repository.tests.list(athleteId)).reverse();
+    const files = {} as Record<ProtocolId, TestFile>;
+    for (const id of PROTOCOL_IDS) {
+      const tests = all.filter(({ protocol }) => protocol.id === id);
+      files[id] = {
+        tests,
+        baseline: tests.length > 0 ? await repository.tests.baseline(athleteId, id) : null,
+      };
+    }
+    return files;
+  });

@@ -1,6 +1,6 @@
 import { legLengthM } from '@/engine';
 import type { Protocol } from '@/shared/domain/protocol';
-import { type Drawing, linePath, type Shape } from '@/shared/presentation/charts/drawing';
+import { type Drawing, type Shape } from '@/shared/presentation/charts/drawing';
 import { type LegendItem, marker } from '@/shared/presentation/charts/marker';
 import {
   linearScale,
@@ -10,10 +10,12 @@ import {
   type Scale,
   xLabels,
 } from '@/shared/presentation/charts/scale';
-import { type Kick, type KickTest, type Leg, LEGS } from '@/shared/domain/kickTest.types';
+import { type Kick, type KickTest, type Leg } from '@/shared/domain/kickTest.types';
+import type { ColorName, Tone } from '@/theme/palette';
 
 import { cadenceWindowMs, kicksOfSet } from '../domain/evidence';
 import { setsOf } from '../domain/timetable';
+import { setName } from './metricWording';
 import type { Wording } from './wording.types';
 
 export const MARKS = {
@@ -22,7 +24,11 @@ export const MARKS = {
   tooLow: { color: 'secondary', marker: 'circle', hollow: true },
 } as const satisfies Record<Leg | 'tooLow', Omit<LegendItem, 'label'>>;
 
-const setName = ({ t }: Wording, set: number) => t('kickTest.set', { n: set + 1 });
+export const kickLegend = ({ t }: Wording): LegendItem[] => [
+  { ...MARKS.left, label: t('kickTest.leg.left') },
+  { ...MARKS.right, label: t('kickTest.leg.right') },
+  { ...MARKS.tooLow, label: t('kickTest.figure.tooLow') },
+];
 
 /** A bar with its figure on top. */
 function column(
@@ -32,6 +38,7 @@ function column(
   bottom: number,
   text: string,
   size: number,
+  fill: ColorName = 'secondary',
 ): Shape[] {
   return [
     {
@@ -41,91 +48,28 @@ function column(
       width,
       height: bottom - top,
       rx: 3,
-      fill: 'secondary',
+      fill,
     },
     { kind: 'text', x: centre, y: top - 5, text, size, bold: true, anchor: 'middle', fill: 'ink' },
   ];
 }
 
-/** The total in large figures, beside one bar a set. */
-export function totalDrawing({ sets, totalKicks }: KickTest, words: Wording, width: number): Drawing {
-  const floor = 84;
-  const slot = Math.min(84, width / 2 / Math.max(3, sets.length));
-  const y = linearScale([0, Math.max(1, ...sets.map(({ kicks }) => kicks))], [floor - 2, 22]);
-  const bars = sets.flatMap(({ kicks }, set): Shape[] => {
+/** Under this width a bar has room for its set's number only. */
+const NAMED_BAR = 48;
+
+export function setBarsDrawing({ sets }: KickTest, tone: Tone, words: Wording, width: number): Drawing {
+  const floor = 74;
+  const slot = Math.min(64, width / sets.length);
+  const y = linearScale([0, Math.max(1, ...sets.map(({ kicks }) => kicks))], [floor - 2, 20]);
+  const shapes = sets.flatMap(({ kicks }, set): Shape[] => {
     const centre = width - (sets.length - set - 0.5) * slot;
+    const text = slot < NAMED_BAR ? String(set + 1) : setName(set, words);
     return [
-      ...column(centre, slot - 10, y(kicks), floor, String(kicks), 16),
-      { kind: 'text', x: centre, y: floor + 16, text: setName(words, set), anchor: 'middle' },
+      ...column(centre, 0.8 * slot, y(kicks), floor, String(kicks), 16, tone),
+      { kind: 'text', x: centre, y: floor + 15, text, anchor: 'middle' },
     ];
   });
-  const shapes: Shape[] = [
-    { kind: 'text', x: 0, y: 15, text: words.t('kickTest.figure.totalKicks'), size: 13 },
-    { kind: 'text', x: 0, y: floor, text: String(totalKicks), size: 68, bold: true, fill: 'ink' },
-  ];
-  return { width, height: floor + 20, shapes: [...shapes, ...bars] };
-}
-
-const STRIP = { height: 92, heading: 18, reach: 32, unmeasured: 4, left: 22, right: 14 };
-
-/** A strip a set, with a stem for each kick: up for the left leg, down for the right, and as long as it was fast. */
-export function timelineDrawing({ kicks, protocol }: KickTest, words: Wording, width: number): Drawing {
-  const { size, symbol } = words.format.unit('kickSpeed');
-  const fastest = Math.ceil(Math.max(1, ...kicks.map(({ velocityMs }) => (velocityMs ?? 0) / size)));
-  const [x1, x2] = [STRIP.left, width - STRIP.right];
-  const x = linearScale([0, protocol.setMs], [x1, x2]);
-
-  const strips = setsOf(protocol).flatMap((step): Shape[] => {
-    const { set, start } = step;
-    const top = set * STRIP.height;
-    const middle = top + STRIP.heading + STRIP.reach + 2;
-    const attempts = kicksOfSet(kicks, step);
-    const xOf = (kick: Kick) => x(kick.t - start);
-    const yOf = (kick: Kick, length: number) => middle + (kick.leg === 'left' ? -length : length);
-    const stem = (kick: Kick) => {
-      const length =
-        kick.velocityMs === null ? STRIP.unmeasured : (STRIP.reach * kick.velocityMs) / size / fastest;
-      return linePath([
-        [xOf(kick), yOf(kick, 1)],
-        [xOf(kick), yOf(kick, length)],
-      ]);
-    };
-    const rule = (y: number, value: number): Shape[] => [
-      { kind: 'line', x1, x2, y1: y, y2: y, stroke: 'hairline' },
-      { kind: 'text', x: x1 - 5, y: y + 4, text: String(value), anchor: 'end' },
-    ];
-    return [
-      { kind: 'text', x: x1, y: top + 12, text: setName(words, set), bold: true, fill: 'ink' },
-      ...rule(middle - STRIP.reach, fastest),
-      ...rule(middle, 0),
-      ...rule(middle + STRIP.reach, fastest),
-      ...LEGS.map((leg): Shape => {
-        const stems = attempts.filter((kick) => kick.leg === leg && !kick.tooLow).map(stem);
-        return {
-          kind: 'path',
-          d: stems.join(''),
-          stroke: MARKS[leg].color,
-          strokeWidth: width > 500 ? 3 : 2,
-        };
-      }),
-      ...attempts.filter(({ tooLow }) => tooLow).map((kick) => markOf(kick, xOf(kick), yOf(kick, 7))),
-    ];
-  });
-
-  const bottom = protocol.sets * STRIP.height;
-  const windowMs = cadenceWindowMs(protocol);
-  const seconds = Array.from({ length: Math.round(protocol.setMs / windowMs) + 1 }, (_, i): Shape => {
-    const at = i * windowMs;
-    return {
-      kind: 'text',
-      x: x(at),
-      y: bottom + 10,
-      text: `${words.format.typed(at / 1000)} s`,
-      anchor: 'middle',
-    };
-  });
-  const unit: Shape = { kind: 'text', x: x2, y: 12, text: symbol, anchor: 'end' };
-  return { width, height: bottom + 14, shapes: [unit, ...strips, ...seconds] };
+  return { width, height: floor + 18, shapes };
 }
 
 function markOf({ leg, tooLow }: Kick, x: number, y: number): Shape {
@@ -152,7 +96,7 @@ function setPanels(
     yTicks,
     yLabel: String,
   });
-  const names = starts.map((start, set) => ({ at: start + 0.5, text: setName(words, set) }));
+  const names = starts.map((start, set) => ({ at: start + 0.5, text: setName(set, words) }));
   const at = starts.map((start) => (ms: number) => plot.x(start + ms / protocol.setMs));
   return { ...plot, at, grid: [...plot.grid, ...xLabels(plot, names)] };
 }

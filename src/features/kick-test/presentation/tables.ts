@@ -1,62 +1,49 @@
-import { NO_VALUE } from '@/shared/presentation/clockText';
 import { type KickTest, type KickTestSummary, LEGS, type TestSet } from '@/shared/domain/kickTest.types';
 import { sum } from '@/shared/domain/numbers';
+import { NO_VALUE } from '@/shared/presentation/clockText';
 import type { ReportBlock } from '@/shared/presentation/report.types';
 
 import type { Comparison } from '../domain/comparison';
-import { legFigures } from '../domain/evidence';
-import { cameraCount, overall, type SetFigure } from '../domain/metrics';
-import { FIGURE_KEYS, figureWording, signedPercent } from './headline';
+import { areAlike, MEASURES, type Metric } from '../domain/measures';
+import { cameraCount } from '../domain/metrics';
+import { figuresOf } from './figures';
+import { CAMERA_METRICS, changeText, metricWording, setName } from './metricWording';
 import type { Wording } from './wording.types';
 
-const setNames = (sets: TestSet[], { t }: Wording) => sets.map((_, set) => t('kickTest.set', { n: set + 1 }));
+const setNames = (sets: TestSet[], words: Wording) => sets.map((_, set) => setName(set, words));
 
 const row = (name: string, values: (number | null)[], print: (value: number) => string = String) => [
   name,
   ...values.map((value) => (value === null ? NO_VALUE : print(value))),
 ];
 
-/** Velocity, power and height, for whatever the columns are. */
-const figureRows = (words: Wording, valuesOf: (figure: SetFigure) => (number | null)[]) =>
-  FIGURE_KEYS.map((figure) => {
-    const { label, unit, print } = figureWording(figure, words);
-    return row(`${label} (${unit})`, valuesOf(figure), print);
-  });
+/** A figure in each of `tests` that has it by the same measure as the first. */
+function metricRow(metric: Metric, tests: KickTestSummary[], words: Wording): string[] {
+  const { heading, print } = metricWording(metric, words);
+  const values = tests.map((test) => (areAlike(metric, test, tests[0]) ? MEASURES[metric].of(test) : null));
+  return row(heading, values, print);
+}
 
-export function setsTable({ sets }: KickTest, words: Wording): ReportBlock {
+export function setsTable(test: KickTest, words: Wording): ReportBlock {
   const { t } = words;
+  const { sets } = test;
+  const totalled = sets.length > 1;
+  const columns = [...sets.map((set) => ({ ...test, sets: [set] })), ...(totalled ? [test] : [])];
   const countRow = (name: string, countOf: (set: TestSet) => number) =>
-    row(name, [...sets.map(countOf), sum(sets.map(countOf))]);
+    row(
+      name,
+      columns.map((column) => sum(column.sets.map(countOf))),
+    );
   const corrected = sets.some((set) => set.kicks !== cameraCount(set));
   return {
     kind: 'table',
-    head: ['', ...setNames(sets, words), t('kickTest.compare.total')],
+    head: ['', ...setNames(sets, words), ...(totalled ? [t('kickTest.compare.total')] : [])],
     rows: [
       countRow(t('kickTest.figure.kicks'), (set) => set.kicks),
       ...(corrected ? [countRow(t('kickTest.figure.camera'), cameraCount)] : []),
       ...LEGS.map((leg) => countRow(t(`kickTest.leg.${leg}`), (set) => set[`${leg}Kicks`])),
       countRow(t('kickTest.figure.tooLow'), (set) => set.tooLow),
-      ...figureRows(words, (figure) => [...sets.map((set) => set[figure]), overall(sets, figure)]),
-    ],
-  };
-}
-
-export function legsTable({ kicks }: KickTest, words: Wording): ReportBlock {
-  const { t } = words;
-  const legs = LEGS.map((leg) => legFigures(kicks, leg));
-  return {
-    kind: 'table',
-    head: ['', ...LEGS.map((leg) => t(`kickTest.leg.${leg}`))],
-    rows: [
-      row(
-        t('kickTest.figure.kicks'),
-        legs.map((leg) => leg.kicks),
-      ),
-      row(
-        t('kickTest.figure.tooLow'),
-        legs.map((leg) => leg.tooLow),
-      ),
-      ...figureRows(words, (figure) => legs.map((leg) => leg[figure])),
+      ...CAMERA_METRICS.map((metric) => metricRow(metric, columns, words)),
     ],
   };
 }
@@ -64,9 +51,14 @@ export function legsTable({ kicks }: KickTest, words: Wording): ReportBlock {
 export function comparisonTable(test: KickTest, comparisons: Comparison[], words: Wording): ReportBlock {
   const { t, format } = words;
   const tests: KickTestSummary[] = [test, ...comparisons.map(({ reference }) => reference)];
-  const percent = (value: number) => format.percent(value, 1);
-  const yearOf = (day: string) => day.slice(0, 4);
-  const flags = tests.map(({ flagged }) => (flagged ? t('common.flagged') : ''));
+  const dates = tests.map(({ day }) =>
+    format.day(day, day.slice(0, 4) === test.day.slice(0, 4) ? 'short' : 'date'),
+  );
+  const sources = [
+    t('kickTest.compare.source'),
+    ...tests.map(({ source }) => t(`kickTest.source.${source}`)),
+  ];
+  const figures = figuresOf(test).filter((figure) => MEASURES[figure].of(test) !== null);
   return {
     kind: 'table',
     head: [
@@ -75,40 +67,11 @@ export function comparisonTable(test: KickTest, comparisons: Comparison[], words
       ...comparisons.map(({ kind }) => t(`kickTest.compare.${kind}`)),
     ],
     rows: [
-      [
-        t('kickTest.compare.date'),
-        ...tests.map(({ day }) =>
-          yearOf(day) === yearOf(test.day)
-            ? format.day(day, 'short')
-            : `${format.day(day, 'short')} (${yearOf(day)})`,
-        ),
-      ],
-      row(
-        t('kickTest.figure.totalKicks'),
-        tests.map(({ totalKicks }) => totalKicks),
-      ),
-      [
-        t('kickTest.compare.change'),
-        '',
-        ...comparisons.map(({ change }) => (change ? signedPercent(change.pct, format) : NO_VALUE)),
-      ],
-      row(
-        t('kickTest.figure.fatigue'),
-        tests.map(({ fatigueIndexPct }) => fatigueIndexPct),
-        percent,
-      ),
-      row(
-        t('kickTest.figure.asymmetry'),
-        tests.map(({ asymmetryPct }) => asymmetryPct),
-        percent,
-      ),
-      ...figureRows(words, (figure) => tests.map(({ sets }) => overall(sets, figure))),
-      row(
-        `${t('kickTest.figure.recovery')} (bpm)`,
-        tests.map(({ hrRecovery }) => hrRecovery),
-        format.number,
-      ),
-      ...(flags.some(Boolean) ? [[t('kickTest.section.quality'), ...flags]] : []),
+      [t('kickTest.compare.date'), ...dates],
+      ...(tests.some(({ source }) => source !== 'camera') ? [sources] : []),
+      metricRow('totalKicks', tests, words),
+      [t('kickTest.compare.change'), '', ...comparisons.map(({ change }) => changeText(change, words))],
+      ...figures.map((figure) => metricRow(figure, tests, words)),
     ],
   };
 }
@@ -134,6 +97,11 @@ export function qualityTable({ sets }: KickTest, words: Wording): ReportBlock {
         t('kickTest.figure.fps'),
         sets.map((set) => set.fps),
         format.number,
+      ),
+      // Rounded down too, so that a flagged 9.7 never prints as 10.
+      row(
+        t('kickTest.figure.slowestFps'),
+        sets.map(({ slowestFps }) => (slowestFps === undefined ? null : Math.floor(slowestFps))),
       ),
     ],
   };

@@ -10,11 +10,12 @@ import { LoadedRecord } from '@/shared/ui/Loaded';
 import { RecordActions } from '@/shared/ui/RecordActions';
 import { showToast } from '@/shared/ui/toast';
 
+import { MoveTest } from '../components/result/MoveTest';
 import { NextAthlete } from '../components/result/NextAthlete';
 import { ResultLayout } from '../components/result/ResultLayout';
 import { canBeBaseline } from '../domain/comparison';
-import { useChooseBaseline, useRemoveTest, useTestNotes } from '../hooks/mutations';
-import { useReferences, useSavedTest } from '../hooks/queries';
+import { useChooseBaseline, useRemoveTest, useSaveTest, useTestNotes } from '../hooks/mutations';
+import { useSavedTest, useTestFiles } from '../hooks/queries';
 
 export function SavedTestScreen(): ReactElement {
   const { id, fresh } = useLocalSearchParams<{ id: string; fresh?: string }>();
@@ -32,7 +33,7 @@ export function SavedTestScreen(): ReactElement {
               <SavedResult
                 test={test}
                 alias={athlete.alias}
-                footer={fresh ? <NextAthlete afterId={athlete.id} /> : null}
+                footer={fresh && test.source === 'camera' ? <NextAthlete after={test} /> : null}
               />
             )}
           </WithAthlete>
@@ -51,15 +52,16 @@ function SavedResult({
   const { write, writing } = useChooseBaseline(test.id);
   const saveNotes = useTestNotes(test.id);
   const remove = useRemoveTest(test.id);
-  const references = useReferences(test).data;
-  const eligible = references !== undefined && canBeBaseline(test) && references.baseline?.id !== test.id;
+  const save = useSaveTest();
+  const file = useTestFiles(test.athleteId).data?.[test.protocol.id];
+  const eligible = file !== undefined && canBeBaseline(test) && file.baseline?.id !== test.id;
 
   async function chooseAsBaseline() {
     if (await write()) showToast(t('kickTest.result.baselineChosen'));
   }
 
   return (
-    <ResultLayout test={test} alias={alias} footer={footer}>
+    <ResultLayout test={test} alias={alias} footer={footer} onCorrected={save.write}>
       {eligible && (
         <Button
           kind="secondary"
@@ -69,6 +71,7 @@ function SavedResult({
           onPress={chooseAsBaseline}
         />
       )}
+      <MoveTest test={test} />
       <RecordActions
         notes={test.notes}
         saveNotes={saveNotes}

@@ -8,6 +8,7 @@ import { Columns } from '@/shared/ui/layout';
 import { Screen } from '@/shared/ui/Screen';
 
 import { CameraFaultNotice } from '../components/CameraFaultNotice';
+import { OtherTests } from '../components/home/OtherTests';
 import { OwnResults } from '../components/home/OwnResults';
 import { PlacementGuide, ProtocolStrip } from '../components/home/TestGuide';
 import { useCameraRefusal } from '../hooks/useCameraRefusal';
@@ -36,7 +37,12 @@ export function TestHomeScreen(): ReactElement {
             <OwnResults />
           </>
         }
-        second={<PlacementGuide />}
+        second={
+          <>
+            <OtherTests />
+            <PlacementGuide />
+          </>
+        }
       />
     </Screen>
   );

@@ -24,6 +24,7 @@ const BUZZ_OF: Partial<Record<Cue, Parameters<typeof buzz>[0]>> = {
   go: 'signal',
   stop: 'signal',
   stopLast: 'signal',
+  stopDone: 'done',
   done: 'done',
 };
 
@@ -38,6 +39,8 @@ export interface TestRunner {
   disarm(): void;
   /** Aborts a running protocol. Before it, only disarms. */
   interrupt(reason: AbortReason): void;
+  /** Back to the checklist, with the camera still on. */
+  standBy(): void;
   /** Back to the checklist with nothing kept. */
   reset(): void;
 }
@@ -57,7 +60,7 @@ export function createTestRunner(protocol: Protocol): TestRunner {
     running?.pulse.stop();
     placing = null;
     running = null;
-    store.setState(state);
+    store.setState({ live: null, ...state });
   }
 
   function advance() {
@@ -72,6 +75,7 @@ export function createTestRunner(protocol: Protocol): TestRunner {
       const made = {
         id: randomUUID(),
         ...datedAt(startedAt),
+        source: 'camera' as const,
         poseModel: model.name,
         hrSamples: pulse.stop(),
       };
@@ -91,6 +95,8 @@ export function createTestRunner(protocol: Protocol): TestRunner {
 
   function begin(subject: Subject) {
     enter({ stage: { name: 'protocol' } });
+    // The camera may stay on for another athlete, whose steady hold starts from nothing.
+    framingCheck = createFramingCheck();
     const recorder = createRecorder(protocol, subject.body, Math.floor(performance.now()));
     const pulse = recordHeartRate(recorder.startsAt, () => performance.now());
     running = { recorder, pulse, subject, startedAt: Date.now() + COUNTDOWN_MS };
@@ -124,6 +130,7 @@ export function createTestRunner(protocol: Protocol): TestRunner {
     store,
     disarm,
     interrupt,
+    standBy: () => enter({ stage: FRESH_RUN.stage }),
 
     onPose(frame) {
       if (!running) return checkFraming(frame);

@@ -1,47 +1,28 @@
 import FileDown from 'lucide-react-native/icons/file-down';
 import Lock from 'lucide-react-native/icons/lock';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { usePremiumAction } from '@/features/premium';
-import { useLanguage } from '@/i18n';
-import { logError } from '@/infrastructure/errorLog';
-import type { Report } from '@/shared/presentation/report.types';
+import { usePremium } from '@/features/premium';
+import type { Report, ReportSection } from '@/shared/presentation/report.types';
 import { Button } from '@/shared/ui/Button';
-import { showToast } from '@/shared/ui/toast';
 
-import { reportHtml, reportName } from '../presentation/reportHtml';
-import { PRINTER_CSS, printReport } from '../native/printer';
+import { usePdfExport } from '../hooks/usePdfExport';
 
 interface Props {
   report: Report;
-  /** They end the PDF. On screen they have their own editable card. */
+  /** They come last in the PDF, before any details. On screen they have their own editable card. */
   notes?: string | null;
   disabled?: boolean;
 }
 
 export function ExportPdfButton({ report, notes, disabled }: Props): ReactElement {
   const { t } = useTranslation();
-  const language = useLanguage();
-  const { premium, run } = usePremiumAction();
-  const [busy, setBusy] = useState(false);
-
-  async function exportPdf(): Promise<void> {
-    setBusy(true);
-    const sections = notes
-      ? [...report.sections, { title: t('common.notes'), blocks: [{ kind: 'text' as const, text: notes }] }]
-      : report.sections;
-    const html = reportHtml(
-      { ...report, sections },
-      { language, fontCss: PRINTER_CSS, noData: t('common.noData'), footer: t('pdf.madeWith') },
-    );
-    await printReport(html, reportName(report)).catch((error) => {
-      logError('pdf.export', error);
-      showToast(t('pdf.failed'), 'low');
-    });
-    setBusy(false);
-  }
-
+  const premium = usePremium();
+  const { busy, exportPdf } = usePdfExport();
+  const noted: ReportSection[] = notes
+    ? [{ title: t('common.notes'), blocks: [{ kind: 'text', text: notes }] }]
+    : [];
   return (
     <Button
       kind="secondary"
@@ -49,7 +30,7 @@ export function ExportPdfButton({ report, notes, disabled }: Props): ReactElemen
       label={t('pdf.export')}
       busy={busy}
       disabled={disabled}
-      onPress={() => run(exportPdf)}
+      onPress={() => exportPdf(async () => [{ ...report, sections: [...report.sections, ...noted] }])}
     />
   );
 }

@@ -14,9 +14,10 @@ export const PAGE_CSS = `
 @page { size: A4; margin: ${PAGE.margin}pt; }
 * { margin: 0; box-sizing: border-box; }
 body { font: 12.5px/1.45 Regular, sans-serif; color: ${ink}; word-break: keep-all; overflow-wrap: break-word; }
-h1, h2, b, strong, td + td { font-family: Bold, sans-serif; font-weight: normal; }
+h1, h2, h3, b, strong, td + td { font-family: Bold, sans-serif; font-weight: normal; }
 h1 { font-size: 26px; line-height: 1.25; }
 h2 { font-size: 15px; border-bottom: 1px solid ${hairline}; padding-bottom: 3px; break-after: avoid; }
+h3 { font-size: 56px; line-height: 1; }
 strong { font-size: 19px; }
 small, figcaption, th { font-size: 11px; font-weight: normal; color: ${secondary}; }
 small { display: block; }
@@ -27,6 +28,10 @@ header b { color: ${accent}; font-size: 11px; letter-spacing: 0.6px; text-transf
 section { margin-top: 16px; break-inside: avoid; }
 section.long { break-inside: auto; }
 section > * + * { margin-top: 8px; }
+aside, article + article { break-before: page; }
+.verdict { display: flex; align-items: center; gap: 24px; border: 2px solid; border-radius: 8px; padding: 12px 16px; }
+.verdict > * { flex: none; }
+.verdict > :nth-child(2) { flex: 1; }
 .stats { display: grid; grid-template-columns: repeat(4, 1fr); gap: 10px; }
 .ring { display: flex; align-items: center; gap: 16px; }
 .ring svg { flex: none; }

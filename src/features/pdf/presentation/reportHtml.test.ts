@@ -1,10 +1,19 @@
 import { reportHtml, reportName } from './reportHtml';
 
 const TYPED = 'A<1> & Đỗ';
-const context = { language: 'vi', fontCss: '', noData: 'none', footer: '' };
+const context = { name: TYPED, language: 'vi', fontCss: '', noData: 'none', footer: '' };
 
-it('field case 20: typed text stays text in every kind of block', () => {
+it('typed text stays text in every kind of block', () => {
   const blocks = [
+    {
+      kind: 'verdict',
+      tone: 'good',
+      label: TYPED,
+      value: TYPED,
+      title: TYPED,
+      lines: [TYPED],
+      tags: [TYPED],
+    },
     { kind: 'stats', stats: [{ label: TYPED, value: TYPED, unit: TYPED, note: TYPED }] },
     { kind: 'ring', fraction: 0.5, color: 'good', value: TYPED, title: TYPED, text: TYPED },
     { kind: 'bars', bars: [{ label: TYPED, value: TYPED, fraction: 1, color: 'good' }] },
@@ -18,11 +27,19 @@ it('field case 20: typed text stays text in every kind of block', () => {
     { kind: 'text', text: TYPED },
   ];
   const html = reportHtml(
-    { eyebrow: TYPED, title: TYPED, subtitle: TYPED, sections: [{ title: TYPED, blocks }] },
+    [{ eyebrow: TYPED, title: TYPED, subtitle: TYPED, sections: [{ title: TYPED, blocks }] }],
     context,
   );
   expect(html).not.toContain('<1>');
-  expect(html.split('A&#60;1&#62; &#38; Đỗ')).toHaveLength(21);
+  expect(html.split('A&#60;1&#62; &#38; Đỗ')).toHaveLength(27);
+});
+
+it('prints the details after everything else, apart', () => {
+  const sections = [
+    { title: 'Tables', detail: true, blocks: [] },
+    { title: 'Notes', blocks: [] },
+  ];
+  expect(reportHtml([{ sections }], context)).toMatch(/Notes.*<aside>.*Tables/);
 });
 
 it('names the file without a character that a path or URI would misread', () => {

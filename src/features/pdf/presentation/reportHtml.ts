@@ -1,12 +1,14 @@
 import { svgAttributes, type Drawing, type Shape } from '@/shared/presentation/charts/drawing';
 import { legendSwatch } from '@/shared/presentation/charts/marker';
 import { ringDrawing } from '@/shared/presentation/charts/ring';
-import type { Report, ReportBlock } from '@/shared/presentation/report.types';
+import type { Report, ReportBlock, ReportSection } from '@/shared/presentation/report.types';
 import { palettes, type ColorName } from '@/theme/palette';
 
 import { CONTENT_WIDTH, PAGE_CSS } from './page';
 
 export interface PrintContext {
+  /** The document's title. */
+  name: string;
   language: string;
   /** Supplies the families `Regular` and `Bold`, or styles the system font in their place. */
   fontCss: string;
@@ -15,6 +17,7 @@ export interface PrintContext {
 }
 
 const palette = palettes.light;
+const VERDICT_CHART_WIDTH = 180;
 const FONT = { regular: 'Regular, sans-serif', bold: 'Bold, sans-serif' };
 
 const escape = (text: string | number): string =>
@@ -42,6 +45,11 @@ function barSvg(fraction: number, fill: ColorName): string {
 
 function blockHtml(block: ReportBlock, noData: string): string {
   switch (block.kind) {
+    case 'verdict': {
+      const { label, value, title, tone, lines, tags, chart } = block;
+      const meaning = `${tag('strong', title, tone)}${each(lines, (line) => tag('p', line))}${tag('b', tags.join(' · '))}`;
+      return `<div class="verdict" style="border-color:${palette[tone]}"><div>${tag('small', label)}${tag('h3', value)}</div><div>${meaning}</div>${chart ? svg(chart.draw(VERDICT_CHART_WIDTH)) : ''}</div>`;
+    }
     case 'stats':
       return `<div class="stats">${each(block.stats, ({ label, value, unit, note, color }) => {
         const figure =
@@ -84,20 +92,29 @@ function blockHtml(block: ReportBlock, noData: string): string {
   }
 }
 
-/** The one template behind every PDF. All text in a report is escaped here. */
-export function reportHtml(report: Report, { language, fontCss, noData, footer }: PrintContext): string {
-  const sections = each(report.sections, ({ title, blocks }) => {
+function articleHtml(report: Report, { noData, footer }: PrintContext): string {
+  const leading = report.sections.filter(({ detail }) => !detail);
+  const details = report.sections.filter(({ detail }) => detail);
+  const sectionHtml = ({ title, blocks }: ReportSection): string => {
     const long = blocks.some(
       (block) =>
         (block.kind === 'table' && block.rows.length > 12) ||
         (block.kind === 'bars' && block.bars.length > 12),
     );
     return `<section${long ? ' class="long"' : ''}>${tag('h2', title)}${each(blocks, (block) => blockHtml(block, noData))}</section>`;
-  });
+  };
+  const appendix = details.length > 0 ? `<aside>${each(details, sectionHtml)}</aside>` : '';
+  const sections = each(leading, sectionHtml) + appendix;
   const header = `<header>${tag('b', report.eyebrow)}${tag('h1', report.title)}${tag('p', report.subtitle)}${tag('small', footer)}</header>`;
-  return `<!doctype html><html lang="${language}"><head><meta charset="utf-8">${tag('title', reportName(report))}<style>${fontCss}${PAGE_CSS}</style></head><body>${header}${sections}</body></html>`;
+  return `<article>${header}${sections}</article>`;
+}
+
+/** The one template behind every PDF. Each report begins a page, and all text in it is escaped here. */
+export function reportHtml(reports: Report[], context: PrintContext): string {
+  const { name, language, fontCss } = context;
+  return `<!doctype html><html lang="${language}"><head><meta charset="utf-8">${tag('title', name)}<style>${fontCss}${PAGE_CSS}</style></head><body>${each(reports, (report) => articleHtml(report, context))}</body></html>`;
 }
 
 /** What the file is called, without anything that a file system refuses. */
-export const reportName = ({ title, subtitle }: Report): string =>
+export const reportName = ({ title, subtitle }: Pick<Report, 'title' | 'subtitle'>): string =>
   [...`${title} ${subtitle}`.replace(/[\\/:*?"<>|#%·,.\s]+/g, ' ').trim()].slice(0, 60).join('').trim();

@@ -1,14 +1,19 @@
 import type { Translation } from '../../translation.types';
 import type en from '../en/kickTest';
+import kickCoaching from './kickCoaching';
+import kickResult from './kickResult';
+import kickReview from './kickReview';
 
 export default {
+  ...kickCoaching,
+  ...kickResult,
+  ...kickReview,
   set: 'Serie {{n}}',
   leg: { left: 'Izquierda', right: 'Derecha' },
   home: {
     eyebrow: 'Bandal chagui',
     subtitle: 'Tres series de 45 segundos a tope, alternando piernas. La cámara mide cada patada.',
     start: 'Empezar test',
-    baseline: 'La línea discontinua es tu referencia: {{n}}.',
     protocol: 'Tres series de 45 segundos, cada una seguida de 30 segundos de descanso',
     lastRest: 'El último descanso es parte del test: mide lo rápido que baja tu pulso.',
     placement: 'Coloca la cámara',
@@ -20,7 +25,11 @@ export default {
     },
     privacy: 'El vídeo se analiza en este dispositivo. Nunca se guarda ni se envía.',
     last: 'Último resultado',
-    trend: 'Patadas totales, test a test',
+    other: 'Otros tests',
+    about: {
+      'fskt-10': 'Diez segundos a tope. También sirve para probar la colocación de la cámara.',
+      'fskt-mult': 'Cinco series de 10 segundos, con 10 segundos de descanso entre ellas.',
+    },
   },
   camera: {
     picture: 'Imagen de la cámara con el atleta detectado',
@@ -81,6 +90,7 @@ export default {
     keepStill: 'Diez segundos más. No te muevas',
     done: 'Test completado',
     stepIntoFrame: 'Entra en el encuadre',
+    stopDone: 'Alto. Test completado',
   },
   live: {
     countdown: 'Prepárate',
@@ -90,6 +100,9 @@ export default {
     seconds: 'Segundos',
     stepIntoFrame: 'Entra en el encuadre',
     higher: 'Más alto',
+    slowCamera: 'Cámara muy lenta',
+    toBeat: 'A batir: {{n}}',
+    beaten: '¡{{n}} superado!',
   },
   abort: {
     action: 'Interrumpir test',
@@ -101,146 +114,5 @@ export default {
     camera: 'La cámara o el seguimiento de patadas se detuvo durante el test.',
     next: 'No se guardó nada. Recupérate del todo antes de otro intento.',
     again: 'Empezar de nuevo',
-  },
-  result: {
-    title: 'Resultado del test',
-    free: 'Este resultado no se guarda. Guardarlo y su PDF requieren Premium, y seguirá aquí mientras decides.',
-    discard: {
-      title: '¿Descartar este resultado?',
-      message: 'No se ha guardado y no se podrá recuperar.',
-      stay: 'Conservarlo',
-    },
-    correct: 'Corregir el recuento',
-    correctMessage: 'Escribe lo que contó el entrenador. El recuento de la cámara queda al lado.',
-    cameraCounted: 'Cámara: {{n}}',
-    apply: 'Usar este recuento',
-    useAsBaseline: 'Usar como referencia',
-    baselineChosen: 'Este test es la referencia.',
-    nextAthlete: 'Siguiente atleta',
-    testedToday: 'Test hecho hoy',
-    delete: {
-      label: 'Eliminar test',
-      title: '¿Eliminar este test?',
-      owner:
-        'Tu carga, tu referencia y la fecha del próximo test se ajustarán a los tests que queden. No se puede deshacer.',
-      athlete: 'La referencia del atleta se ajustará a los tests que queden. No se puede deshacer.',
-    },
-  },
-  figure: {
-    totalKicks: 'Patadas totales',
-    kicks: 'Patadas',
-    camera: 'Según la cámara',
-    tooLow: 'Muy bajas',
-    velocity: 'Velocidad',
-    power: 'Potencia',
-    height: 'Altura de impacto',
-    fatigue: 'Índice de fatiga',
-    asymmetry: 'Asimetría',
-    recovery: 'Recuperación del pulso',
-    vo2: 'VO₂ estimado',
-    calories: 'Calorías',
-    tracked: 'Seguimiento',
-    longestHole: 'Mayor corte',
-    fps: 'Imágenes por segundo',
-  },
-  note: {
-    velocity: 'Media del pico del pie',
-    power: 'Estimación · {{perKg}} W/kg',
-    height: 'Del suelo al tobillo',
-    fatigue: 'De la mejor serie a la peor',
-    asymmetry: 'Izq. {{left}} · der. {{right}}',
-    recovery: 'De {{from}} a {{to}} en {{seconds}} s',
-    vo2: 'Estimación aproximada',
-    calories: 'Según el pulso',
-    flagged:
-      'La cámara perdió al atleta durante parte del test y pueden faltar patadas. Se puede guardar, pero no servir de referencia.',
-    quality: 'Una serie se marca si se siguió menos del 90 % o si hubo un corte de 3 s.',
-    change: 'Menos de un 5 % en patadas totales no es un cambio claro.',
-    body: 'Calculado para {{weight}} y {{height}}, con una pierna de {{leg}}. Modelo de postura: {{model}}.',
-    legs: 'Solo por el lado de la cámara, una pierna puede parecer un 10 % más rápida. Compara cada pierna consigo misma, grabada desde el mismo lado.',
-    legAssumed:
-      'La longitud de la pierna se estimó por la estatura. Si la indicas, la velocidad y la altura serán más exactas.',
-  },
-  model: { full: 'completo', lite: 'ligero' },
-  withheld: {
-    noKicks: 'No se midió ninguna patada.',
-    noPulse: 'Requiere banda o reloj.',
-    noFreshPulse: 'Sin pulso al final de la última serie o del último descanso.',
-    minor: 'No se estima en menores de 18 años.',
-    flagged: 'No se estima con seguimiento deficiente.',
-  },
-  section: {
-    remarks: 'Notas del entrenador',
-    sets: 'Serie a serie',
-    comparison: 'Comparación',
-    timeline: 'Cada patada',
-    heights: 'Altura de cada patada',
-    cadence: 'Cadencia',
-    legs: 'Izquierda y derecha',
-    pulse: 'Frecuencia cardíaca',
-    quality: 'Calidad del seguimiento',
-  },
-  chart: {
-    timeline:
-      'Una línea por patada: la izquierda arriba y la derecha abajo. Cuanto más larga, más rápida; una marca corta es una patada sin velocidad medida.',
-    heights: 'En {{unit}} sobre el suelo. La línea discontinua es la altura de la cadera de pie.',
-    cadence: 'Patadas que contó la cámara cada {{seconds}} segundos.',
-    pulse: 'En bpm. Las series van sombreadas y los dos puntos marcan la recuperación.',
-  },
-  compare: {
-    total: 'Total',
-    thisTest: 'Este test',
-    baseline: 'Referencia',
-    previous: 'Anterior',
-    date: 'Fecha',
-    change: 'Cambio desde entonces',
-    same: 'Sin cambio claro',
-    against: {
-      baseline: '{{change}} frente a la referencia',
-      previous: '{{change}} frente al test anterior',
-    },
-  },
-  weakLeg: { left: 'izquierda', right: 'derecha' },
-  finding: {
-    noKicks:
-      'No se contó ninguna patada. Una patada cuenta cuando el pie sube más o menos hasta la cadera y vuelve a bajar.',
-    flagged: 'Parte del test quedó fuera de la vista, así que no juzgues con él el ritmo ni el equilibrio.',
-    first_one: '{{count}} patada en el primer test. Esa es la marca a batir.',
-    first_other: '{{count}} patadas en el primer test. Esa es la marca a batir.',
-    baseline: {
-      better: 'Das un {{pct}} más de patadas que en tu referencia. Es una mejora real.',
-      same: 'Sin cambio claro frente a tu referencia: el total difiere menos de un 5 %.',
-      worse: 'Das un {{pct}} menos de patadas que en tu referencia.',
-    },
-    previous: {
-      better: 'Das un {{pct}} más de patadas que en el test anterior. Es una mejora real.',
-      same: 'Sin cambio claro frente al test anterior: el total difiere menos de un 5 %.',
-      worse: 'Das un {{pct}} menos de patadas que en el test anterior.',
-    },
-    heldPace: 'Mantuviste el ritmo en todas las series.',
-    someFade: 'Perdiste un {{pct}} de tu mejor serie a la peor, una caída moderada.',
-    faded: 'Perdiste un {{pct}} de tu mejor serie a la peor. Eso se notaría en un tercer asalto.',
-    slowStart:
-      'Tus series difieren un {{pct}}, pero acabaste al ritmo del principio o más rápido. Podías dar más.',
-    fadesInSet:
-      'Dentro de las series, los últimos {{seconds}} segundos fueron un {{pct}} más lentos que los primeros.',
-    tooLow_one: '{{count}} intento fue demasiado bajo para contar.',
-    tooLow_other: '{{count}} intentos fueron demasiado bajos para contar.',
-    fewerKicks: 'Tu pierna {{leg}} trabajó menos: la asimetría es del {{pct}}.',
-    quickRecovery: 'Tu pulso bajó {{count}} bpm en {{recovery}} segundos, una recuperación rápida.',
-    slowRecovery: 'Tu pulso solo bajó {{count}} bpm en {{recovery}} segundos.',
-    noRecovery: 'Tu pulso no había empezado a bajar a los {{recovery}} segundos.',
-  },
-  advice: {
-    retest: 'Ahora: revisa la posición de la cámara y la luz, y repite el test tras descansar.',
-    intervals:
-      'Ahora: dos veces por semana, 6 × 20 segundos de patadas a las paletas a tope, con 40 segundos de descanso.',
-    allOut: 'Ahora: sal a tope desde el primer segundo de la serie 1, sin guardarte nada.',
-    height: 'Ahora: practica con la paleta a la altura de la cadera y sube primero la rodilla.',
-    weakLeg: 'Ahora: empieza cada ejercicio de paletas con la pierna {{leg}} y dale una serie más.',
-    aerobic:
-      'Ahora: añade dos carreras suaves de 30 minutos a la semana para recuperarte antes entre asaltos.',
-    restFirst: 'Ahora: puede deberse al cansancio, así que tómate unos días suaves antes de cambiar el plan.',
-    carryOn: 'Ahora: sigue con tu plan y repite el test dentro de tres semanas.',
   },
 } satisfies Translation<typeof en>;

@@ -1,7 +1,13 @@
 import type { Translation } from '../../translation.types';
 import type en from '../en/kickTest';
+import kickCoaching from './kickCoaching';
+import kickResult from './kickResult';
+import kickReview from './kickReview';
 
 export default {
+  ...kickCoaching,
+  ...kickResult,
+  ...kickReview,
   set: 'Série {{n}}',
   leg: { left: 'Gauche', right: 'Droite' },
   home: {
@@ -9,7 +15,6 @@ export default {
     subtitle:
       'Trois séries de 45 secondes à fond, en alternant les jambes. La caméra mesure chaque coup de pied.',
     start: 'Lancer le test',
-    baseline: 'La ligne en pointillés est ta référence : {{n}}.',
     protocol: 'Trois séries de 45 secondes, chacune suivie de 30 secondes de repos',
     lastRest: 'Le dernier repos fait partie du test : il mesure la vitesse à laquelle ton pouls redescend.',
     placement: 'Installe la caméra',
@@ -21,7 +26,11 @@ export default {
     },
     privacy: 'La vidéo est analysée sur cet appareil. Elle n’est jamais enregistrée ni envoyée.',
     last: 'Dernier résultat',
-    trend: 'Total des coups, test après test',
+    other: 'Autres tests',
+    about: {
+      'fskt-10': 'Dix secondes à fond. Sert aussi à essayer l’installation de la caméra.',
+      'fskt-mult': 'Cinq séries de 10 secondes, séparées par 10 secondes de repos.',
+    },
   },
   camera: {
     picture: 'Image de la caméra avec l’athlète suivi',
@@ -85,6 +94,7 @@ export default {
     keepStill: 'Encore dix secondes. Ne bouge pas',
     done: 'Test terminé',
     stepIntoFrame: 'Entre dans le cadre',
+    stopDone: 'Stop. Test terminé',
   },
   live: {
     countdown: 'En garde',
@@ -94,6 +104,9 @@ export default {
     seconds: 'Secondes',
     stepIntoFrame: 'Entre dans le cadre',
     higher: 'Plus haut',
+    slowCamera: 'Caméra trop lente',
+    toBeat: 'À battre : {{n}}',
+    beaten: '{{n}} battu !',
   },
   abort: {
     action: 'Arrêter le test',
@@ -105,148 +118,5 @@ export default {
     camera: 'La caméra ou le suivi des coups s’est arrêté pendant le test.',
     next: 'Rien n’a été enregistré. Récupère complètement avant un nouvel essai.',
     again: 'Recommencer',
-  },
-  result: {
-    title: 'Résultat du test',
-    free: 'Ce résultat n’est pas conservé. L’enregistrement et le PDF demandent Premium, et il reste ici le temps de décider.',
-    discard: {
-      title: 'Abandonner ce résultat ?',
-      message: 'Il n’a pas été enregistré et ne pourra pas être récupéré.',
-      stay: 'Le garder',
-    },
-    correct: 'Corriger le compte',
-    correctMessage: 'Saisis ce que l’entraîneur a compté. Le compte de la caméra reste affiché à côté.',
-    cameraCounted: 'Caméra : {{n}}',
-    apply: 'Utiliser ce compte',
-    useAsBaseline: 'Prendre comme référence',
-    baselineChosen: 'Ce test est la référence.',
-    nextAthlete: 'Athlète suivant',
-    testedToday: 'Test fait aujourd’hui',
-    delete: {
-      label: 'Supprimer le test',
-      title: 'Supprimer ce test ?',
-      owner:
-        'Ta charge, ta référence et la date du prochain test suivront les tests restants. C’est définitif.',
-      athlete: 'La référence de l’athlète suivra les tests restants. C’est définitif.',
-    },
-  },
-  figure: {
-    totalKicks: 'Total des coups',
-    kicks: 'Coups',
-    camera: 'Selon la caméra',
-    tooLow: 'Trop bas',
-    velocity: 'Vitesse',
-    power: 'Puissance',
-    height: 'Hauteur d’impact',
-    fatigue: 'Indice de fatigue',
-    asymmetry: 'Asymétrie',
-    recovery: 'Récupération cardiaque',
-    vo2: 'VO₂ estimée',
-    calories: 'Calories',
-    tracked: 'Suivi',
-    longestHole: 'Plus longue coupure',
-    fps: 'Images par seconde',
-  },
-  note: {
-    velocity: 'Pic moyen du pied',
-    power: 'Estimation · {{perKg}} W/kg',
-    height: 'Du sol à la cheville',
-    fatigue: 'De la meilleure série à la pire',
-    asymmetry: 'Gauche {{left}} · droite {{right}}',
-    recovery: 'De {{from}} à {{to}} en {{seconds}} s',
-    vo2: 'Estimation grossière',
-    calories: 'D’après la FC',
-    flagged:
-      'La caméra a perdu l’athlète pendant une partie du test : il peut manquer des coups. Le test peut être enregistré, mais pas servir de référence.',
-    quality: 'Une série est signalée si elle est suivie à moins de 90 %, ou avec une coupure de 3 s.',
-    change: 'Sous 5 % d’écart sur le total, le changement n’est pas net.',
-    body: 'Calculé pour {{weight}} et {{height}}, avec une jambe de {{leg}}. Modèle de posture : {{model}}.',
-    legs: 'Le côté de la caméra suffit à faire paraître une jambe environ 10 % plus rapide. Compare chaque jambe à elle-même, filmée du même côté.',
-    legAssumed:
-      'La longueur de jambe est estimée d’après la taille. La saisir rend la vitesse et la hauteur plus exactes.',
-  },
-  model: { full: 'complet', lite: 'léger' },
-  withheld: {
-    noKicks: 'Aucun coup mesuré.',
-    noPulse: 'Il faut une ceinture ou une montre.',
-    noFreshPulse: 'Pas de pouls à la fin de la dernière série ou du dernier repos.',
-    minor: 'Non estimée avant 18 ans.',
-    flagged: 'Non estimée si le suivi est insuffisant.',
-  },
-  section: {
-    remarks: 'Le mot de l’entraîneur',
-    sets: 'Série par série',
-    comparison: 'Comparaison',
-    timeline: 'Chaque coup de pied',
-    heights: 'Hauteur de chaque coup',
-    cadence: 'Cadence',
-    legs: 'Gauche et droite',
-    pulse: 'Fréquence cardiaque',
-    quality: 'Qualité du suivi',
-  },
-  chart: {
-    timeline:
-      'Un trait par coup : jambe gauche en haut, droite en bas. Plus il est long, plus le coup est rapide ; un trait minuscule signale une vitesse non mesurée.',
-    heights: 'En {{unit}} au-dessus du sol. La ligne en pointillés est la hauteur de hanche, debout.',
-    cadence: 'Coups comptés par la caméra, par tranche de {{seconds}} secondes.',
-    pulse: 'En bpm. Les séries sont grisées, et les deux points marquent la récupération.',
-  },
-  compare: {
-    total: 'Total',
-    thisTest: 'Ce test',
-    baseline: 'Référence',
-    previous: 'Précédent',
-    date: 'Date',
-    change: 'Écart depuis',
-    same: 'Pas de changement net',
-    against: {
-      baseline: '{{change}} par rapport à la référence',
-      previous: '{{change}} par rapport au test précédent',
-    },
-  },
-  weakLeg: { left: 'gauche', right: 'droite' },
-  finding: {
-    noKicks:
-      'Aucun coup n’a été compté. Un coup compte quand le pied monte à peu près à hauteur de hanche, puis redescend.',
-    flagged: 'Une partie du test a échappé à la caméra : n’en tire rien sur le rythme ou l’équilibre.',
-    first_one: '{{count}} coup de pied au premier test. C’est la marque à battre.',
-    first_other: '{{count}} coups de pied au premier test. C’est la marque à battre.',
-    baseline: {
-      better: 'Ton total dépasse ta référence de {{pct}}. C’est un vrai progrès.',
-      same: 'Pas de changement net : ton total est à moins de 5 % de ta référence.',
-      worse: 'Ton total est inférieur de {{pct}} à ta référence.',
-    },
-    previous: {
-      better: 'Ton total dépasse le test précédent de {{pct}}. C’est un vrai progrès.',
-      same: 'Pas de changement net : ton total est à moins de 5 % du test précédent.',
-      worse: 'Ton total est inférieur de {{pct}} au test précédent.',
-    },
-    heldPace: 'Tu as tenu ton rythme sur toutes les séries.',
-    someFade: 'Tu as perdu {{pct}} entre ta meilleure série et la pire, une baisse modérée.',
-    faded: 'Tu as perdu {{pct}} entre ta meilleure série et la pire. Cela se verrait au troisième round.',
-    slowStart:
-      'Tes séries diffèrent de {{pct}}, mais tu as fini au moins aussi vite qu’au début. Tu en avais encore sous le pied.',
-    fadesInSet:
-      'Dans les séries, les {{seconds}} dernières secondes étaient {{pct}} plus lentes que les premières.',
-    tooLow_one: '{{count}} tentative était trop basse pour compter.',
-    tooLow_other: '{{count}} tentatives étaient trop basses pour compter.',
-    fewerKicks: 'Ta jambe {{leg}} a moins travaillé : l’asymétrie est de {{pct}}.',
-    quickRecovery: 'Ton pouls a baissé de {{count}} bpm en {{recovery}} secondes, une récupération rapide.',
-    slowRecovery: 'Ton pouls n’a baissé que de {{count}} bpm en {{recovery}} secondes.',
-    noRecovery: 'Ton pouls n’avait pas commencé à baisser après {{recovery}} secondes.',
-  },
-  advice: {
-    retest: 'La suite : vérifie la place de la caméra et la lumière, puis refais le test après du repos.',
-    intervals:
-      'La suite : deux fois par semaine, 6 × 20 secondes à fond sur raquette, avec 40 secondes de repos.',
-    allOut: 'La suite : pars à fond dès la première seconde de la série 1, sans rien garder.',
-    height: 'La suite : travaille sur une raquette à hauteur de hanche, en montant d’abord le genou.',
-    weakLeg:
-      'La suite : commence chaque exercice sur raquette par la jambe {{leg}}, et donne-lui une série de plus.',
-    aerobic:
-      'La suite : ajoute deux footings faciles de 30 minutes par semaine, pour mieux récupérer entre les rounds.',
-    restFirst:
-      'La suite : la fatigue peut l’expliquer, alors prends quelques jours légers avant de changer de plan.',
-    carryOn: 'La suite : garde ton plan, et refais le test dans trois semaines.',
   },
 } satisfies Translation<typeof en>;

@@ -1,4 +1,6 @@
 import type { Translation } from '../../translation.types';
 import type en from '../en/protocol';
 
-export default { '3x45': 'Test 3×45' } satisfies Translation<typeof en>;
+export default { '3x45': 'Test 3×45', 'fskt-10': 'FSKT-10', 'fskt-mult': 'FSKT-mult' } satisfies Translation<
+  typeof en
+>;

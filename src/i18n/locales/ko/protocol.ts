@@ -1,4 +1,8 @@
 import type { Translation } from '../../translation.types';
 import type en from '../en/protocol';
 
-export default { '3x45': '3×45 테스트' } satisfies Translation<typeof en>;
+export default {
+  '3x45': '3×45 테스트',
+  'fskt-10': 'FSKT-10',
+  'fskt-mult': 'FSKT-mult',
+} satisfies Translation<typeof en>;

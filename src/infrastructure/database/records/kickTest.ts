@@ -1,13 +1,23 @@
 import { z } from 'zod';
 
 import { DOUBTS } from '@/shared/domain/doubt';
-import { LEGS, POSE_MODELS, type Kick, type KickTest, type TestSet } from '@/shared/domain/kickTest.types';
+import {
+  LEGS,
+  POSE_MODELS,
+  TEST_SOURCES,
+  type Kick,
+  type KickTest,
+  type Leg,
+  type Ruling,
+  type TestSet,
+} from '@/shared/domain/kickTest.types';
 import { sum } from '@/shared/domain/numbers';
-import { MAIN_PROTOCOL, PROTOCOLS, type Protocol, type ProtocolId } from '@/shared/domain/protocol';
+import { MAIN_PROTOCOL, PROTOCOL_IDS, type Protocol } from '@/shared/domain/protocol';
 
 import {
   added,
   amount,
+  anyNumber,
   bulky,
   count,
   dated,
@@ -18,6 +28,7 @@ import {
   listOf,
   object,
   oneOf,
+  optional,
   orNull,
   within,
   type Field,
@@ -26,20 +37,18 @@ import {
 import { body } from './people';
 import { hrSamples, hrSeries, notes, physiology } from './training';
 
-const packKick = (kick: Kick) =>
-  [kick.t, kick.leg, kick.tooLow, kick.velocityMs, kick.heightCm, kick.powerW, kick.doubt] as const;
+type Figure = number | null;
+type PackedKick = [number, Leg, boolean, Figure, Figure, Figure, Kick['doubt'], string?];
 
-type PackedKick = ReturnType<typeof packKick>;
+function packKick({ t, leg, tooLow, velocityMs, heightCm, powerW, doubt, replay }: Kick): PackedKick {
+  const measured = [t, leg, tooLow, velocityMs, heightCm, powerW, doubt] as const;
+  return replay ? [...measured, replay] : [...measured];
+}
 
-const unpackKick = ([t, leg, tooLow, velocityMs, heightCm, powerW, doubt]: PackedKick): Kick => ({
-  t,
-  leg,
-  tooLow,
-  velocityMs,
-  heightCm,
-  powerW,
-  doubt,
-});
+function unpackKick([t, leg, tooLow, velocityMs, heightCm, powerW, doubt, replay]: PackedKick): Kick {
+  const measured = { t, leg, tooLow, velocityMs, heightCm, powerW, doubt };
+  return replay ? { ...measured, replay } : measured;
+}
 
 /** A test as the database and a backup hold it. */
 export type PackedTest = Omit<KickTest, 'hrSamples' | 'kicks'> & { hrSamples: string; kicks: PackedKick[] };
@@ -60,11 +69,23 @@ const doubt = orNull(oneOf(DOUBTS));
 
 const kick: Field<PackedKick> = json(() => {
   const measured = figure.check();
-  return z.tuple([z.number(), z.enum(LEGS), z.boolean(), measured, measured, measured, doubt.check()]);
+  return z.tuple([
+    z.number(),
+    z.enum(LEGS),
+    z.boolean(),
+    measured,
+    measured,
+    measured,
+    doubt.check(),
+    z.string().optional(),
+  ]);
 });
+
+const ruling = object<Ruling>({ t: anyNumber, leg: oneOf(LEGS), counts: flag });
 
 const testSet = object<TestSet>({
   kicks: count,
+  cameraKicks: optional(count),
   leftKicks: count,
   rightKicks: count,
   tooLow: count,
@@ -75,13 +96,14 @@ const testSet = object<TestSet>({
   trackedPct: amount,
   longestHoleMs: amount,
   fps: amount,
+  slowestFps: optional(amount),
   flagged: flag,
 });
 
 const LONGEST_STEP_MS = 600_000;
 
 const protocol = object<Protocol>({
-  id: oneOf(Object.keys(PROTOCOLS) as ProtocolId[]),
+  id: oneOf(PROTOCOL_IDS),
   sets: within({ min: 1, max: 20, whole: true }),
   setMs: within({ min: 1000, max: LONGEST_STEP_MS }),
   restMs: within({ min: 0, max: LONGEST_STEP_MS }),
@@ -96,6 +118,7 @@ export const TESTS: Shelf<PackedTest> = {
     ...dated,
     athleteId: orNull(id),
     protocol: added(protocol, MAIN_PROTOCOL),
+    source: added(oneOf(TEST_SOURCES), 'camera'),
     sets: listOf(testSet),
     totalKicks: count,
     flagged: flag,
@@ -112,8 +135,9 @@ export const TESTS: Shelf<PackedTest> = {
     counterVersion: count,
     body: bulky(object(body)),
     physiology,
-    poseModel: bulky(oneOf(POSE_MODELS)),
+    poseModel: bulky(orNull(oneOf(POSE_MODELS))),
     kicks: bulky(listOf(kick)),
+    rulings: bulky(added(listOf(ruling), [])),
     hrSamples,
   },
   faultIn: (test) =>

@@ -89,8 +89,8 @@ const REMARK_ICONS = { good: CircleCheck, info: Lightbulb, fair: CircleAlert, lo
 export function Remarks({ remarks }: { remarks: Remark[] }): ReactElement {
   return (
     <VStack>
-      {remarks.map(({ title, text, tone = 'info' }) => (
-        <HStack key={text} style={styles.remark}>
+      {remarks.map(({ title, text, tone = 'info' }, index) => (
+        <HStack key={index} style={styles.remark}>
           <Icon icon={REMARK_ICONS[tone]} color={tone} />
           <View style={styles.grow}>
             {title ? <AppText kind="label">{title}</AppText> : null}

@@ -3,7 +3,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { KickTest } from '@/shared/domain/kickTest.types';
-import { LIMITS } from '@/shared/domain/limits';
+import { countLimit } from '@/shared/domain/protocol';
 import { parseDecimal } from '@/shared/domain/typedNumber';
 import { Button } from '@/shared/ui/Button';
 import { FormNumber } from '@/shared/ui/form/controls';
@@ -14,7 +14,7 @@ import { cameraCount } from '../../domain/metrics';
 
 interface Props {
   test: KickTest;
-  onCorrected(test: KickTest): void;
+  onCorrected(test: KickTest): Promise<boolean>;
   onClose(): void;
 }
 
@@ -23,20 +23,16 @@ export function CountSheet({ test, onCorrected, onClose }: Props): ReactElement 
   const { control, handleSubmit } = useForm({
     defaultValues: { counts: test.sets.map(({ kicks }) => String(kicks)) },
   });
-  const apply = handleSubmit(({ counts }) => {
-    onCorrected(
-      withCounts(
-        test,
-        test.sets.map(({ kicks }, set) => parseDecimal(counts[set]) ?? kicks),
-      ),
-    );
-    onClose();
+  const apply = handleSubmit(async ({ counts }) => {
+    const typed = test.sets.map(({ kicks }, set) => parseDecimal(counts[set]) ?? kicks);
+    if (await onCorrected(withCounts(test, typed))) onClose();
   });
+  const filmed = test.source !== 'hand';
   return (
     <Sheet
       visible
       title={t('kickTest.result.correct')}
-      message={t('kickTest.result.correctMessage')}
+      message={filmed ? t('kickTest.result.correctMessage') : undefined}
       onClose={onClose}
       footer={
         <>
@@ -51,8 +47,8 @@ export function CountSheet({ test, onCorrected, onClose }: Props): ReactElement 
           control={control}
           name={`counts.${set}`}
           label={t('kickTest.set', { n: set + 1 })}
-          hint={t('kickTest.result.cameraCounted', { n: cameraCount(counted) })}
-          limit={LIMITS.setKicks}
+          hint={filmed ? t('kickTest.result.cameraCounted', { n: cameraCount(counted) }) : undefined}
+          limit={countLimit(test.protocol)}
           selectTextOnFocus
         />
       ))}

@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import Lock from 'lucide-react-native/icons/lock';
-import Pencil from 'lucide-react-native/icons/pencil';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { usePremiumAction } from '@/features/premium';
@@ -13,20 +12,40 @@ import { ConfirmSheet } from '@/shared/ui/Sheet';
 import { showToast } from '@/shared/ui/toast';
 
 import { useSaveTest } from '../../hooks/mutations';
-import { CountSheet } from './CountSheet';
+import { keepDraft } from '../../services/draft';
 import { ResultLayout } from './ResultLayout';
 
-/** The result lives only here until Save succeeds. A purchase opens over it, and a failed write leaves it as it is. */
-export function UnsavedResult({ measured, alias }: { measured: KickTest; alias?: string }): ReactElement {
+interface Props {
+  measured: KickTest;
+  alias?: string;
+  /** It has come back from a draft. */
+  reopened?: boolean;
+}
+
+/** A result before Save. A purchase opens over it, and a failed write leaves it as it is. */
+export function UnsavedResult({ measured, alias, reopened }: Props): ReactElement {
   const { t } = useTranslation();
   const [test, setTest] = useState(measured);
-  const [correcting, setCorrecting] = useState(false);
   const { premium, run } = usePremiumAction();
   const { write, writing } = useSaveTest();
   const guard = useLeaveGuard(true);
 
+  // Nothing of a free user's test is stored, not even as a draft.
+  useEffect(() => void (premium && keepDraft(test)), [premium, test]);
+
+  async function correct(corrected: KickTest) {
+    setTest(corrected);
+    return true;
+  }
+
+  function discard() {
+    void keepDraft(null);
+    guard.leave();
+  }
+
   async function save() {
     if (!(await write(test))) return;
+    void keepDraft(null);
     showToast(t('common.saved'));
     guard.leave(() => router.replace({ pathname: '/result/[id]', params: { id: test.id, fresh: '1' } }));
   }
@@ -35,14 +54,9 @@ export function UnsavedResult({ measured, alias }: { measured: KickTest; alias?:
     <ResultLayout
       test={test}
       alias={alias}
-      notice={!premium && <Notice message={t('kickTest.result.free')} />}
-      setsAction={
-        <Button
-          kind="secondary"
-          icon={Pencil}
-          label={t('kickTest.result.correct')}
-          onPress={() => setCorrecting(true)}
-        />
+      onCorrected={correct}
+      notice={
+        (reopened || !premium) && <Notice message={t(`kickTest.result.${premium ? 'reopened' : 'free'}`)} />
       }
       footer={
         <Button
@@ -53,14 +67,13 @@ export function UnsavedResult({ measured, alias }: { measured: KickTest; alias?:
         />
       }
     >
-      {correcting && <CountSheet test={test} onCorrected={setTest} onClose={() => setCorrecting(false)} />}
       <ConfirmSheet
         visible={guard.asking}
         title={t('kickTest.result.discard.title')}
         message={t('kickTest.result.discard.message')}
         confirmLabel={t('common.discard')}
         cancelLabel={t('kickTest.result.discard.stay')}
-        onConfirm={guard.leave}
+        onConfirm={discard}
         onCancel={guard.stay}
       />
     </ResultLayout>

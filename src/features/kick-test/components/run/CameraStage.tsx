@@ -1,5 +1,5 @@
 import { StatusBar } from 'expo-status-bar';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -12,10 +12,12 @@ import { useLeaveGuard } from '@/shared/hooks/useLeaveGuard';
 import { ConfirmSheet } from '@/shared/ui/Sheet';
 import { usePalette } from '@/theme/usePalette';
 
-import type { Subject } from '../../domain/buildKickTest';
+import { seriesOf } from '../../domain/progress';
+import { useTestFiles } from '../../hooks/queries';
 import type { TestRunner } from '../../services/testRunner';
 import type { RunState } from '../../store/testRun.store';
 import { PoseCamera } from '../camera/PoseCamera';
+import type { TestOrder } from '../WithTestSubject';
 import { CameraOverlay } from './CameraOverlay';
 import { Checklist } from './Checklist';
 import { StagePanel } from './StagePanel';
@@ -30,19 +32,17 @@ const PICTURE_SHARE = {
   protocol: { ofWidth: '38%', ofHeight: '37%' },
 } as const;
 
-export interface CameraStageProps {
+interface Props extends Omit<TestOrder, 'protocol'> {
   runner: TestRunner;
-  /** Names a Club athlete. */
-  alias?: string;
-  /** Null while the subject's figures are being read. */
-  subjectAt: ((now: number) => Subject) | null;
+  /** Heads the checklist. With a queue, an aborted test goes back to the checklist instead of leaving. */
+  queue?: ReactNode;
 }
 
 const phaseOf = ({ live }: RunState): CameraPhase =>
   !live ? 'framing' : live.step.kind === 'set' ? 'set' : 'rest';
 
 /** From the checklist to the end of the last rest. The camera keeps its place in the tree, and with it the athlete. */
-export function CameraStage({ runner, alias, subjectAt }: CameraStageProps): ReactElement {
+export function CameraStage({ runner, athleteId, alias, subjectAt, queue }: Props): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
   const { width, height } = useWindowDimensions();
@@ -53,8 +53,15 @@ export function CameraStage({ runner, alias, subjectAt }: CameraStageProps): Rea
   const [warmedUp, setWarmedUp] = useState(false);
   const [attempt, setAttempt] = useState(0);
   const guard = useLeaveGuard(stage === 'protocol');
+  const file = useTestFiles(athleteId).data?.[runner.protocol.id];
+  const best = file && seriesOf('totalKicks', file).best?.test;
   useStayAwake();
   useHeartRateHold();
+
+  function backToQueue() {
+    guard.stay();
+    runner.standBy();
+  }
 
   const landscape = width > height;
   const share = PICTURE_SHARE[stage === 'checklist' || stage === 'placing' ? stage : 'protocol'];
@@ -78,14 +85,14 @@ export function CameraStage({ runner, alias, subjectAt }: CameraStageProps): Rea
           <Checklist
             runner={runner}
             alias={alias}
-
+            queue={queue}
             warmedUp={warmedUp}
             onWarmedUp={setWarmedUp}
             onRetry={() => setAttempt(attempt + 1)}
             onStart={subjectAt && (() => runner.arm(subjectAt(Date.now())))}
           />
         ) : (
-          <StagePanel runner={runner} onAbort={guard.ask} />
+          <StagePanel runner={runner} best={best} onAbort={guard.ask} />
         )}
       </View>
       <ConfirmSheet
@@ -94,7 +101,7 @@ export function CameraStage({ runner, alias, subjectAt }: CameraStageProps): Rea
         message={t('kickTest.abort.message')}
         confirmLabel={t('kickTest.abort.action')}
         cancelLabel={t('kickTest.abort.stay')}
-        onConfirm={guard.leave}
+        onConfirm={queue ? backToQueue : guard.leave}
         onCancel={guard.stay}
       />
     </View>

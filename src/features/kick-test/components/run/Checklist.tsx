@@ -1,14 +1,14 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Flame from 'lucide-react-native/icons/flame';
 import ScanLine from 'lucide-react-native/icons/scan-line';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { HeartRatePicker } from '@/features/heart-rate';
+import { joined } from '@/shared/presentation/joined';
 import { AppText } from '@/shared/ui/AppText';
 import { Button } from '@/shared/ui/Button';
-
 import { Field } from '@/shared/ui/form/TextField';
 import { VStack } from '@/shared/ui/layout';
 import { Row } from '@/shared/ui/Row';
@@ -20,7 +20,7 @@ import { CameraFaultNotice } from '../CameraFaultNotice';
 interface Props {
   runner: TestRunner;
   alias?: string;
-
+  queue?: ReactNode;
   warmedUp: boolean;
   onWarmedUp(warmedUp: boolean): void;
   onRetry(): void;
@@ -28,15 +28,25 @@ interface Props {
   onStart: (() => void) | null;
 }
 
-export function Checklist({ runner, alias, warmedUp, onWarmedUp, onRetry, onStart }: Props): ReactElement {
+export function Checklist({
+  runner,
+  alias,
+  queue,
+  warmedUp,
+  onWarmedUp,
+  onRetry,
+  onStart,
+}: Props): ReactElement {
   const { t } = useTranslation();
+  const { protocol } = runner;
   const camera = useStore(runner.store, (state) => state.camera);
   const fault = camera === 'starting' || camera === 'running' ? null : camera;
   return (
     <Screen
       width="form"
-      eyebrow={t(alias === undefined ? `protocol.${runner.protocol.id}` : 'kickTest.checklist.club')}
+      eyebrow={joined([alias !== undefined && t('kickTest.checklist.club'), t(`protocol.${protocol.id}`)])}
       title={alias ?? t('kickTest.checklist.title')}
+      subtitle={protocol.id === '3x45' ? undefined : t(`kickTest.home.about.${protocol.id}`)}
       footer={
         !fault && (
           <>
@@ -52,6 +62,7 @@ export function Checklist({ runner, alias, warmedUp, onWarmedUp, onRetry, onStar
         )
       }
     >
+      {queue}
       <VStack gap="sm">
         {fault ? <CameraFaultNotice fault={fault} onRetry={onRetry} /> : <FramingRow runner={runner} />}
         <Row
@@ -63,7 +74,10 @@ export function Checklist({ runner, alias, warmedUp, onWarmedUp, onRetry, onStar
           onPress={() => onWarmedUp(!warmedUp)}
         />
       </VStack>
-      <Field label={t('devices.source.label')} hint={t('kickTest.checklist.pulse')}>
+      <Field
+        label={t('devices.source.label')}
+        hint={protocol.recoveryMs ? t('kickTest.checklist.pulse') : undefined}
+      >
         <HeartRatePicker wearer={alias === undefined ? 'owner' : 'guest'} />
       </Field>
       <AppText kind="caption">{t('kickTest.checklist.otherPerson')}</AppText>

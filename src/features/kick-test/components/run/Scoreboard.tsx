@@ -31,9 +31,12 @@ function fit(width: number, height: number) {
 export function Scoreboard({
   live: { step, secondsLeft, kicks },
   sets,
+  toBeat,
 }: {
   live: Live;
   sets: number;
+  /** For this set. 0 where there is nothing to beat yet. */
+  toBeat: number;
 }): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
@@ -48,6 +51,11 @@ export function Scoreboard({
         <StageText role="heading" size={32} color="stage">
           {t(`kickTest.live.${step.kind}`, { n: step.set + 1, sets })}
         </StageText>
+        {step.kind === 'set' && toBeat > 0 && (
+          <StageText size={28} color="stage">
+            {t(`kickTest.live.${kicks > toBeat ? 'beaten' : 'toBeat'}`, { n: toBeat })}
+          </StageText>
+        )}
         {step.kind === 'rest' && step.set === sets - 1 && (
           <StageText size={LABEL_SIZE} color="stage">
             {t('kickTest.live.stayStill')}

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
+import type { KickTestSummary } from '@/shared/domain/kickTest.types';
 import { useWide } from '@/shared/hooks/useWide';
 import { AppText } from '@/shared/ui/AppText';
 import { HStack } from '@/shared/ui/layout';
@@ -18,12 +19,13 @@ import { StageText } from './StageText';
 
 interface Props {
   runner: TestRunner;
-
+  /** The subject's best test of this protocol. */
+  best?: KickTestSummary;
   onAbort(): void;
 }
 
 /** What the athlete reads from their place: first where to stand, then the timer and the count. */
-export function StagePanel({ runner, onAbort }: Props): ReactElement {
+export function StagePanel({ runner, best, onAbort }: Props): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
   const wide = useWide();
@@ -33,7 +35,11 @@ export function StagePanel({ runner, onAbort }: Props): ReactElement {
     <SafeAreaProvider>
       <SafeAreaView role="main" style={styles.fill}>
         {live ? (
-          <Scoreboard live={live} sets={runner.protocol.sets} />
+          <Scoreboard
+            live={live}
+            sets={runner.protocol.sets}
+            toBeat={best?.sets[live.step.set]?.kicks ?? live.bestBefore}
+          />
         ) : (
           <View aria-live="polite" style={styles.guidance}>
             <StageText size={wide ? 48 : 42} color={guidance === 'holdStill' ? 'stageGood' : 'stageWarn'}>

@@ -1,0 +1,1 @@
+export { HandTestScreen as default } from '@/features/kick-test';

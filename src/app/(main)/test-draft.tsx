@@ -1,0 +1,1 @@
+export { DraftTestScreen as default } from '@/features/kick-test';

@@ -1,0 +1,50 @@
+export default {
+  weakLeg: { left: 'left', right: 'right' },
+  finding: {
+    noKicks:
+      'No kicks were counted. A kick counts when the foot rises to about hip height and comes back down.',
+    flagged: 'The camera missed part of the test, so do not judge pace or balance from it.',
+    heldPace: 'You held your pace through every set.',
+    someFade: 'You lost {{pct}} from your best set to your worst, a moderate fade.',
+    faded: 'You lost {{pct}} from your best set to your worst. That would show in a third round.',
+    slowStart:
+      'Your sets differ by {{pct}}, yet you finished as fast as you began, or faster. You had more to give.',
+    fadesInSet: 'Within the sets, the last {{seconds}} seconds were {{pct}} slower than the first.',
+    tooLow_one: '{{count}} attempt was too low to count.',
+    tooLow_other: '{{count}} attempts were too low to count.',
+    fewerKicks: 'Your {{leg}} leg did less of the work: the asymmetry is {{pct}}.',
+    quickRecovery: 'Your pulse fell {{count}} bpm in {{recovery}} seconds, a quick recovery.',
+    slowRecovery: 'Your pulse fell only {{count}} bpm in {{recovery}} seconds.',
+    noRecovery: 'Your pulse had not begun to fall after {{recovery}} seconds.',
+    emptySet: 'A set has no counted kicks, so the total says little.',
+    decrement: 'Your total was {{pct}} short of five sets at your best pace.',
+    setupSound:
+      'The set-up works: the camera could measure speed and height. Leave it in place for a longer test.',
+    setupPoor: 'With this set-up the camera could count, but could not measure everything.',
+  },
+  advice: {
+    retest: 'Next: check the camera’s place and the light, and repeat the test when fresh.',
+    intervals: 'Next: twice a week, kick 6 × 20 seconds on the pads at full speed, with 40 seconds of rest.',
+    allOut: 'Next: go all out from the first second of set 1, and save nothing for later.',
+    height: 'Next: practise on a pad held at hip height, and lift the knee first.',
+    weakLeg: 'Next: start each pad drill with the {{leg}} leg, and give it one extra set.',
+    aerobic: 'Next: add two easy runs of 30 minutes a week, to recover faster between rounds.',
+    restFirst: 'Next: tiredness can cause this, so take a few light days before you change the plan.',
+    carryOn: 'Next: keep to your plan, and test again in three weeks.',
+    whenFresh: 'Next: repeat the whole test on a day when you are fresh.',
+  },
+  child: {
+    someFade: 'You slowed down a little near the end. Everyone does.',
+    faded: 'You started fast and got tired. That is normal at your age.',
+    decrement: 'Some sets were faster than others. That is normal at your age.',
+    slowStart: 'You still had lots of energy at the end.',
+    fadesInSet: 'Your first kicks were quicker than your last ones.',
+    fewerKicks: 'Your {{leg}} leg had fewer turns than the other one.',
+    intervals: 'Next: play short kicking games in class, with plenty of rest between them.',
+    allOut: 'Next: try to find a rhythm that you can keep from start to finish.',
+    weakLeg: 'Next: let your {{leg}} leg go first in class, so that both legs learn.',
+    restFirst:
+      'Next: scores go up and down while you grow. Enjoy your classes, and try again in a few weeks.',
+    carryOn: 'Next: keep enjoying your classes, and try again in a few weeks.',
+  },
+} as const;

@@ -1,0 +1,48 @@
+import type { Translation } from '../../translation.types';
+import type en from '../en/kickCoaching';
+
+export default {
+  weakLeg: { left: '왼발', right: '오른발' },
+  finding: {
+    noKicks: '인정된 발차기가 없어요. 발이 골반 높이쯤까지 올라갔다 내려와야 한 번으로 세요.',
+    flagged: '카메라가 테스트 일부를 놓쳤으니 페이스나 좌우 균형은 판단하지 마세요.',
+    heldPace: '모든 세트에서 페이스를 유지했어요.',
+    someFade: '최고 세트보다 최저 세트가 {{pct}} 적어요. 보통 수준의 저하예요.',
+    faded: '최고 세트보다 최저 세트가 {{pct}} 적어요. 3라운드에서 드러날 차이예요.',
+    slowStart: '세트 간 차이가 {{pct}}인데 마지막 세트가 첫 세트보다 느리지 않았어요. 힘이 남아 있었어요.',
+    fadesInSet: '세트 안에서 마지막 {{seconds}}초가 처음 {{seconds}}초보다 {{pct}} 느렸어요.',
+    tooLow_other: '{{count}}회는 높이가 낮아 세지 않았어요.',
+    fewerKicks: '{{leg}}을 덜 썼어요. 좌우 비대칭은 {{pct}}예요.',
+    quickRecovery: '심박수가 {{recovery}}초 만에 {{count}} bpm 떨어졌어요. 회복이 빨라요.',
+    slowRecovery: '심박수가 {{recovery}}초 동안 {{count}} bpm밖에 떨어지지 않았어요.',
+    noRecovery: '{{recovery}}초가 지나도 심박수가 떨어지지 않았어요.',
+    emptySet: '인정된 발차기가 없는 세트가 있어 총 횟수로는 판단하기 어려워요.',
+    decrement: '최고 페이스로 5세트를 찼을 때보다 총 횟수가 {{pct}} 적어요.',
+    setupSound: '설치가 잘됐어요. 속도와 높이를 잴 수 있었어요. 긴 테스트도 이대로 하세요.',
+    setupPoor: '이 설치로는 횟수는 셌지만 모든 항목을 재지는 못했어요.',
+  },
+  advice: {
+    retest: '다음 과제: 카메라 위치와 조명을 확인하고, 회복한 뒤 다시 테스트하세요.',
+    intervals: '다음 과제: 주 2회, 미트를 20초 전력으로 차고 40초 쉬기를 6번 하세요.',
+    allOut: '다음 과제: 1세트 첫 순간부터 힘을 아끼지 말고 전력으로 차세요.',
+    height: '다음 과제: 미트를 골반 높이에 두고 무릎부터 들어 올리는 연습을 하세요.',
+    weakLeg: '다음 과제: 미트 훈련을 {{leg}}부터 시작하고 한 세트 더 차세요.',
+    aerobic: '다음 과제: 라운드 사이 회복을 위해 30분 가벼운 달리기를 주 2회 더하세요.',
+    restFirst: '다음 과제: 피로 때문일 수 있으니 계획을 바꾸기 전에 며칠 가볍게 훈련하세요.',
+    carryOn: '다음 과제: 지금 계획대로 훈련하고 3주 뒤에 다시 테스트하세요.',
+    whenFresh: '다음 과제: 몸이 가벼운 날 테스트를 처음부터 다시 하세요.',
+  },
+  child: {
+    someFade: '끝에서 조금 느려졌어요. 누구나 그래요.',
+    faded: '빠르게 시작했다가 힘이 빠졌어요. 그 나이에는 당연해요.',
+    decrement: '빠른 세트도 있고 느린 세트도 있었어요. 그 나이에는 당연해요.',
+    slowStart: '끝까지 힘이 많이 남아 있었어요.',
+    fadesInSet: '처음 발차기가 마지막보다 빨랐어요.',
+    fewerKicks: '{{leg}}로 찬 횟수가 더 적었어요.',
+    intervals: '다음 과제: 수업에서 짧은 발차기 놀이를 하고, 사이사이 충분히 쉬어요.',
+    allOut: '다음 과제: 처음부터 끝까지 지킬 수 있는 리듬을 찾아봐요.',
+    weakLeg: '다음 과제: 두 발 모두 늘 수 있게 수업에서 {{leg}}부터 차 봐요.',
+    restFirst: '다음 과제: 자라는 동안에는 기록이 오르락내리락해요. 즐겁게 수업하고 몇 주 뒤에 다시 해 봐요.',
+    carryOn: '다음 과제: 지금처럼 즐겁게 수업하고 몇 주 뒤에 다시 해 봐요.',
+  },
+} satisfies Translation<typeof en>;
