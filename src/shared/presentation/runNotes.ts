@@ -5,9 +5,17 @@ import type { Format } from '@/i18n/format';
 import { breakSeconds } from '../domain/runLegs';
 import type { RouteBreak } from '../domain/session.types';
 
-/** A sentence on the time without GPS, and one on the time in a vehicle, where there was any. */
-export const breakNotes = (breaks: readonly RouteBreak[], t: TFunction, format: Format): string[] =>
-  (['lost', 'ride'] as const).flatMap((cause) => {
-    const seconds = breakSeconds(breaks, cause);
-    return seconds ? t(`run.note.${cause}`, { time: format.duration(seconds) }) : [];
-  });
+/** What to say of the time without GPS and the time in a vehicle. With a distance from elsewhere, gaps lose nothing. */
+export function breakNotes(
+  breaks: readonly RouteBreak[],
+  t: TFunction,
+  format: Format,
+  isCorrected = false,
+): string[] {
+  const [lostSec, rideSec] = [breakSeconds(breaks, 'lost'), breakSeconds(breaks, 'ride')];
+  return [
+    lostSec && t('run.note.lost', { time: format.duration(lostSec) }),
+    lostSec && !isCorrected && t('run.note.straightLine'),
+    rideSec && t('run.note.ride', { time: format.duration(rideSec) }),
+  ].filter((note) => typeof note === 'string');
+}

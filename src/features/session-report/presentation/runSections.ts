@@ -29,10 +29,11 @@ export function runTotals(session: Session, { t, format }: Words): Stat[] {
 
 /** What the totals leave out or take on trust. */
 export function runNotes(session: Session, { t, format }: Words): ReportBlock[] {
-  const notes = breakNotes(session.routeBreaks, t, format);
-  if (!notes.length) return [];
   const { legs, isCorrected } = runLegs(session);
-  if (isCorrected || (session.distanceM && !session.route.length)) notes.push(t('run.note.corrected'));
+  const isKnown = isCorrected || (session.distanceM !== null && !session.route.length);
+  const notes = breakNotes(session.routeBreaks, t, format, isKnown);
+  if (!notes.length) return [];
+  if (isKnown) notes.push(t('run.note.corrected'));
   else if (totalOf(legs, 'lost').seconds && totalOf(legs, 'moving').metres)
     notes.push(t('run.note.paceOfRest'));
   return [{ kind: 'remarks', remarks: [{ tone: 'fair', text: notes.join(' ') }] }];

@@ -9,6 +9,7 @@ import { List } from '@/shared/ui/List';
 import { Notice } from '@/shared/ui/Notice';
 import { Row } from '@/shared/ui/Row';
 import { SESSION_ICONS } from '@/shared/ui/sessionIcons';
+import { space } from '@/theme/metrics';
 
 import { alike, type Answer, type Found, type Scan } from '../domain/found';
 import { AnswerSheet } from './AnswerSheet';
@@ -84,6 +85,7 @@ export function FoundList({
         data={found}
         keyExtractor={({ place }) => place}
         renderItem={({ item }) => <FoundRow found={item} onPress={() => setAsked(item)} />}
+        ListHeaderComponentStyle={faults.length > 0 && { paddingBottom: space.sm }}
         ListHeaderComponent={faults.length ? <Faults faults={faults} /> : null}
       />
       {asked && (

@@ -10,6 +10,7 @@ import { List } from '@/shared/ui/List';
 import { Row } from '@/shared/ui/Row';
 import { SESSION_ICONS } from '@/shared/ui/sessionIcons';
 import { Sheet } from '@/shared/ui/Sheet';
+import { space } from '@/theme/metrics';
 
 import { useRate } from '../hooks/mutations';
 import { useUnrated } from '../hooks/queries';
@@ -44,6 +45,7 @@ export function UnratedList({ intro }: { intro: ReactElement }): ReactElement {
       <List
         data={unrated}
         keyExtractor={({ id }) => id}
+        ListHeaderComponentStyle={{ paddingBottom: space.sm }}
         ListHeaderComponent={header}
         renderItem={({ item }) => (
           <Row

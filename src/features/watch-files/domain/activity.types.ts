@@ -48,7 +48,7 @@ export interface Activity {
   hrSamples: HrSample[];
 }
 
-export type FileFault = 'tooLarge' | 'damaged' | 'otherKind' | 'noActivity' | 'noDate' | 'tooLong';
+export type FileFault = 'empty' | 'tooLarge' | 'damaged' | 'otherKind' | 'noActivity' | 'noDate' | 'tooLong';
 
 export class FileError extends Error {
   constructor(

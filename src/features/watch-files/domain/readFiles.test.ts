@@ -113,7 +113,7 @@ it('names each file that cannot be used, and reads the others', async () => {
     }),
   ).toEqual([
     'flipped.fit: damaged',
-    'empty.fit: otherKind',
+    'empty.fit: empty',
     'photo.gpx: otherKind',
     'plan.gpx: noDate',
     'course.tcx: noActivity',

@@ -45,6 +45,7 @@ const partsOf = (whole: Pick<Part, 'place' | 'from' | 'to'>, files: Pick<Part, '
 async function open(part: Part, wrappings: number): Promise<{ parts: Part[]; stated: StatedActivity[] }> {
   const packed = await part.read();
   const bytes = isGzip(packed) ? gunzip(packed) : packed;
+  if (!bytes.length) throw new FileError('empty');
   const parts = isZip(bytes) && wrappings < MOST_WRAPPINGS ? partsOf(part, zipEntries(bytes)) : [];
   const stated = isZip(bytes) ? [] : await (isFit(bytes) ? readFit : readXml)(bytes);
   if (!parts.length && !stated.length) throw new FileError(isZip(bytes) ? 'otherKind' : 'noActivity');

@@ -38,7 +38,8 @@ export default {
   paused: 'Paused. No distance is added.',
   typedHint: 'GPS measured {{distance}}. Type another only if you know better.',
   note: {
-    lost: 'There was no GPS for {{time}}. That stretch counts as a straight line at most.',
+    lost: 'There was no GPS for {{time}}.',
+    straightLine: 'That stretch counts as a straight line at most.',
     ride: 'For {{time}} you moved too fast for running. That adds no distance.',
     typeLater: 'You can type the distance when you finish.',
     paceOfRest: 'The pace is that of the rest.',

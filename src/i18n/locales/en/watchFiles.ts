@@ -33,6 +33,7 @@ export default {
   moreFaults_one: 'And {{count}} more.',
   moreFaults_other: 'And {{count}} more.',
   fault: {
+    empty: 'it is empty. Export it again.',
     tooLarge: 'over 50 MB. If it is a zip, unpack it and choose the files in it.',
     damaged: 'damaged or cut short. Export it again.',
     otherKind: 'not a FIT file, nor TCX or GPX in UTF-8.',

@@ -43,7 +43,8 @@ export default {
   paused: 'En pausa. No se suma distancia.',
   typedHint: 'El GPS midió {{distance}}. Escribe otra solo si la conoces mejor.',
   note: {
-    lost: 'No hubo GPS durante {{time}}. Ese tramo cuenta como una línea recta, como mucho.',
+    lost: 'No hubo GPS durante {{time}}.',
+    straightLine: 'Ese tramo cuenta como una línea recta, como mucho.',
     ride: 'Durante {{time}} ibas demasiado rápido para correr. No suma distancia.',
     typeLater: 'Puedes escribir la distancia al terminar.',
     paceOfRest: 'El ritmo es el del resto.',

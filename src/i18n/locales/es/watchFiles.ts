@@ -36,6 +36,7 @@ export default {
   moreFaults_one: 'Y {{count}} más.',
   moreFaults_other: 'Y {{count}} más.',
   fault: {
+    empty: 'está vacío. Expórtalo de nuevo.',
     tooLarge: 'más de 50 MB. Si es un zip, descomprímelo y elige sus archivos.',
     damaged: 'dañado o incompleto. Expórtalo de nuevo.',
     otherKind: 'no es un archivo FIT, ni TCX o GPX en UTF-8.',

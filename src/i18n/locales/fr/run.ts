@@ -43,7 +43,8 @@ export default {
   paused: 'En pause. La distance ne compte pas.',
   typedHint: 'Le GPS a mesuré {{distance}}. Saisis-en une autre seulement si tu la connais mieux.',
   note: {
-    lost: 'Pas de GPS pendant {{time}}. Ce passage compte au plus comme une ligne droite.',
+    lost: 'Pas de GPS pendant {{time}}.',
+    straightLine: 'Ce passage compte au plus comme une ligne droite.',
     ride: 'Pendant {{time}}, tu allais trop vite pour courir. Cela n’ajoute aucune distance.',
     typeLater: 'Tu pourras saisir la distance à la fin.',
     paceOfRest: 'L’allure est celle du reste.',

@@ -37,6 +37,7 @@ export default {
   moreFaults_one: 'Et {{count}} autre.',
   moreFaults_other: 'Et {{count}} autres.',
   fault: {
+    empty: 'il est vide. Exporte-le à nouveau.',
     tooLarge: 'plus de 50 Mo. Si c’est un zip, décompresse-le et choisis ses fichiers.',
     damaged: 'abîmé ou tronqué. Exporte-le à nouveau.',
     otherKind: 'ni un fichier FIT, ni un TCX ou un GPX en UTF-8.',

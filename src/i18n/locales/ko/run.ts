@@ -40,7 +40,8 @@ export default {
   paused: '일시정지 중이에요. 거리가 더해지지 않아요.',
   typedHint: 'GPS 측정 거리는 {{distance}}예요. 더 정확한 거리를 알 때만 입력하세요.',
   note: {
-    lost: '{{time}} 동안 GPS 신호가 없었어요. 그 구간은 직선 거리까지만 계산돼요.',
+    lost: '{{time}} 동안 GPS 신호가 없었어요.',
+    straightLine: '그 구간은 직선 거리까지만 계산돼요.',
     ride: '{{time}} 동안은 달리기라고 보기엔 너무 빨라서 거리에 넣지 않았어요.',
     typeLater: '끝낼 때 거리를 직접 입력할 수 있어요.',
     paceOfRest: '페이스는 나머지 구간 기준이에요.',

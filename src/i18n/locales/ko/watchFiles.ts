@@ -32,6 +32,7 @@ export default {
   faults_other: '파일 {{count}}개를 쓸 수 없어요',
   moreFaults_other: '외 {{count}}개.',
   fault: {
+    empty: '빈 파일이에요. 다시 내보내 주세요.',
     tooLarge: '50MB가 넘어요. zip이라면 압축을 풀고 안의 파일을 선택하세요.',
     damaged: '손상됐거나 잘렸어요. 다시 내보내 주세요.',
     otherKind: 'FIT 파일도, UTF-8로 된 TCX나 GPX 파일도 아니에요.',

@@ -42,7 +42,8 @@ export default {
   paused: 'Đang tạm dừng. Không cộng quãng đường.',
   typedHint: 'GPS đo được {{distance}}. Chỉ nhập số khác nếu bạn biết chính xác hơn.',
   note: {
-    lost: 'Không có GPS trong {{time}}. Đoạn đó được tính tối đa bằng đường thẳng.',
+    lost: 'Không có GPS trong {{time}}.',
+    straightLine: 'Đoạn đó được tính tối đa bằng đường thẳng.',
     ride: 'Trong {{time}} bạn di chuyển quá nhanh so với chạy bộ. Đoạn đó không được cộng.',
     typeLater: 'Bạn có thể nhập quãng đường khi kết thúc.',
     paceOfRest: 'Nhịp độ tính theo phần còn lại.',

@@ -31,6 +31,7 @@ export default {
   faults_other: '{{count}} tệp không dùng được',
   moreFaults_other: 'Và {{count}} tệp khác.',
   fault: {
+    empty: 'tệp trống. Hãy xuất lại.',
     tooLarge: 'trên 50 MB. Nếu là tệp zip, hãy giải nén rồi chọn các tệp bên trong.',
     damaged: 'bị hỏng hoặc thiếu. Hãy xuất lại.',
     otherKind: 'không phải tệp FIT, cũng không phải TCX hay GPX dạng UTF-8.',
