@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { shareAsync } from 'expo-sharing';
 
 import { repository } from '@/infrastructure/database';
@@ -28,7 +28,7 @@ it('counts no backup when the share sheet is closed, and one when the user says 
   expect(shareAsync).toHaveBeenCalledTimes(1);
   expect(await repository.archive.backupState()).toMatchObject({ lastBackupAt: null, count: 1 });
 
-  jest.advanceTimersByTime(2000);
+  await act(() => jest.advanceTimersByTime(2000));
   await press('Back up now');
   await press('Yes, it is saved');
   await screen.findByText(/^Last backup/);
