@@ -60,7 +60,13 @@ export const anySession = record({
   healthExported: fc.boolean(),
   hrSamples: anyHeartRate,
   route: anyRoute,
-  routeBreaks: few(record({ start: t, end: t, cause: fc.constantFrom('pause', 'lost', 'ride') })),
+  routeBreaks: few(
+    record({
+      start: fc.nat(86_400_000),
+      end: fc.nat(86_400_000),
+      cause: fc.constantFrom('pause', 'lost', 'ride'),
+    }),
+  ),
   roundSpans: few(record({ start: t, end: t })),
   speedEntries: few(record({ t, kmh: within(LIMITS.treadmillKmh) })),
   strengthSets: few(record({ exercise: text, reps: within(LIMITS.reps), kg: within(LIMITS.liftKg) })),
