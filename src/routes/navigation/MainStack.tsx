@@ -2,6 +2,7 @@ import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { useHealthSync } from '@/features/health';
+import { useReopenedTest } from '@/features/kick-test';
 import { useBillingSync } from '@/features/premium';
 import { useWatchLink } from '@/features/watch';
 import { useWidgetSync } from '@/features/widget';
@@ -14,6 +15,7 @@ function BackgroundWork(): null {
   useHealthSync();
   useWidgetSync();
   useWatchLink();
+  useReopenedTest();
   return null;
 }
 
