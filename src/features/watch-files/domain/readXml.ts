@@ -112,6 +112,8 @@ export function readXml(bytes: Uint8Array): StatedActivity[] {
     removeNSPrefix: true,
     parseTagValue: false,
     processEntities: false,
+    // Otherwise it spells out the path of every element.
+    jPath: false,
     transformTagName: lowerCase,
     transformAttributeName: lowerCase,
   }).parse(xml);

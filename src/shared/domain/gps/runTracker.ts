@@ -58,28 +58,24 @@ export function createRunTracker(splitM = KM): RunTracker {
   let sketch: RoutePoint[] = [];
   let sketchStep = 1;
   let latestMs = 0;
-  let progress = NO_PROGRESS;
+  let settledMs = 0;
+  /** Made when it is asked for, since a batch or a file adds many points in between. */
+  let progress: RunProgress | null = NO_PROGRESS;
 
   function onBreak(routeBreak: RouteBreak): void {
     routeBreaks = [...routeBreaks, routeBreak];
     causes.push(routeBreak.cause);
-    progress = { ...progress, sketch: { ...progress.sketch, routeBreaks } };
+    progress = null;
   }
 
   function onPoint(point: RoutePoint): void {
     const previous = route.at(-1);
     const leg = previous && legBetween(previous, point, causes);
     if (leg) odometer.advance(leg);
-    const { metres, sound, splits } = odometer;
 
     if (leg?.kind !== 'moving') marks = [];
-    marks.push({ t: point.t, metres });
+    marks.push({ t: point.t, metres: odometer.metres });
     while (marks.length > 2 && point.t - marks[0].t > PACE_WINDOW_MS) marks.shift();
-    const recent = {
-      metres: metres - marks[0].metres,
-      seconds: (point.t - marks[0].t) / 1000,
-      until: latestMs,
-    };
 
     if (route.length % sketchStep === 0) sketch.push(point);
     if (sketch.length > SKETCH_POINTS) {
@@ -88,7 +84,15 @@ export function createRunTracker(splitM = KM): RunTracker {
     }
     route.push(point);
     causes = [];
-    progress = { metres, sound, splits, recent, sketch: { route: [...sketch, point], routeBreaks } };
+    settledMs = latestMs;
+    progress = null;
+  }
+
+  function measure(): RunProgress {
+    const { metres, sound, splits } = odometer;
+    const [from = { t: 0, metres }, to = from] = [marks[0], marks.at(-1)];
+    const recent = { metres: to.metres - from.metres, seconds: (to.t - from.t) / 1000, until: settledMs };
+    return { metres, sound, splits, recent, sketch: { route: [...sketch, ...route.slice(-1)], routeBreaks } };
   }
 
   let filter: FixFilter | null = createFixFilter(0, { onPoint, onBreak });
@@ -109,7 +113,7 @@ export function createRunTracker(splitM = KM): RunTracker {
       if (t > haltedMs) onBreak({ start: haltedMs, end: t, cause: 'pause' });
       filter = createFixFilter(t, { onPoint, onBreak });
     },
-    progress: () => progress,
+    progress: () => (progress ??= measure()),
     course: () => ({ route: odometer.metres ? [...route] : [], routeBreaks }),
   };
 }

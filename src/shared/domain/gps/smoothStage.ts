@@ -31,26 +31,43 @@ function widthSecFor({ jitter, drift, stepM, stepSec }: Scatter): number {
 }
 
 /** Where a parabola through the neighbours puts a fix. Unlike an average, it does not shrink a bend. */
-function fitted(fix: Fix, neighbours: Fix[], widthSec: number): Fix {
-  const terms = neighbours.map((other) => {
+function fitted(fix: Fix, around: readonly Fix[], widthSec: number): Fix {
+  // The weighted sums of each power of time, alone and times the offsets east (x) and north (y).
+  let m0 = 0,
+    m1 = 0,
+    m2 = 0,
+    m3 = 0,
+    m4 = 0;
+  let x0 = 0,
+    x1 = 0,
+    x2 = 0,
+    y0 = 0,
+    y1 = 0,
+    y2 = 0;
+  for (const other of around) {
     const u = (other.t - fix.t) / 1000 / widthSec;
-    const trust = (fix.accuracyM || 1) / (other.accuracyM || fix.accuracyM || 1);
-    return { u, weight: Math.exp((-u * u) / 2) * trust * trust, offset: offsetFrom(fix, other) };
-  });
-  const [m0, m1, m2, m3, m4] = [0, 1, 2, 3, 4].map((power) =>
-    terms.reduce((total, { u, weight }) => total + weight * u ** power, 0),
-  );
+    if (Math.abs(u) > REACH_WIDTHS) continue;
+    const trust = fix.accuracyM && other.accuracyM ? fix.accuracyM / other.accuracyM : 1;
+    const w0 = Math.exp((-u * u) / 2) * trust * trust;
+    const w1 = w0 * u;
+    const w2 = w1 * u;
+    const offset = offsetFrom(fix, other);
+    m0 += w0;
+    m1 += w1;
+    m2 += w2;
+    m3 += w2 * u;
+    m4 += w2 * u * u;
+    x0 += w0 * offset[0];
+    x1 += w1 * offset[0];
+    x2 += w2 * offset[0];
+    y0 += w0 * offset[1];
+    y1 += w1 * offset[1];
+    y2 += w2 * offset[1];
+  }
   const [a, b, c] = [m2 * m4 - m3 * m3, m2 * m3 - m1 * m4, m1 * m3 - m2 * m2];
   const determinant = m0 * a + m1 * b + m2 * c;
   if (determinant < 1e-6) return fix;
-
-  let [east, north] = [0, 0];
-  for (const { u, weight, offset } of terms) {
-    const share = (weight * (a + b * u + c * u * u)) / determinant;
-    east += share * offset[0];
-    north += share * offset[1];
-  }
-  return shifted(fix, [east, north]);
+  return shifted(fix, [(a * x0 + b * x1 + c * x2) / determinant, (a * y0 + b * y1 + c * y2) / determinant]);
 }
 
 /** Smooths as much as the scatter that it sees calls for, and leaves a clean receiver's fixes as they are. */
@@ -60,17 +77,19 @@ export function smoothStage(readScatter: () => Scatter | null, emit: (place: Pla
   let next = 0;
   let seen = 0;
   let scatter: Scatter | null = null;
+  let width = 0;
 
   function passOn(isOver: boolean): void {
-    if (isOver || !scatter || seen % READ_EVERY === 0) scatter = readScatter();
-    const width = scatter ? widthSecFor(scatter) : 0;
+    if (isOver || !scatter || seen % READ_EVERY === 0) {
+      scatter = readScatter();
+      width = scatter ? widthSecFor(scatter) : 0;
+    }
     const reachMs = 1000 * REACH_WIDTHS * width;
     const scatterM = scatter && width ? Math.sqrt(scatter.jitter + scatter.drift) : 0;
     for (; next < fixes.length; next++) {
       const fix = fixes[next];
       if (!isOver && fixes[fixes.length - 1].t - fix.t < reachMs) break;
-      const neighbours = fixes.filter(({ t }) => Math.abs(t - fix.t) <= reachMs);
-      emit({ ...(width ? fitted(fix, neighbours, width) : fix), scatterM });
+      emit({ ...(width ? fitted(fix, fixes, width) : fix), scatterM });
     }
     while (next > 1 && fixes[next - 1].t - fixes[0].t > 1000 * REACH_WIDTHS * WIDEST_SEC) {
       fixes.shift();
