@@ -53,3 +53,9 @@ it("names a test's athlete and lists its sets", () => {
     { subject: 'athlete', athlete: "'=A1", total_kicks: '192', set1_kicks: '70', set3_right: '29' },
   ]);
 });
+
+it('marks a count by hand, and leaves its legs empty', () => {
+  expect(
+    rowsOf(toCsv(testColumns([]), [{ ...aKickTest({ source: 'hand' }), alias: null }], false)),
+  ).toMatchObject([{ source: 'hand', set1_kicks: '70', set1_left: '', set1_right: '' }]);
+});

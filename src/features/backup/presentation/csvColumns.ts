@@ -52,6 +52,9 @@ export const DAY_COLUMNS: Columns<DailyMetric> = {
 /** `alias` is null for the owner's own test. */
 export type NamedTest = KickTestSummary & { alias: string | null };
 
+/** A count by hand says nothing of the legs. */
+const filmedSet = ({ source, sets }: NamedTest, set: number) => (source === 'hand' ? undefined : sets[set]);
+
 /** With as many sets as the longest protocol among these tests has, and never fewer than the main one's. */
 export const testColumns = (tests: readonly NamedTest[]): Columns<NamedTest> => ({
   ...WHEN,
@@ -64,8 +67,8 @@ export const testColumns = (tests: readonly NamedTest[]): Columns<NamedTest> => 
     tests.reduce((most, { sets }) => Math.max(most, sets.length), MAIN_PROTOCOL.sets),
     (set) => ({
       [`set${set + 1}_kicks`]: ({ sets }) => sets[set]?.kicks ?? null,
-      [`set${set + 1}_left`]: ({ sets }) => sets[set]?.leftKicks ?? null,
-      [`set${set + 1}_right`]: ({ sets }) => sets[set]?.rightKicks ?? null,
+      [`set${set + 1}_left`]: (test) => filmedSet(test, set)?.leftKicks ?? null,
+      [`set${set + 1}_right`]: (test) => filmedSet(test, set)?.rightKicks ?? null,
       [`set${set + 1}_velocity_m_s`]: ({ sets }) => sets[set]?.avgVelocityMs ?? null,
       [`set${set + 1}_power_w`]: ({ sets }) => sets[set]?.avgPowerW ?? null,
       [`set${set + 1}_height_cm`]: ({ sets }) => sets[set]?.impactHeightCm ?? null,
@@ -80,4 +83,5 @@ export const testColumns = (tests: readonly NamedTest[]): Columns<NamedTest> => 
   poor_tracking: (test) => Number(test.flagged),
   notes: (test) => test.notes,
   protocol: (test) => test.protocol.id,
+  source: (test) => test.source,
 });
