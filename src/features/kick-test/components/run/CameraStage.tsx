@@ -14,6 +14,7 @@ import { usePalette } from '@/theme/usePalette';
 
 import { seriesOf } from '../../domain/progress';
 import { useTestFiles } from '../../hooks/queries';
+import { useRetryOnReturn } from '../../hooks/useRetryOnReturn';
 import type { TestRunner } from '../../services/testRunner';
 import type { RunState } from '../../store/testRun.store';
 import { PoseCamera } from '../camera/PoseCamera';
@@ -55,6 +56,7 @@ export function CameraStage({ runner, athleteId, alias, subjectAt, queue }: Prop
   const guard = useLeaveGuard(stage === 'protocol');
   const file = useTestFiles(athleteId).data?.[runner.protocol.id];
   const best = file && seriesOf('totalKicks', file).best?.test;
+  useRetryOnReturn(runner, () => setAttempt(attempt + 1));
   useStayAwake();
   useHeartRateHold();
 
