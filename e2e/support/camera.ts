@@ -53,10 +53,10 @@ export async function tableRow(page: Page, name: string) {
  * Replaces the camera and the pose worker with a kicker who makes these kicks in each set. Call it before the
  * first `goto`. From the countdown on, time moves only through `playTo`.
  */
-export async function replayKicks(page: Page, sets: number[]) {
+export async function replayKicks(page: Page, sets: number[], protocol = MAIN_PROTOCOL) {
   const script = [
     { stand: COUNTDOWN_MS },
-    ...sets.flatMap((kicks) => [{ kicks, overMs: MAIN_PROTOCOL.setMs }, { stand: MAIN_PROTOCOL.restMs }]),
+    ...sets.flatMap((kicks) => [{ kicks, overMs: protocol.setMs }, { stand: protocol.restMs }]),
   ];
   const fps = 25;
   const frames = createKicker({ script, fps }).frames();

@@ -54,22 +54,31 @@ const NEAR_TOP_MS = 150;
 const mix = (a: Xy, b: Xy, share: number): Xy => [a[0] + (b[0] - a[0]) * share, a[1] + (b[1] - a[1]) * share];
 const apart = (a: Xy, b: Xy): number => Math.hypot(a[0] - b[0], a[1] - b[1]);
 
-/** A bone turns about its parent, so the foot travels in an arc between two instants. */
-function turn(a: Xy, b: Xy, share: number): Xy {
-  const angle =
-    Math.atan2(a[1], a[0]) + share * Math.atan2(a[0] * b[1] - a[1] * b[0], a[0] * b[0] + a[1] * b[1]);
-  const length = Math.hypot(...a) + (Math.hypot(...b) - Math.hypot(...a)) * share;
-  return [length * Math.cos(angle), length * Math.sin(angle)];
-}
-
-function between(instants: readonly number[], values: readonly Xy[], ms: number, blend: typeof mix): Xy {
+function straight(instants: readonly number[], values: readonly Xy[], ms: number): Xy {
   const next = instants.findIndex((instant) => instant > ms);
   if (next <= 0) return values[next === 0 ? 0 : values.length - 1];
-  return blend(
+  return mix(
     values[next - 1],
     values[next],
     (ms - instants[next - 1]) / (instants[next] - instants[next - 1]),
   );
+}
+
+/** A cubic through the values, so that the foot travels in an arc and turns no corner at an instant. */
+function curved(instants: readonly number[], values: readonly Xy[], ms: number): Xy {
+  const next = instants.findIndex((instant) => instant > ms);
+  if (next <= 0) return straight(instants, values, ms);
+  const span = instants[next] - instants[next - 1];
+  const handle = (at: number, toward: number): Xy => {
+    const [before, after] = [Math.max(0, at - 1), Math.min(values.length - 1, at + 1)];
+    const reach = (toward * span) / 3 / (instants[after] - instants[before]);
+    const along = (axis: number) => values[at][axis] + (values[after][axis] - values[before][axis]) * reach;
+    return [along(0), along(1)];
+  };
+  let points = [values[next - 1], handle(next - 1, 1), handle(next, -1), values[next]];
+  const share = (ms - instants[next - 1]) / span;
+  while (points.length > 1) points = points.slice(1).map((point, at) => mix(points[at], point, share));
+  return points[0];
 }
 
 /** Places the joints of as many tracks as there are bones for. */
@@ -78,7 +87,7 @@ function figureAt(bones: readonly Xy[][], ms: number): Figure {
   bones.forEach((track, index) => {
     const { joint, parent, instants } = TRACKS[index];
     const [x, y] = parent ? figure[parent] : STANDING_HIP;
-    const [dx, dy] = between(instants, track, ms, parent ? turn : mix);
+    const [dx, dy] = (parent ? curved : straight)(instants, track, ms);
     figure[joint] = [x + dx, y + dy];
   });
   return figure;
@@ -150,7 +159,7 @@ export function packReplay(all: readonly Sighted[], topAt: number): string | nul
   for (const { joint, parent, instants } of TRACKS) {
     const path = seen.map((figure) => figure[joint]);
     const track = instants.map((ms): Xy => {
-      const [x, y] = between(times, path, ms, mix);
+      const [x, y] = straight(times, path, ms);
       // From where the parent will be drawn, so that roundings do not add up along a limb.
       const from = parent ? figureAt(bones, ms)[parent] : STANDING_HIP;
       const [dx, dy] = [(x - seen[top].hip[0]) / legPx - from[0], (floor - y) / legPx - from[1]].map(

@@ -21,14 +21,9 @@ import type { Wording } from './wording.types';
 export const MARKS = {
   left: { color: 'leftLeg', marker: 'up' },
   right: { color: 'rightLeg', marker: 'down' },
+  counted: { color: 'ink', marker: 'circle' },
   tooLow: { color: 'secondary', marker: 'circle', hollow: true },
-} as const satisfies Record<Leg | 'tooLow', Omit<LegendItem, 'label'>>;
-
-export const kickLegend = ({ t }: Wording): LegendItem[] => [
-  { ...MARKS.left, label: t('kickTest.leg.left') },
-  { ...MARKS.right, label: t('kickTest.leg.right') },
-  { ...MARKS.tooLow, label: t('kickTest.figure.tooLow') },
-];
+} as const satisfies Record<Leg | 'counted' | 'tooLow', Omit<LegendItem, 'label'>>;
 
 /** A bar with its figure on top. */
 function column(
@@ -72,8 +67,9 @@ export function setBarsDrawing({ sets }: KickTest, tone: Tone, words: Wording, w
   return { width, height: floor + 18, shapes };
 }
 
-function markOf({ leg, tooLow }: Kick, x: number, y: number): Shape {
-  const mark = MARKS[tooLow ? 'tooLow' : leg];
+/** Not by leg: the camera's side alone can lift one leg's heights over the other's. */
+function markOf({ tooLow }: Kick, x: number, y: number): Shape {
+  const mark = MARKS[tooLow ? 'tooLow' : 'counted'];
   return marker(mark.marker, [x, y], 2.3, mark.color, tooLow);
 }
 

@@ -123,7 +123,7 @@ describe('the verdict', () => {
 
 describe('comparison', () => {
   const faster = (velocityMs) => ({ change: () => ({ velocityMs }) });
-  const changes = (...given) => blocksOf('figures', ...given).flatMap((block) => block.remarks ?? []);
+  const changes = (...given) => blocksOf('figures', ...given)[0].stats.filter(({ color }) => color);
 
   it('has a column for the previous test only when that is another one', () => {
     const [first, second, third] = [60, 50, 55].map((count) => ofCounts([count, count, count]));
@@ -139,7 +139,7 @@ describe('comparison', () => {
     const file = fileOf([ofCounts([60, 60, 60])]);
     expect(changes(ofCounts([60, 60, 60], faster(8.2)), file)).toEqual([]);
     expect(changes(ofCounts([60, 60, 60], faster(10)), file)).toMatchObject([
-      { title: 'Velocity', text: '+25.0% against the baseline' },
+      { label: 'Velocity', note: expect.stringContaining('+25.0% against the baseline') },
     ]);
   });
 

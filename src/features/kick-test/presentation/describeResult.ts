@@ -13,7 +13,7 @@ import { areAlike } from '../domain/measures';
 import { seriesOf } from '../domain/progress';
 import { asShown, attemptsOf, standingKicks } from '../domain/review';
 import { lastSetEnd, setsOf, testMs } from '../domain/timetable';
-import { cadenceDrawing, heightsDrawing, kickLegend } from './charts';
+import { cadenceDrawing, heightsDrawing, MARKS } from './charts';
 import { figureBlocks } from './figures';
 import { setName } from './metricWording';
 import { seriesBlocks } from './progressReport';
@@ -23,8 +23,8 @@ import { timelineBlock } from './timeline';
 import { verdictOf } from './verdict';
 import type { Wording } from './wording.types';
 
-const LEADING = ['verdict', 'figures', 'remarks', 'timeline'] as const;
-const DETAILS = ['sets', 'comparison', 'cadence', 'heights', 'pulse', 'quality'] as const;
+const LEADING = ['verdict', 'remarks', 'figures'] as const;
+const DETAILS = ['timeline', 'sets', 'comparison', 'cadence', 'heights', 'pulse', 'quality'] as const;
 export type SectionId = (typeof LEADING | typeof DETAILS)[number];
 
 export interface ResultReport extends Report {
@@ -71,7 +71,10 @@ function kickCharts(test: KickTest, words: Wording): Partial<Record<SectionId, R
     {
       kind: 'chart',
       label: t('kickTest.section.heights'),
-      legend: kickLegend(words),
+      legend: [
+        { ...MARKS.counted, label: t('kickTest.figure.kicks') },
+        { ...MARKS.tooLow, label: t('kickTest.figure.tooLow') },
+      ],
       draw: (width) => heightsDrawing({ ...test, kicks }, words, width),
     },
     small(t('kickTest.chart.heights', { unit: format.unit('length').symbol })),

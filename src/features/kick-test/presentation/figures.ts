@@ -46,12 +46,26 @@ function noteOn(test: KickTest, figure: Figure, value: number, { t, format }: Wo
   });
 }
 
-function statOf(test: KickTest, figure: Figure, words: Wording): Stat {
+/** Whether one of the camera's figures has moved by more than it resolves, against the first test that has it alike. */
+function clearChange(test: KickTest, figure: Figure, comparisons: Comparison[], words: Wording) {
+  if (!MEASURES[figure].byCounter) return null;
+  for (const { kind, reference } of comparisons) {
+    const change = changeIn(figure, reference, test);
+    if (!change) continue;
+    if (change.verdict === 'same') return null;
+    const text = words.t(`kickTest.compare.against.${kind}`, { change: changeText(change, words) });
+    return { text, color: change.verdict === 'better' ? 'good' : 'fair' } as const;
+  }
+  return null;
+}
+
+function statOf(test: KickTest, figure: Figure, comparisons: Comparison[], words: Wording): Stat {
   const { label, unit, print } = metricWording(figure, words);
   const value = MEASURES[figure].of(test);
-  return value === null
-    ? { label, value, note: whyWithheld(test, figure, words) }
-    : { label, value: print(value), unit, note: noteOn(test, figure, value, words) };
+  if (value === null) return { label, value, note: whyWithheld(test, figure, words) };
+  const stat = { label, value: print(value), unit, note: noteOn(test, figure, value, words) };
+  const change = clearChange(test, figure, comparisons, words);
+  return change ? { ...stat, color: change.color, note: `${stat.note}\n${change.text}` } : stat;
 }
 
 function caloriesStat({ kcal }: KickTest, { t, format }: Wording): Stat {
@@ -61,31 +75,13 @@ function caloriesStat({ kcal }: KickTest, { t, format }: Wording): Stat {
     : { label, value: format.number(kcal), unit: 'kcal', note: t('kickTest.note.calories') };
 }
 
-/** The camera's figures that have moved by more than it can resolve, against the first test that has them alike. */
-function clearChanges(test: KickTest, comparisons: Comparison[], words: Wording): ReportBlock[] {
-  const remarks = figuresOf(test).flatMap((figure) => {
-    if (!MEASURES[figure].byCounter) return [];
-    const [found] = comparisons.flatMap(({ kind, reference }) => {
-      const change = changeIn(figure, reference, test);
-      return change ? { kind, change } : [];
-    });
-    if (!found || found.change.verdict === 'same') return [];
-    const against = words.t(`kickTest.compare.against.${found.kind}`, {
-      change: changeText(found.change, words),
-    });
-    const tone = found.change.verdict === 'better' ? ('good' as const) : ('fair' as const);
-    return { tone, title: metricWording(figure, words).label, text: against };
-  });
-  return remarks.length > 0 ? [{ kind: 'remarks', remarks }] : [];
-}
-
 /** A tile for each figure, and one line for all those that are withheld for the same reason. */
 export function figureBlocks(test: KickTest, comparisons: Comparison[], words: Wording): ReportBlock[] {
   const stats = [
     ...figuresOf(test)
       // No estimate is made for a minor, so nothing is missing.
       .filter((figure) => figure !== 'vo2' || ageIn(test) >= ADULT_AGE)
-      .map((figure) => statOf(test, figure, words)),
+      .map((figure) => statOf(test, figure, comparisons, words)),
     ...(test.source === 'camera' ? [caloriesStat(test, words)] : []),
   ];
   const measured = stats.filter(({ value }) => value !== null);
@@ -98,9 +94,5 @@ export function figureBlocks(test: KickTest, comparisons: Comparison[], words: W
       text: words.t('kickTest.withheld.line', { figures, why: why ?? '' }),
     };
   });
-  return [
-    ...(measured.length > 0 ? [{ kind: 'stats' as const, stats: measured }] : []),
-    ...clearChanges(test, comparisons, words),
-    ...lines,
-  ];
+  return [...(measured.length > 0 ? [{ kind: 'stats' as const, stats: measured }] : []), ...lines];
 }

@@ -16,7 +16,7 @@ const PATH_STEP_MS = 15;
 
 const BODY: Joint[][] = [
   ['leftHand', 'leftElbow', 'neck', 'rightElbow', 'rightHand'],
-  ['neck', 'hip', 'otherKnee', 'otherFoot'],
+  ['head', 'neck', 'hip', 'otherKnee', 'otherFoot'],
 ];
 
 interface Scene {

@@ -9,7 +9,7 @@ import type { ChartSpot, ReportBlock } from '@/shared/presentation/report.types'
 import { cadenceWindowMs } from '../domain/evidence';
 import type { Attempt } from '../domain/review';
 import { setsOf } from '../domain/timetable';
-import { kickLegend, MARKS } from './charts';
+import { MARKS } from './charts';
 import { setName } from './metricWording';
 import type { Wording } from './wording.types';
 
@@ -70,7 +70,8 @@ export function timelineBlock(attempts: Attempt[], protocol: Protocol, words: Wo
     kind: 'chart',
     label: t('kickTest.section.timeline'),
     legend: [
-      ...kickLegend(words),
+      ...LEGS.map((leg) => ({ ...MARKS[leg], label: t(`kickTest.leg.${leg}`) })),
+      { ...MARKS.tooLow, label: t('kickTest.figure.tooLow') },
       ...(['rejected', 'added'] as const).flatMap((kind) =>
         ruled[kind] ? { ...RULED[kind], label: t(`kickTest.review.${kind}`) } : [],
       ),

@@ -20,7 +20,7 @@ h2 { font-size: 15px; border-bottom: 1px solid ${hairline}; padding-bottom: 3px;
 h3 { font-size: 56px; line-height: 1; }
 strong { font-size: 19px; }
 small, figcaption, th { font-size: 11px; font-weight: normal; color: ${secondary}; }
-small { display: block; }
+small { display: block; white-space: pre-line; }
 p { white-space: pre-wrap; }
 svg { max-width: 100%; vertical-align: middle; }
 header { border-bottom: 3px solid ${accent}; padding-bottom: 8px; }

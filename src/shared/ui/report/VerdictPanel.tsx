@@ -73,7 +73,7 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radius.card - 1,
   },
   figure: { maxWidth: '60%' },
-  value: { fontSize: 72, lineHeight: 78 },
+  value: { fontSize: 72, lineHeight: 78, fontVariant: ['proportional-nums'] },
   grow: { flex: 1 },
   tag: {
     paddingHorizontal: space.sm,

@@ -48,7 +48,8 @@ export function ResultLayout({ test, alias, onCorrected, notice, footer, childre
   const report = describeResult(test, files.data?.[test.protocol.id] ?? null, words, { alias, from });
   // Exported any sooner, the PDF would lack the comparison and the remarks.
   const exportButton = <ExportPdfButton report={report} notes={test.notes} disabled={files.isPending} />;
-  const details = report.sections.flatMap(({ id, detail }) => (detail ? id : []));
+  // On screen the timeline is the way into the review, so it stays in view.
+  const details = report.sections.flatMap(({ id, detail }) => (detail && id !== 'timeline' ? id : []));
   const half = Math.ceil(details.length / 2);
   const cards = (...ids: SectionId[]) =>
     report.sections
@@ -72,12 +73,12 @@ export function ResultLayout({ test, alias, onCorrected, notice, footer, childre
           <>
             {cards('verdict')}
             {notice}
-            {cards('figures')}
+            {cards('remarks')}
           </>
         }
         second={
           <>
-            {cards('remarks')}
+            {cards('figures')}
             {timeline && (
               <ReportCard section={timeline} onChartTap={reviewAt}>
                 <AppText kind="caption">{t('kickTest.review.hint')}</AppText>
