@@ -25,6 +25,8 @@ interface DeleteProps {
   /** The button, the question, and what else the deletion changes. */
   deleteText: { label: string; title: string; message: string };
   remove: Writer;
+  /** Back by default. */
+  onDeleted?(): void;
 }
 
 /** The end of a saved session or test: its notes, and Delete. */
@@ -49,14 +51,18 @@ export function RecordActions({ notes, saveNotes, ...deletion }: NotesProps & De
 }
 
 /** Asks, deletes, and leaves the screen. */
-export function DeleteButton({ deleteText: { label, title, message }, remove }: DeleteProps): ReactElement {
+export function DeleteButton({
+  deleteText: { label, title, message },
+  remove,
+  onDeleted = goBack,
+}: DeleteProps): ReactElement {
   const { t } = useTranslation();
   const [asking, setAsking] = useState(false);
 
   async function confirm(): Promise<void> {
     if (!(await remove.write())) return;
     setAsking(false);
-    goBack();
+    onDeleted();
   }
 
   return (

@@ -22,7 +22,7 @@ interface Props {
   action?: ReactNode;
   /** Stays in reach under the content: the screen's main action. */
   footer?: ReactNode;
-  width?: 'form' | 'content';
+  width?: 'form' | 'content' | 'full';
   /** False when the content is a list that scrolls by itself. */
   scroll?: boolean;
   children?: ReactNode;
@@ -41,7 +41,7 @@ export function Screen({
 }: Props): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
-  const column = [styles.column, { maxWidth: maxWidth[width] + 2 * space.md }];
+  const column = [styles.column, width !== 'full' && { maxWidth: maxWidth[width] + 2 * space.md }];
 
   const content = (
     <>
