@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { shiftDay } from '../../src/shared/domain/day';
-import { aHealthDay, aKickTest, anImportedWorkout, aSession } from '../../src/test/records';
+import { aCheckIn, aHealthDay, aKickTest, anImportedWorkout, aSession } from '../../src/test/records';
 import { button, expect, field, onboard, openTab, shown, test } from '../support/app';
 import { fakeStrap, pairStrap } from '../support/bluetooth';
 import { seed } from '../support/seed';
@@ -71,7 +71,7 @@ test('a good night suits kyorugi, and corrected to a bad one, light technical', 
   await button(page, 'Save').click();
   await expectAdvice(page, 'Kyorugi');
 
-  await button(page, 'Recovery: 92, Good').click();
+  await button(page, /^Recovery: 92, Good/).click();
   await expect(page.getByRole('group', { name: 'Sleep' })).toContainText('47 of 50 points');
   await expect(page.getByRole('group', { name: 'Resting heart rate' })).toContainText(
     'Baseline 60 bpm, from your profile',
@@ -88,13 +88,15 @@ test('a good night suits kyorugi, and corrected to a bad one, light technical', 
   await expect(button(page, 'Recovery: No data')).toBeVisible();
 });
 
-test('the retest falls due at midnight, and an injury holds it back', async ({ page }) => {
+test('the retest falls due at midnight, and an injury holds it back until it is cleared', async ({
+  page,
+}) => {
   await seed(page, { ...steadyMonth(), tests: [aKickTest({ day: ago(20) })] });
   await expectAdvice(page, 'Kyorugi');
   await expect(button(page, /Next test: Fri, Mar 13.*Tomorrow/)).toBeVisible();
   await expect(button(page, /^Recovery: .*From load only/)).toBeVisible();
   await button(page, /^Form \(TSB\)/).click();
-  await expect(shown(page, /^Fitness minus fatigue/)).toBeVisible();
+  await expect(shown(page, /^Fitness minus recent load/)).toBeVisible();
   await expectSoundScreen(page);
   await button(page, 'Close').click();
 
@@ -105,16 +107,23 @@ test('the retest falls due at midnight, and an injury holds it back', async ({ p
   await button(page, /^Morning check-in/).click();
   await page.getByRole('checkbox', { name: /Ill or injured/ }).click();
   await button(page, 'Save').click();
-  await expectAdvice(page, 'Light technical');
+  await expectAdvice(page, 'Rest');
   await expect(button(page, /It waits until you are well again/)).toBeVisible();
+
+  await page.clock.fastForward('24:00:00');
+  await expect(shown(page, 'Still ill or injured?')).toBeVisible();
+  await expect(button(page, /^Recovery: \d+, Unwell/)).toBeVisible();
+  await button(page, 'I’m well again').click();
+  await expectAdvice(page, 'Test day');
 });
 
 test('a day opens from Status by tap, drag or keyboard', async ({ page }) => {
   await seed(page, steadyMonth());
   await openTab(page, 'Status');
   await expectSoundScreen(page);
-  await page.getByRole('radio', { name: 'Week' }).click();
+  await page.getByRole('radio', { name: 'Week', exact: true }).click();
   const chart = page.getByRole('slider', { name: /^Recovery/ });
+  await chart.scrollIntoViewIfNeeded();
   const { x, y, width } = (await chart.boundingBox())!;
 
   await page.mouse.move(x + width - 20, y + 40);
@@ -134,6 +143,11 @@ test('a day opens from Status by tap, drag or keyboard', async ({ page }) => {
   await button(page, 'Earlier').click();
   await chart.click({ position: { x: width - 15, y: 40 } });
   await expect(page.getByRole('heading', { name: 'Thu, Mar 5' })).toBeVisible();
+  await button(page, 'Back').click();
+
+  await button(page, 'Show today').click();
+  await expect(chart).toHaveAttribute('aria-valuetext', /^Thu, Mar 12/);
+  await expect(button(page, 'Show today')).toHaveCount(0);
 });
 
 test("a past day shows each load's source, and can be corrected", async ({ page }) => {
@@ -145,7 +159,7 @@ test("a past day shows each load's source, and can be corrected", async ({ page 
   await expect(shown(page, 'Another app: 30 min × 4')).toBeVisible();
   await expectSoundScreen(page);
 
-  await page.getByRole('checkbox', { name: /Walking app/ }).click();
+  await button(page, 'Leave out').click();
   await expect(shown(page, 'Load 36')).toBeVisible();
 
   await button(page, 'Add a check-in').click();
@@ -158,6 +172,92 @@ test("a past day shows each load's source, and can be corrected", async ({ page 
   await expect(page.getByRole('heading', { name: 'Nothing here' })).toBeVisible();
 });
 
+test.describe('on a 390 × 844 phone', () => {
+  test.use({ viewport: { width: 390, height: 844 } });
+
+  test("another app's workout shows on Today and is rated into a session, which Today then leads with", async ({
+    page,
+  }) => {
+    const startedAt = Date.parse(`${TODAY}T18:00+01:00`);
+    const copies = ['Watch', 'Club app'].map((sourceName) =>
+      anImportedWorkout({ startedAt, endedAt: startedAt + 90 * 60_000, sourceName }),
+    );
+    await seed(page, {
+      ...steadyMonth(),
+      importedWorkouts: copies,
+      competitions: [{ id: 'c', name: 'Nationals', day: ago(-56) }],
+    });
+    await expect(shown(page, /recorded it too. Leaving it out leaves out both./)).toBeVisible();
+    await button(page, 'Rate it').click();
+    await page.getByRole('radio', { name: 'Kyorugi' }).click();
+    await page.getByRole('radio', { name: /^6 / }).click();
+    await button(page, 'Save').click();
+    await expect(page).toHaveURL(/session/);
+
+    await page.goto('/');
+    await expectAdvice(page, 'Training done');
+    await expect(shown(page, /for a load of 54/)).toBeVisible();
+    await expect(shown(page, /Already logged here/)).toHaveCount(2);
+    for (const part of [
+      page.getByRole('img', { name: /: load / }),
+      button(page, 'Log a past session'),
+      button(page, /^Kyorugi.*54/),
+    ])
+      await expect(part).toBeInViewport({ ratio: 1 });
+  });
+});
+
+test('a check-in saved after midnight keeps its day, and its soreness and weight carry on', async ({
+  page,
+}) => {
+  await seed(page, { checkIns: [aCheckIn({ day: ago(3), weightKg: 70 })] });
+  await button(page, /^Morning check-in/).click();
+  await field(page, 'Sleep').fill('7.30');
+  await field(page, 'Weight').fill('69,4');
+  await page.getByRole('checkbox', { name: 'Hamstrings' }).click();
+  await page.clock.fastForward('04:01:00');
+  await button(page, 'Save').click();
+  await expect(button(page, /Morning check-in.*Ten seconds.*Sore: Hamstrings/)).toBeVisible();
+
+  await openTab(page, 'Status');
+  await expect(button(page, /^Sleep: 7:30 h, Enough · Mar 12/)).toBeVisible();
+  await button(page, 'Set a weight class').click();
+  await page.getByRole('radio', { name: '−68 kg' }).click();
+  await button(page, 'Save').click();
+  await expect(shown(page, 'Last 7 days: 69.7 kg, +1.7 kg from the limit.')).toBeVisible();
+
+  await page.goto('/settings/profile');
+  await expect(field(page, 'Weight')).toHaveValue('69.4');
+});
+
+test('a competition gets a countdown and a projected form, until it is deleted', async ({ page }) => {
+  await seed(page, steadyMonth());
+  await button(page, /^Weeks ahead/).click();
+  await expect(page.getByRole('slider', { name: 'Twelve weeks' })).toHaveAttribute(
+    'aria-valuetext',
+    /Load 108, Kibon 108/,
+  );
+  await button(page, 'Add a competition').click();
+  await field(page, 'Name').fill('Nationals');
+  await page.getByRole('radio', { name: /Mar 29/ }).click();
+  await button(page, 'Save').click();
+  await expect(
+    page.getByRole('group', { name: /^At the present load: 0.0, Ready. 252 a week/ }),
+  ).toBeVisible();
+  await expect(
+    page.getByRole('group', { name: /^With a taper: \+11.0, Fresh. 119 a week from Sun, Mar 15/ }),
+  ).toBeVisible();
+  await expectSoundScreen(page);
+
+  await openTab(page, 'Today');
+  await expect(shown(page, 'Nationals · in 17 days')).toBeVisible();
+  await button(page, /^Weeks ahead/).click();
+  await button(page, /^Nationals/).click();
+  await button(page, 'Delete').click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Delete' }).click();
+  await expect(shown(page, /^Add a competition to count down/).last()).toBeVisible();
+});
+
 test.describe('by touch', () => {
   test.use({ hasTouch: true });
 
@@ -165,6 +265,7 @@ test.describe('by touch', () => {
     await seed(page, steadyMonth());
     await openTab(page, 'Status');
     const chart = page.getByRole('slider', { name: 'Recovery' });
+    await chart.scrollIntoViewIfNeeded();
     const { y: top } = (await chart.boundingBox())!;
     const screen = await context.newCDPSession(page);
     async function swipe(right: number, down: number) {

@@ -34,6 +34,7 @@ const light = {
   zone5: '#A3218E',
   leftLeg: '#1763B8',
   rightLeg: '#A35A00',
+  teal: '#0E8A96',
 
   // Drawn over other content or the camera picture, so the same in both schemes.
   backdrop: 'rgba(20,20,23,0.6)',
@@ -79,6 +80,7 @@ const dark: Palette = {
   zone5: '#F28BE0',
   leftLeg: '#74B4FF',
   rightLeg: '#FFB04D',
+  teal: '#4FD1DB',
 };
 
 export const palettes = { light, dark };

@@ -1,5 +1,6 @@
 import Constants from 'expo-constants';
 import {
+  deleteRecordsByUuids,
   ExerciseType,
   getGrantedPermissions,
   getSdkStatus,
@@ -18,7 +19,7 @@ import { i18n } from '@/i18n';
 import { DAY_MS } from '@/shared/domain/day';
 import type { SessionType } from '@/shared/domain/session.types';
 
-import type { HealthMetric, HealthRecord, HealthStore, Span } from './healthStore.types';
+import type { HealthKind, HealthRecord, HealthStore, Span } from './healthStore.types';
 
 /** How far back an app may always read. More needs the history permission. */
 const OPEN_HISTORY_MS = 30 * DAY_MS;
@@ -31,7 +32,8 @@ const RECORD_TYPES = {
   restingHr: 'RestingHeartRate',
   vo2: 'Vo2Max',
   workouts: 'ExerciseSession',
-} as const satisfies Record<HealthMetric, RecordType>;
+  pulse: 'HeartRate',
+} as const satisfies Record<HealthKind, RecordType>;
 
 const EXERCISES: Record<SessionType, number> = {
   kyorugi: ExerciseType.MARTIAL_ARTS,
@@ -42,7 +44,15 @@ const EXERCISES: Record<SessionType, number> = {
   run_treadmill: ExerciseType.RUNNING_TREADMILL,
 };
 
-type Stored = { [Metric in HealthMetric]: RecordResult<(typeof RECORD_TYPES)[Metric]> };
+/** Martial arts may be any of three of ours, so the owner chooses. */
+const TYPES: Record<number, SessionType | undefined> = {
+  [ExerciseType.STRENGTH_TRAINING]: 'strength',
+  [ExerciseType.WEIGHTLIFTING]: 'strength',
+  [ExerciseType.RUNNING]: 'run_outdoor',
+  [ExerciseType.RUNNING_TREADMILL]: 'run_treadmill',
+};
+
+type Stored = { [Metric in HealthKind]: RecordResult<(typeof RECORD_TYPES)[Metric]> };
 
 const iso = (instant: number): string => new Date(instant).toISOString();
 
@@ -55,7 +65,7 @@ const readingAt = (time: string, value: number): Omit<HealthRecord, 'id'>[] => [
   { ...spanOf({ startTime: time, endTime: time }), value },
 ];
 
-const PARTS: { [Metric in HealthMetric]: (record: Stored[Metric]) => Omit<HealthRecord, 'id'>[] } = {
+const PARTS: { [Metric in HealthKind]: (record: Stored[Metric]) => Omit<HealthRecord, 'id'>[] } = {
   sleep: (night) =>
     night.stages?.length
       ? night.stages.filter(({ stage }) => !AWAKE_STAGES.includes(stage)).map(spanOf)
@@ -65,11 +75,13 @@ const PARTS: { [Metric in HealthMetric]: (record: Stored[Metric]) => Omit<Health
   vo2: (record) => readingAt(record.time, record.vo2MillilitersPerMinuteKilogram),
   workouts(workout) {
     const name = workout.metadata?.dataOrigin ?? '';
-    return [{ ...spanOf(workout), source: { name, isOwn: name === Constants.expoConfig?.android?.package } }];
+    const source = { name, isOwn: name === Constants.expoConfig?.android?.package };
+    return [{ ...spanOf(workout), source, type: TYPES[workout.exerciseType] }];
   },
+  pulse: (series) => series.samples.flatMap(({ time, beatsPerMinute }) => readingAt(time, beatsPerMinute)),
 };
 
-async function readPages<Metric extends HealthMetric>(metric: Metric, range: Span): Promise<HealthRecord[]> {
+async function readPages<Metric extends HealthKind>(metric: Metric, range: Span): Promise<HealthRecord[]> {
   const timeRangeFilter = {
     operator: 'between',
     startTime: iso(range.start),
@@ -93,6 +105,14 @@ async function readPages<Metric extends HealthMetric>(metric: Metric, range: Spa
   return [...records.values()];
 }
 
+async function mayRead(kind: HealthKind): Promise<boolean> {
+  await initialize();
+  const granted = await getGrantedPermissions();
+  return granted.some(
+    ({ accessType, recordType }) => accessType === 'read' && recordType === RECORD_TYPES[kind],
+  );
+}
+
 export const healthStore: HealthStore = {
   name: 'Health Connect',
   hrvKind: 'rmssd',
@@ -108,19 +128,22 @@ export const healthStore: HealthStore = {
   openSettings: () => openHealthConnectSettings(),
 
   async read(metric, range) {
-    await initialize();
-    const granted = await getGrantedPermissions();
-    if (
-      !granted.some(
-        ({ accessType, recordType }) => accessType === 'read' && recordType === RECORD_TYPES[metric],
-      )
-    )
-      return [];
+    if (!(await mayRead(metric))) return [];
     // The library does not report the history permission, so the only way to know is to try.
     return readPages(metric, range).catch((error: unknown) => {
       if (range.end - range.start <= OPEN_HISTORY_MS) throw error;
       return readPages(metric, { start: range.end - OPEN_HISTORY_MS, end: range.end });
     });
+  },
+
+  async deletedAmong(missing) {
+    if (!(await mayRead('workouts'))) return [];
+    return missing.filter(({ start }) => start > Date.now() - OPEN_HISTORY_MS).map(({ id }) => id);
+  },
+
+  async deleteWorkout(sessionId) {
+    await initialize();
+    await deleteRecordsByUuids('ExerciseSession', [], [sessionId]);
   },
 
   async writeWorkout({ id, type, startedAt, endedAt }) {

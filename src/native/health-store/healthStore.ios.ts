@@ -2,11 +2,13 @@ import {
   AuthorizationRequestStatus,
   CategoryValueSleepAnalysis,
   currentAppSource,
+  deleteObjects,
   getRequestStatusForAuthorization,
   isHealthDataAvailableAsync,
   queryCategorySamples,
   queryQuantitySamples,
   queryWorkoutSamples,
+  queryWorkoutSamplesWithAnchor,
   requestAuthorization,
   saveWorkoutSample,
   WorkoutActivityType,
@@ -15,7 +17,7 @@ import { Linking } from 'react-native';
 
 import type { SessionType } from '@/shared/domain/session.types';
 
-import type { HealthRecord, HealthStore } from './healthStore.types';
+import type { HealthKind, HealthRecord, HealthStore } from './healthStore.types';
 
 const SLEEP = 'HKCategoryTypeIdentifierSleepAnalysis';
 const WORKOUT = 'HKWorkoutTypeIdentifier';
@@ -23,9 +25,10 @@ const READINGS = {
   hrv: { type: 'HKQuantityTypeIdentifierHeartRateVariabilitySDNN', unit: 'ms' },
   restingHr: { type: 'HKQuantityTypeIdentifierRestingHeartRate', unit: 'count/min' },
   vo2: { type: 'HKQuantityTypeIdentifierVO2Max', unit: 'ml/(kg*min)' },
+  pulse: { type: 'HKQuantityTypeIdentifierHeartRate', unit: 'count/min' },
 } as const;
 const ACCESS = {
-  toRead: [SLEEP, WORKOUT, READINGS.hrv.type, READINGS.restingHr.type, READINGS.vo2.type],
+  toRead: [SLEEP, WORKOUT, ...Object.values(READINGS).map(({ type }) => type)],
   toShare: [WORKOUT],
 } as const;
 const NO_LIMIT = 0;
@@ -39,14 +42,28 @@ const ACTIVITIES: Record<SessionType, keyof typeof WorkoutActivityType> = {
   run_treadmill: 'running',
 };
 
+/** Martial arts may be any of three of ours, so the owner chooses. */
+function typeOf(activity: WorkoutActivityType, indoors: boolean): SessionType | undefined {
+  const { running, traditionalStrengthTraining, functionalStrengthTraining } = WorkoutActivityType;
+  if (activity === running) return indoors ? 'run_treadmill' : 'run_outdoor';
+  return activity === traditionalStrengthTraining || activity === functionalStrengthTraining
+    ? 'strength'
+    : undefined;
+}
+
 const recordOf = (sample: { uuid: string; startDate: Date; endDate: Date }): HealthRecord => ({
   id: sample.uuid,
   start: sample.startDate.getTime(),
   end: sample.endDate.getTime(),
 });
 
-const hasAsked = async (): Promise<boolean> =>
-  (await getRequestStatusForAuthorization(ACCESS)) === AuthorizationRequestStatus.unnecessary;
+/** A query for a type that was never asked for crashes the app. Each is checked alone, as a release may add one. */
+async function hasAsked(kind: HealthKind): Promise<boolean> {
+  const type = kind === 'sleep' ? SLEEP : kind === 'workouts' ? WORKOUT : READINGS[kind].type;
+  return (
+    (await getRequestStatusForAuthorization({ toRead: [type] })) === AuthorizationRequestStatus.unnecessary
+  );
+}
 
 export const healthStore: HealthStore = {
   name: 'Apple Health',
@@ -60,8 +77,7 @@ export const healthStore: HealthStore = {
   },
 
   async read(metric, { start, end }) {
-    // A query for a type that was never asked for crashes the app.
-    if (!(await hasAsked())) return [];
+    if (!(await hasAsked(metric))) return [];
     const query = {
       limit: NO_LIMIT,
       filter: { date: { startDate: new Date(start), endDate: new Date(end) } },
@@ -76,12 +92,27 @@ export const healthStore: HealthStore = {
       const ownId = currentAppSource().bundleIdentifier;
       return (await queryWorkoutSamples(query)).map((workout) => {
         const { name, bundleIdentifier } = workout.sourceRevision.source;
-        return { ...recordOf(workout), source: { name, isOwn: bundleIdentifier === ownId } };
+        const type = typeOf(workout.workoutActivityType, Boolean(workout.metadata?.HKIndoorWorkout));
+        return { ...recordOf(workout), source: { name, isOwn: bundleIdentifier === ownId }, type };
       });
     }
     const { type, unit } = READINGS[metric];
     const samples = await queryQuantitySamples(type, { ...query, unit });
     return samples.map((sample) => ({ ...recordOf(sample), value: sample.quantity }));
+  },
+
+  // A refusal looks like an empty store, but HealthKit remembers for a while what was deleted.
+  async deletedAmong(missing) {
+    if (!(await hasAsked('workouts'))) return [];
+    const uuids = missing.map(({ id }) => id);
+    const { deletedSamples } = await queryWorkoutSamplesWithAnchor({ limit: NO_LIMIT, filter: { uuids } });
+    return uuids.filter((id) => deletedSamples.some(({ uuid }) => uuid === id));
+  },
+
+  async deleteWorkout(sessionId) {
+    await deleteObjects(WORKOUT, {
+      metadata: { withMetadataKey: 'HKMetadataKeySyncIdentifier', value: sessionId },
+    });
   },
 
   async writeWorkout({ id, type, startedAt, endedAt, distanceM, kcal }) {

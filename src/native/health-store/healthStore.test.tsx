@@ -14,6 +14,8 @@ jest.mock('@kingstinct/react-native-healthkit', () => ({
   queryCategorySamples: jest.fn(),
   queryQuantitySamples: jest.fn(),
   queryWorkoutSamples: jest.fn(),
+  queryWorkoutSamplesWithAnchor: jest.fn(),
+  deleteObjects: jest.fn(),
   saveWorkoutSample: jest.fn(),
 }));
 jest.mock('react-native-health-connect', () => ({
@@ -22,6 +24,7 @@ jest.mock('react-native-health-connect', () => ({
   getGrantedPermissions: jest.fn(),
   readRecords: jest.fn(),
   insertRecords: jest.fn(),
+  deleteRecordsByUuids: jest.fn(),
 }));
 jest.mock('expo-constants', () => ({ expoConfig: { android: { package: 'us' } } }));
 
@@ -56,6 +59,25 @@ describe('HealthKit', () => {
     expect(healthKit.queryQuantitySamples.mock.calls[0][1]).toMatchObject({ unit: 'ms', limit: 0 });
   });
 
+  it('goes on reading the other kinds while the pulse has not been asked for', async () => {
+    healthKit.getRequestStatusForAuthorization.mockImplementation(async ({ toRead }) =>
+      toRead.includes('HKQuantityTypeIdentifierHeartRate') ? shouldRequest : unnecessary,
+    );
+    healthKit.queryQuantitySamples.mockResolvedValue([sample('a', { quantity: 61 })]);
+    expect([await ios.read('pulse', range), await ios.read('hrv', range)]).toMatchObject([
+      [],
+      [{ value: 61 }],
+    ]);
+  });
+
+  it('takes a missing workout as deleted only when HealthKit says so', async () => {
+    healthKit.queryWorkoutSamplesWithAnchor.mockResolvedValue({
+      workouts: [],
+      deletedSamples: [{ uuid: 'b' }, { uuid: 'z' }],
+    });
+    expect(await ios.deletedAmong([{ id: 'a' }, { id: 'b' }])).toEqual(['b']);
+  });
+
   it('knows its own workouts, and writes one so that a repeat replaces it', async () => {
     healthKit.queryWorkoutSamples.mockResolvedValue(
       ['us', 'them'].map((name) =>
@@ -71,6 +93,10 @@ describe('HealthKit', () => {
       HKMetadataKeySyncIdentifier: 's1',
       HKMetadataKeySyncVersion: expect.any(Number),
     });
+
+    await ios.deleteWorkout('s1');
+    const { withMetadataKey, value } = healthKit.deleteObjects.mock.calls[0][1].metadata;
+    expect(metadata[withMetadataKey]).toBe(value);
   });
 });
 
@@ -128,6 +154,31 @@ describe('Health Connect', () => {
     expect(healthConnect.readRecords.mock.calls[1][1].timeRangeFilter).toMatchObject(
       between(60 * DAY_MS, range.end),
     );
+  });
+
+  it('reads each beat rate of a series', async () => {
+    grant('HeartRate');
+    const samples = [140, 150].map((beatsPerMinute, n) => ({ time: iso(n), beatsPerMinute }));
+    healthConnect.readRecords.mockResolvedValue({
+      records: [{ metadata: { id: 'a' }, ...between(0, 1), samples }],
+    });
+    expect(await android.read('pulse', range)).toMatchObject([
+      { start: 0, value: 140 },
+      { start: 1, value: 150 },
+    ]);
+  });
+
+  it('takes a missing workout as deleted only where it may read', async () => {
+    const missing = [2, 40].map((days) => ({ id: `${days}`, start: Date.now() - days * DAY_MS }));
+    grant('ExerciseSession', 'write');
+    expect(await android.deletedAmong(missing)).toEqual([]);
+    grant('ExerciseSession');
+    expect(await android.deletedAmong(missing)).toEqual(['2']);
+  });
+
+  it("deletes a session's copy by its client id", async () => {
+    await android.deleteWorkout('s1');
+    expect(healthConnect.deleteRecordsByUuids).toHaveBeenCalledWith('ExerciseSession', [], ['s1']);
   });
 
   it('writes a session under its own id, so that a repeat leaves one record', async () => {

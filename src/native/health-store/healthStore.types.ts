@@ -1,7 +1,12 @@
-import type { SessionSummary } from '@/shared/domain/session.types';
+import type { SessionSummary, SessionType } from '@/shared/domain/session.types';
 import type { HrvKind } from '@/shared/domain/wellness.types';
 
-export type HealthMetric = 'sleep' | 'hrv' | 'restingHr' | 'vo2' | 'workouts';
+/** What each sync reads. */
+export const HEALTH_METRICS = ['sleep', 'hrv', 'restingHr', 'vo2', 'workouts'] as const;
+export type HealthMetric = (typeof HEALTH_METRICS)[number];
+
+/** The pulse is read only for a workout that the owner rates. */
+export type HealthKind = HealthMetric | 'pulse';
 
 /** Epoch ms. */
 export interface Span {
@@ -16,6 +21,8 @@ export interface HealthRecord extends Span {
   value?: number;
   /** Workouts only: the app that wrote it, and whether that is this one. */
   source?: { name: string; isOwn: boolean };
+  /** Workouts only, where the kind is plainly one of ours. */
+  type?: SessionType;
 }
 
 export interface HealthStore {
@@ -27,7 +34,10 @@ export interface HealthStore {
   requestAccess(): Promise<void>;
   openSettings(): void;
   /** Empty when access was declined. */
-  read(metric: HealthMetric, range: Span): Promise<HealthRecord[]>;
+  read(kind: HealthKind, range: Span): Promise<HealthRecord[]>;
+  /** Of workouts that a read no longer returns, the ids of those that were deleted and not merely withheld. */
+  deletedAmong(missing: readonly HealthRecord[]): Promise<string[]>;
   /** Writing a session again leaves one workout. */
   writeWorkout(session: SessionSummary): Promise<void>;
+  deleteWorkout(sessionId: string): Promise<void>;
 }

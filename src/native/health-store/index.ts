@@ -1,2 +1,8 @@
 export { healthStore } from './healthStore';
-export type { HealthMetric, HealthRecord, HealthStore, Span } from './healthStore.types';
+export {
+  HEALTH_METRICS,
+  type HealthMetric,
+  type HealthRecord,
+  type HealthStore,
+  type Span,
+} from './healthStore.types';

@@ -18,6 +18,8 @@ export interface Profile extends Body {
   hrMax: number | null;
   hrRest: number | null;
   language: Language;
+  /** The upper limit of an adult's weight class. */
+  weightClassKg?: number | null;
 }
 
 export interface Athlete extends Body {

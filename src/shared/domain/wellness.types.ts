@@ -1,7 +1,24 @@
 import type { Dated, DayKey } from './day';
+import type { SessionType } from './session.types';
 
 export const HRV_KINDS = ['rmssd', 'sdnn'] as const;
 export type HrvKind = (typeof HRV_KINDS)[number];
+
+export const BODY_AREAS = [
+  'neck',
+  'shoulders',
+  'arms',
+  'ribs',
+  'back',
+  'hips',
+  'thighs',
+  'hamstrings',
+  'knees',
+  'shins',
+  'ankles',
+  'feet',
+] as const;
+export type BodyArea = (typeof BODY_AREAS)[number];
 
 /** What the owner entered or measured in the morning. It wins over the health store. */
 export interface CheckIn {
@@ -11,6 +28,9 @@ export interface CheckIn {
   hrvMs: number | null;
   hrvKind: HrvKind | null;
   unwell: boolean;
+  weightKg: number | null;
+  /** Null leaves the day before's areas standing. */
+  sore: BodyArea[] | null;
 }
 
 /** One day as read from the health store. */
@@ -28,6 +48,8 @@ export interface ImportedWorkout extends Dated {
   id: string;
   endedAt: number;
   sourceName: string;
+  /** Where the other app's kind of workout is plainly one of ours. */
+  type: SessionType | null;
   /** Left out of the load by the owner. */
   excluded: boolean;
 }

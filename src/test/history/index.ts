@@ -94,7 +94,16 @@ export function generateHistory({
         vo2: daysAgo % 14 === 2 ? roundTo(54 - (3 * daysAgo) / days + random.within(0.4), 1) : null,
       });
     }),
-    checkIns: times(days / 60, (n) => aCheckIn({ day: dayAt(38 + 60 * n), sleepMin: 330, unwell: true })),
+    // A weigh-in every other day, and two days of illness in sixty.
+    checkIns: times(days / 2, (n) => {
+      const unwell = n % 30 === 18;
+      const weightKg = roundTo(profile.weightKg + 0.5 * Math.sin(n / 5) + 0.2 * Math.sin(2 * n), 1);
+      return aCheckIn({ day: dayAt(2 + 2 * n), sleepMin: unwell ? 330 : null, unwell, weightKg });
+    }),
+    competitions: [
+      { id: 'sample-open', name: 'Regional Open', day: dayAt(25) },
+      { id: 'sample-nationals', name: 'Nationals', day: dayAt(-45) },
+    ],
     importedWorkouts: times(days / 14 - 1, (n) =>
       anImportedWorkout({
         id: `sample-ride-${n}`,

@@ -17,6 +17,7 @@ export const aProfile = (given: Partial<Profile> = {}): Profile => ({
   hrMax: 190,
   hrRest: 60,
   language: 'en',
+  weightClassKg: null,
   ...given,
 });
 

@@ -9,6 +9,8 @@ export const aCheckIn = (given: Partial<CheckIn> = {}): CheckIn => ({
   ...noReadings(),
   hrvKind: given.hrvMs ? 'rmssd' : null,
   unwell: false,
+  weightKg: null,
+  sore: null,
   ...given,
 });
 
@@ -28,6 +30,7 @@ export function anImportedWorkout(given: Partial<ImportedWorkout> = {}): Importe
     ...dated,
     endedAt: dated.startedAt + 30 * MINUTE_MS,
     sourceName: 'Other app',
+    type: null,
     excluded: false,
     ...given,
   };

@@ -10,7 +10,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '@/i18n';
 import { usePreference } from '@/infrastructure/preferences';
-import type { HealthStore } from '@/native/health-store';
+import type { HealthMetric, HealthStore } from '@/native/health-store';
 import { datedAt, dayOf } from '@/shared/domain/day';
 import { Button } from '@/shared/ui/Button';
 import { Section } from '@/shared/ui/layout';
@@ -22,8 +22,8 @@ import type { Tone } from '@/theme/palette';
 
 import { useHealthAccess } from '../hooks/useHealthAccess';
 import { usePendingExports } from '../hooks/usePendingExports';
-import { importHealth } from '../services/healthSync';
-import { healthConnected, lastSync } from '../store/health.store';
+import { importHealth } from '../services/importHealth';
+import { healthConnected, lastSync, type LastSync } from '../store/health.store';
 
 const METRICS = [
   ['sleep', Moon],
@@ -43,11 +43,18 @@ export function HealthConnection({ store }: { store: HealthStore }): ReactElemen
   const waiting = usePendingExports()?.length;
   const sync = useMutation({
     mutationFn: () => importHealth(store, { full: true }),
+    onSuccess: () => lastSync.get()?.failed.length && showToast(t('health.failed'), 'low'),
     onError: () => showToast(t('health.failed'), 'low'),
   });
   const synced = connected ? last : null;
-  const statusOf = (found: boolean): { detail: string; tone: Tone } =>
-    found ? { detail: t('health.found'), tone: 'good' } : { detail: t('common.noData'), tone: 'info' };
+
+  function statusOf(metric: HealthMetric, { latest, failed }: LastSync): { detail: string; tone: Tone } {
+    const at = latest[metric];
+    if (failed.includes(metric)) return { detail: t('health.unread'), tone: 'low' };
+    return at
+      ? { detail: t('health.latest', { day: format.day(dayOf(at)) }), tone: 'good' }
+      : { detail: t('common.noData'), tone: 'info' };
+  }
 
   return (
     <Screen
@@ -56,7 +63,7 @@ export function HealthConnection({ store }: { store: HealthStore }): ReactElemen
       eyebrow={store.name}
       title={t('settings.health.title')}
       subtitle={
-        synced
+        synced?.at
           ? t('health.lastSync', {
               day: format.day(dayOf(synced.at)),
               time: format.time(datedAt(synced.at)),
@@ -71,7 +78,7 @@ export function HealthConnection({ store }: { store: HealthStore }): ReactElemen
         )
       }
     >
-      {synced?.found.length === 0 && (
+      {synced && !synced.failed.length && !Object.keys(synced.latest).length && (
         <Notice tone="fair" message={t('health.nothing', { store: store.name })} />
       )}
       <Section title={t('health.reads')}>
@@ -80,7 +87,7 @@ export function HealthConnection({ store }: { store: HealthStore }): ReactElemen
             key={metric}
             icon={icon}
             title={t(`health.metric.${metric}`)}
-            {...(synced && statusOf(synced.found.includes(metric)))}
+            {...(synced && statusOf(metric, synced))}
           />
         ))}
       </Section>

@@ -1,5 +1,6 @@
 import type { HealthMetric, HealthRecord, Span } from '@/native/health-store';
 import { datedAt, dayOf, MINUTE_MS, type DayKey } from '@/shared/domain/day';
+import type { HrSample } from '@/shared/domain/heartRate.types';
 import { LIMITS, type NumberLimit } from '@/shared/domain/limits';
 import { median, sum } from '@/shared/domain/numbers';
 import type { HealthDay, HrvKind, ImportedWorkout } from '@/shared/domain/wellness.types';
@@ -9,6 +10,7 @@ type DailyRecords = Record<Exclude<HealthMetric, 'workouts'>, HealthRecord[]>;
 /** Awake for less than this, it is still the same night. */
 const SAME_NIGHT_MS = 120 * MINUTE_MS;
 const VO2: NumberLimit = { min: 10, max: 100 };
+const PULSE: NumberLimit = { min: LIMITS.hrRest.min, max: LIMITS.hrMax.max };
 
 interface Night extends Span {
   asleepMs: number;
@@ -83,10 +85,18 @@ export const importedWorkouts = (records: HealthRecord[]): ImportedWorkout[] =>
   records
     .filter(({ start, end, source }) => end > start && !source?.isOwn)
     .sort((a, b) => a.start - b.start)
-    .map(({ id, start, end, source }) => ({
+    .map(({ id, start, end, source, type }) => ({
       id,
       ...datedAt(Math.round(start)),
       endedAt: Math.round(end),
       sourceName: source?.name ?? '',
+      type: type ?? null,
       excluded: false,
     }));
+
+/** The readings taken during a workout, as a session holds them. */
+export const pulseDuring = ({ startedAt, endedAt }: ImportedWorkout, records: HealthRecord[]): HrSample[] =>
+  readings(records, PULSE)
+    .filter(({ start }) => start >= startedAt && start <= endedAt)
+    .map(({ start, value = 0 }) => ({ t: Math.round(start - startedAt), bpm: Math.round(value) }))
+    .sort((a, b) => a.t - b.t);

@@ -5,7 +5,11 @@ import { healthStore } from '@/native/health-store';
 import { useStored } from '@/shared/hooks/useStored';
 import { showToast } from '@/shared/ui/toast';
 
+import { inTime } from '../services/inTime';
 import { healthConnected } from '../store/health.store';
+
+/** The prompt waits for a person. An answer that comes later still connects. */
+const PROMPT_MS = 90_000;
 
 export interface HealthAccess {
   available: boolean;
@@ -15,16 +19,20 @@ export interface HealthAccess {
 
 export function useHealthAccess(): HealthAccess {
   const { t } = useTranslation();
-  const check = useStored(['healthAvailable'], [], async () => (await healthStore?.isAvailable()) ?? false);
+  const check = useStored(
+    ['healthAvailable'],
+    [],
+    async () => healthStore !== null && inTime(healthStore.isAvailable()),
+  );
   return {
     available: check.data ?? (check.isPending && healthStore !== null),
-    connect: async () =>
-      healthStore?.requestAccess().then(
-        () => healthConnected.set(true),
-        (error) => {
-          logError('health.access', error);
-          showToast(t('health.failed'), 'low');
-        },
-      ),
+    async connect() {
+      if (!healthStore) return;
+      const answered = healthStore.requestAccess().then(() => healthConnected.set(true));
+      await inTime(answered, PROMPT_MS).catch((error) => {
+        logError('health.access', error);
+        showToast(t('health.failed'), 'low');
+      });
+    },
   };
 }

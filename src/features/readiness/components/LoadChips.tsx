@@ -9,24 +9,12 @@ import { Badge } from '@/shared/ui/Badge';
 import { HStack, VStack } from '@/shared/ui/layout';
 import { Tappable } from '@/shared/ui/Tappable';
 import { radius, space } from '@/theme/metrics';
-import type { Tone } from '@/theme/palette';
 import { usePalette } from '@/theme/usePalette';
 
 import type { ReadinessDay } from '../domain/readiness.types';
-import { FORM_TONES } from '../presentation/tones';
-import { formBand, SETTLING_DAYS } from '../domain/trainingLoad';
-import { fitnessTrend, type FitnessTrend } from '../domain/trends';
-import { LOAD_DIGITS } from '../presentation/wording';
-import { LoadSheet, SHORT_NAMES, type LoadFigure } from './LoadSheet';
-
-const TREND_TONES: Record<FitnessTrend, Tone> = { rising: 'good', steady: 'info', falling: 'fair' };
-
-interface Chip {
-  figure: LoadFigure;
-  value: string | null;
-  word: string | null;
-  tone: Tone | null;
-}
+import { SETTLING_DAYS } from '../domain/trainingLoad';
+import { loadFigures, SHORT_NAMES, type Figure, type LoadFigure } from '../presentation/figures';
+import { LoadSheet } from './LoadSheet';
 
 /** ATL, CTL and TSB under their plain names. Each opens its explanation. */
 export function LoadChips({ days, day }: { days: readonly ReadinessDay[]; day: ReadinessDay }): ReactElement {
@@ -34,37 +22,11 @@ export function LoadChips({ days, day }: { days: readonly ReadinessDay[]; day: R
   const format = useFormat();
   const [explained, setExplained] = useState<LoadFigure | null>(null);
 
-  const trained = day.ctl > 0;
-  const band = day.tsb === null ? null : formBand(day.tsb);
-  const trend = trained && !day.settling ? fitnessTrend(days, day) : null;
-  const settling = day.settling ? t('readiness.load.settling') : null;
-  const average = (value: number): string | null => (trained ? format.number(value, LOAD_DIGITS) : null);
-  const chips: Chip[] = [
-    {
-      figure: 'fatigue',
-      value: average(day.atl),
-      word: band ? t(`readiness.fatigueLevel.${band}`) : settling,
-      tone: band && FORM_TONES[band],
-    },
-    {
-      figure: 'fitness',
-      value: average(day.ctl),
-      word: trend ? t(`readiness.fitnessTrend.${trend}`) : settling,
-      tone: trend && TREND_TONES[trend],
-    },
-    {
-      figure: 'form',
-      value: day.tsb === null ? null : format.signed(day.tsb, LOAD_DIGITS),
-      word: band && t(`readiness.formBand.${band}`),
-      tone: band && FORM_TONES[band],
-    },
-  ];
-
   return (
     <VStack gap="sm">
       <HStack wrap style={styles.chips}>
-        {chips.map((chip) => (
-          <LoadChip key={chip.figure} {...chip} onPress={() => setExplained(chip.figure)} />
+        {loadFigures(days, day, t, format).map((chip) => (
+          <LoadChip key={chip.name} {...chip} onPress={() => setExplained(chip.name)} />
         ))}
       </HStack>
       {day.settling && (
@@ -75,7 +37,13 @@ export function LoadChips({ days, day }: { days: readonly ReadinessDay[]; day: R
   );
 }
 
-function LoadChip({ figure, value, word, tone, onPress }: Chip & { onPress(): void }): ReactElement {
+function LoadChip({
+  name: figure,
+  value,
+  word,
+  tone,
+  onPress,
+}: Figure<LoadFigure> & { onPress(): void }): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
   const name = t(`readiness.metric.${figure}`);
@@ -86,15 +54,15 @@ function LoadChip({ figure, value, word, tone, onPress }: Chip & { onPress(): vo
       onPress={onPress}
       style={[styles.chip, { backgroundColor: palette.surface, borderColor: palette.hairline }]}
     >
-      <View style={styles.names}>
-        <AppText kind="tag">{name}</AppText>
+      <AppText kind="tag">{name}</AppText>
+      <View style={styles.value}>
+        <AppText kind="figure" color={tone ?? (value ? 'ink' : 'secondary')}>
+          {value ?? NO_VALUE}
+        </AppText>
         <AppText kind="caption" style={styles.short}>
           {SHORT_NAMES[figure]}
         </AppText>
       </View>
-      <AppText kind="figure" color={tone ?? (value ? 'ink' : 'secondary')}>
-        {value ?? NO_VALUE}
-      </AppText>
       <Badge label={state} tone={tone ?? undefined} />
     </Tappable>
   );
@@ -111,6 +79,6 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: radius.card,
   },
-  names: { flexDirection: 'row', alignItems: 'baseline', gap: space.xs },
+  value: { flexDirection: 'row', alignItems: 'baseline', gap: space.xs },
   short: { fontSize: 11 },
 });

@@ -10,11 +10,9 @@ import { HStack, VStack } from '@/shared/ui/layout';
 import { Sheet } from '@/shared/ui/Sheet';
 
 import type { FormBand } from '../domain/readiness.types';
-import { FORM_TONES } from '../presentation/tones';
 import { ATL_DAYS, CTL_DAYS, FORM_EDGES } from '../domain/trainingLoad';
-
-export const SHORT_NAMES = { fatigue: 'ATL', fitness: 'CTL', form: 'TSB' } as const;
-export type LoadFigure = keyof typeof SHORT_NAMES;
+import { SHORT_NAMES, type LoadFigure } from '../presentation/figures';
+import { FORM_TONES } from '../presentation/tones';
 
 export function LoadSheet({ figure, onClose }: { figure: LoadFigure; onClose(): void }): ReactElement {
   const { t } = useTranslation();

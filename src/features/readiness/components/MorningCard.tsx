@@ -7,11 +7,12 @@ import { useFormat } from '@/i18n';
 import { AppText } from '@/shared/ui/AppText';
 import { Badge } from '@/shared/ui/Badge';
 import { Card, HStack } from '@/shared/ui/layout';
+import { space } from '@/theme/metrics';
 
 import type { ReadinessDay } from '../domain/readiness.types';
 import { readMetric } from '../presentation/statusSeries';
 import { LEVEL_TONES } from '../presentation/tones';
-import { levelText, metricText } from '../presentation/wording';
+import { basisText, levelText, metricText, soreText } from '../presentation/wording';
 import { CheckInButton } from './CheckInButton';
 import { RecoveryRing } from './RecoveryRing';
 
@@ -24,14 +25,18 @@ export function MorningCard({ day }: { day: ReadinessDay }): ReactElement {
     ['restingHr', day.restingHrFrom],
     ['hrv', day.hrvFrom],
     ['vo2', 'health'],
+    ['weight', 'checkIn'],
   ] as const;
+  const { from } = basisText(day, t);
 
   return (
     <Card>
       <View style={styles.ring}>
         <RecoveryRing day={day} onPress={() => router.push(`/recovery?day=${day.day}`)} />
-        {day.unwell && <Badge tone="low" label={t('readiness.checkIn.unwell')} />}
+        {from && <AppText kind="caption">{from}</AppText>}
       </View>
+      {day.unwell && <Badge tone="low" label={t('readiness.checkIn.unwell')} />}
+      {day.sore.length > 0 && <Badge tone="fair" label={soreText(day.sore, t)} />}
       {readings.map(([metric, source]) => {
         const { value, level } = readMetric(metric, day);
         return (
@@ -59,7 +64,7 @@ export function MorningCard({ day }: { day: ReadinessDay }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  ring: { alignItems: 'center' },
+  ring: { alignItems: 'center', gap: space.xs },
   grow: { flex: 1 },
   value: { alignItems: 'flex-end' },
 });

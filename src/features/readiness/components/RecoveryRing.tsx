@@ -7,52 +7,39 @@ import { NO_VALUE } from '@/shared/presentation/clockText';
 import { AppText } from '@/shared/ui/AppText';
 import { Ring } from '@/shared/ui/charts/Ring';
 import { Tappable } from '@/shared/ui/Tappable';
-import { space } from '@/theme/metrics';
 import { usePalette } from '@/theme/usePalette';
 
 import type { ReadinessDay } from '../domain/readiness.types';
-import { isFromLoadOnly, recoveryBand } from '../domain/recovery';
 import { markColor } from '../presentation/tones';
+import { basisText, recoveryMark } from '../presentation/wording';
 
-const SIZE = 132;
+const SIZE = 116;
 
 export function RecoveryRing({ day, onPress }: { day: ReadinessDay; onPress?(): void }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const palette = usePalette();
   const name = t('readiness.metric.recovery');
-  const band = day.recovery === null ? null : recoveryBand(day.recovery);
+  const { word, tone: band } = recoveryMark(day, t);
   const score = day.recovery === null ? null : format.number(day.recovery);
-  const word = band ? t(`readiness.recoveryBand.${band}`) : t('common.noData');
-  const note = isFromLoadOnly(day) ? t('readiness.loadOnly') : null;
+  const note = basisText(day, t).from;
   const label = `${name}: ${[score, word, note].filter(Boolean).join(', ')}`;
   const color = band ?? 'secondary';
 
   const content = (
-    <>
-      <View style={[styles.face, { backgroundColor: palette.surface }]}>
-        <Ring
-          fraction={day.recovery && day.recovery / 100}
-          color={band ? markColor(band) : color}
-          size={SIZE}
-        >
-          <AppText kind="caption" maxFontSizeMultiplier={1} style={styles.name}>
-            {name}
-          </AppText>
-          <AppText kind="display" color={band ? 'ink' : 'secondary'} style={styles.score}>
-            {score ?? NO_VALUE}
-          </AppText>
-          <AppText kind="tag" color={color} maxFontSizeMultiplier={1} centered>
-            {word}
-          </AppText>
-        </Ring>
-      </View>
-      {note && (
-        <AppText kind="caption" centered>
-          {note}
+    <View style={[styles.face, { backgroundColor: palette.surface }]}>
+      <Ring fraction={day.recovery && day.recovery / 100} color={band ? markColor(band) : color} size={SIZE}>
+        <AppText kind="caption" maxFontSizeMultiplier={1} style={styles.name}>
+          {name}
         </AppText>
-      )}
-    </>
+        <AppText kind="display" color={band ? 'ink' : 'secondary'} style={styles.score}>
+          {score ?? NO_VALUE}
+        </AppText>
+        <AppText kind="tag" color={color} maxFontSizeMultiplier={1} centered>
+          {word}
+        </AppText>
+      </Ring>
+    </View>
   );
   return onPress ? (
     <Tappable aria-label={label} onPress={onPress} style={styles.box}>
@@ -66,8 +53,8 @@ export function RecoveryRing({ day, onPress }: { day: ReadinessDay; onPress?(): 
 }
 
 const styles = StyleSheet.create({
-  box: { width: SIZE, gap: space.xs },
+  box: { width: SIZE },
   face: { borderRadius: SIZE / 2 },
-  name: { fontSize: 12, lineHeight: 14 },
-  score: { fontSize: 40, lineHeight: 44 },
+  name: { fontSize: 11, lineHeight: 14 },
+  score: { fontSize: 36, lineHeight: 40 },
 });

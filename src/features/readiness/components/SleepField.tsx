@@ -49,7 +49,7 @@ export function SleepField({
         keyboardType="numbers-and-punctuation"
         autoCorrect={false}
         check={check}
-        // 7.30 is 7 h 18 min, which the athlete should see before saving.
+        // 7.5 and 7.50 differ, which the athlete should see before saving.
         hint={
           minutes
             ? t('readiness.checkIn.sleepRead', { value: format.duration(minutes * 60) })

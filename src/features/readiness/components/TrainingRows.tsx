@@ -5,31 +5,36 @@ import { AppText } from '@/shared/ui/AppText';
 import { SessionRow } from '@/shared/ui/SessionRow';
 import { TestRow } from '@/shared/ui/TestRow';
 
+import type { CountedImport } from '../domain/readiness.types';
 import type { Training } from '../hooks/useTraining';
+import { ImportRow } from './ImportRow';
 
-/** One day's sessions and tests in the order they happened, or `empty` if there are none. */
-export function TrainingRows({
-  training,
-  day,
-  empty,
-}: {
+interface Props {
   training: Training;
+  imports: readonly CountedImport[];
   day: DayKey;
+  /** Shown when the day has nothing. */
   empty: string;
-}): ReactElement {
-  const records = [...training.sessions, ...training.tests]
-    .filter((record) => record.day === day)
-    .sort((a, b) => a.startedAt - b.startedAt);
-  if (!records.length) return <AppText kind="subtitle">{empty}</AppText>;
+}
+
+/** One day's sessions, tests and other apps' workouts. */
+export function TrainingRows({ training, imports, day, empty }: Props): ReactElement {
+  const ofDay = <Item extends { day: DayKey; startedAt: number }>(records: readonly Item[]): Item[] =>
+    records.filter((record) => record.day === day).sort((a, b) => a.startedAt - b.startedAt);
+  const [sessions, tests, workouts] = [ofDay(training.sessions), ofDay(training.tests), ofDay(imports)];
+  if (!sessions.length && !tests.length && !workouts.length)
+    return <AppText kind="subtitle">{empty}</AppText>;
   return (
     <>
-      {records.map((record) =>
-        'type' in record ? (
-          <SessionRow key={record.id} session={record} />
-        ) : (
-          <TestRow key={record.id} test={record} />
-        ),
-      )}
+      {sessions.map((session) => (
+        <SessionRow key={session.id} session={session} />
+      ))}
+      {tests.map((test) => (
+        <TestRow key={test.id} test={test} />
+      ))}
+      {workouts.map((workout) => (
+        <ImportRow key={workout.id} workout={workout} others={workouts} />
+      ))}
     </>
   );
 }

@@ -2,7 +2,8 @@ import type { ReactElement, ReactNode } from 'react';
 
 import { LoadedRecord, MissingScreen } from '@/shared/ui/Loaded';
 
-import { blankDay, findDay } from '../domain/calculateReadiness';
+import { blankDay } from '../domain/calculateReadiness';
+import { findDay } from '../domain/calendar';
 import type { Readiness, ReadinessDay } from '../domain/readiness.types';
 import { useDayParam } from '../hooks/useDayParam';
 import { useReadiness } from '../hooks/useReadiness';

@@ -1,28 +1,27 @@
 import * as fc from 'fast-check';
 
-import { shiftDay } from '@/shared/domain/day';
-import { aCheckIn, aHealthDay, aKickTest, anImportedWorkout, aSession } from '@/test/records';
+import {
+  ago,
+  daily,
+  NO_RECORDS,
+  ownTest,
+  pulses,
+  SEEDED,
+  sessions,
+  slept,
+  times,
+  TODAY,
+} from '@/test/readinessRecords';
+import { aCheckIn, aHealthDay, aSession } from '@/test/records';
 
-import { calculateReadiness, findDay } from './calculateReadiness';
+import { calculateReadiness } from './calculateReadiness';
+import { findDay } from './calendar';
 import { previewReadiness, previewStart } from './preview';
-import { isFromLoadOnly, recoveryBand, recoveryParts, weakestInput, wholePoints } from './recovery';
+import { recoveryBand, recoveryParts, scoreBasis, weakestInput, wholePoints } from './recovery';
 import { formBand } from './trainingLoad';
 
-const TODAY = '2026-10-31';
-const ago = (days) => shiftDay(TODAY, -days);
-const NOTHING = { sessions: [], ownerTests: [], checkIns: [], healthDays: [], importedWorkouts: [] };
-const ownTest = (given) => ({ ...aKickTest(given), setsRetest: true });
 const calculate = (records, { profileHr = null, today = TODAY } = {}) =>
-  calculateReadiness({ ...NOTHING, ...records }, profileHr, today);
-
-/** One value a day, the last of them `until` days ago. */
-const daily = (values, make, until = 0) =>
-  values.map((value, index) => make(ago(values.length - 1 - index + until), value));
-const sessions = (loads, until = 0) => daily(loads, (day, load) => aSession({ day, load }), until);
-const pulses = (rates) => daily(rates, (day, restingHr) => aHealthDay({ day, restingHr }));
-const times = (count, value) => Array(count).fill(value);
-const slept = (sleepMin, more = {}) => [aCheckIn({ day: TODAY, sleepMin, ...more })];
-const SEEDED = { seed: 45, numRuns: 200 };
+  calculateReadiness({ ...NO_RECORDS, ...records }, profileHr, today);
 
 describe('load', () => {
   it('follows the exponential averages from the mean of the first 14 days', () => {
@@ -94,6 +93,66 @@ describe('load', () => {
     );
   });
 
+  it('is no fresher after a light session than before it', () => {
+    const tired = sessions([...times(30, 40), 100, 100], 1);
+    const [before, after] = [[], [4]].map((today) => calculate({ sessions: [...tired, ...sessions(today)] }));
+    expect(formBand(before.today.tsb)).toBe('tired');
+    expect(after.today).toMatchObject({ load: 4, tsb: before.today.tsb, atl: before.today.atl });
+    expect(after.tomorrow.tsb).toBeGreaterThan(before.today.tsb);
+  });
+
+  const someDays = fc.array(fc.oneof(fc.constant(0), fc.nat(200)), { maxLength: 45, size: 'max' });
+
+  it("never raises today's form by logging", () => {
+    fc.assert(
+      fc.property(
+        someDays,
+        fc.nat(30),
+        fc.nat(150),
+        fc.integer({ min: 1, max: 150 }),
+        (past, pause, logged, more) => {
+          const form = (today) =>
+            calculate({ sessions: sessions([...past, ...times(pause, 0), today]) }).today.tsb;
+          expect(form(logged + more) ?? -Infinity).toBeLessThanOrEqual(form(logged) ?? -Infinity);
+        },
+      ),
+      SEEDED,
+    );
+  });
+
+  it('shows a stray entry on its own day, and feeds no average with it', () => {
+    const { days, today } = calculate({ sessions: [...sessions([36], 60), ...sessions(times(7, 63), 1)] });
+    expect(days[0]).toMatchObject({ load: 36, ctl: 0, tsb: null });
+    expect(today).toMatchObject({ tsb: expect.closeTo(0), recovery: 75 });
+  });
+
+  it('is not changed today by stray entries from months back', () => {
+    const strays = fc.array(fc.tuple(fc.integer({ min: 70, max: 400 }), fc.nat(500)), {
+      minLength: 1,
+      maxLength: 3,
+    });
+    fc.assert(
+      fc.property(someDays, strays, (recent, entries) => {
+        const records = { checkIns: slept(420), sessions: sessions(recent) };
+        const old = entries.flatMap(([days, load]) => sessions([load], days));
+        const { today, advice, tomorrow } = calculate(records);
+        expect(calculate({ ...records, sessions: [...records.sessions, ...old] })).toMatchObject({
+          today,
+          advice,
+          tomorrow,
+        });
+      }),
+      SEEDED,
+    );
+  });
+
+  it('totals a day from its loads as they are shown', () => {
+    expect(calculate({ sessions: [...sessions([22.5]), ...sessions([31.5])] }).today).toMatchObject({
+      load: 54,
+      wholeLoad: 23 + 32,
+    });
+  });
+
   it('names the bands', () => {
     expect([10.1, 10, -10, -10.1, -20, -20.1].map(formBand)).toEqual([
       'fresh',
@@ -104,32 +163,6 @@ describe('load', () => {
       'overloaded',
     ]);
     expect([70, 69, 40, 39].map(recoveryBand)).toEqual(['good', 'fair', 'fair', 'low']);
-  });
-});
-
-describe("other apps' workouts", () => {
-  const noon = Date.parse(`${TODAY}T12:00`);
-  const span = (from, to, more = {}) =>
-    anImportedWorkout({ startedAt: noon + from * 60_000, endedAt: noon + to * 60_000, ...more });
-  const loadOf = (importedWorkouts, own = []) => calculate({ importedWorkouts, sessions: own }).today.load;
-
-  it('field case 15: our own hour read back counts once, and so does one workout from two apps', () => {
-    expect(loadOf([span(0, 60)], [aSession({ day: TODAY })])).toBe(36);
-    expect(loadOf([span(0, 30), span(0, 30)])).toBe(120);
-  });
-
-  it('drops an import that lies half inside a session, and no other', () => {
-    expect(loadOf([span(40, 80)], [aSession({ day: TODAY })])).toBe(36);
-    expect(loadOf([span(41, 81)], [aSession({ day: TODAY })])).toBe(36 + 160);
-  });
-
-  it('counts the shared minutes of overlapping imports once', () => {
-    expect(loadOf([span(20, 50), span(0, 30), span(5, 10), span(100, 110)])).toBe(4 * 60);
-  });
-
-  it('leaves a copy out with the workout, but keeps a real workout inside a forgotten timer', () => {
-    expect(loadOf([span(0, 30, { excluded: true }), span(1, 31)])).toBe(0);
-    expect(loadOf([span(0, 600, { excluded: true }), span(60, 90)])).toBe(120);
   });
 });
 
@@ -160,7 +193,7 @@ describe('recovery', () => {
   it('shares out the weight of what is missing', () => {
     expect(calculate({ checkIns: slept(240, { restingHr: 60 }) }, { profileHr: 60 }).today.recovery).toBe(63);
     const { today } = calculate({ sessions: sessions(times(20, 50)) });
-    expect([today.recovery, isFromLoadOnly(today)]).toEqual([75, true]);
+    expect([today.recovery, scoreBasis(today).counted]).toEqual([75, ['form']]);
   });
 
   it('needs seven HRV readings of the same kind, and takes a zero as missing', () => {
@@ -239,6 +272,29 @@ describe('recovery', () => {
   });
 });
 
+describe('what carries over', () => {
+  const ill = (days) => aCheckIn({ day: ago(days), unwell: true });
+  const night = [aHealthDay({ day: TODAY, sleepMin: 480 })];
+
+  it('keeps an illness until it is cleared, or unanswered for 14 days', () => {
+    const advice = (...checkIns) => calculate({ checkIns, healthDays: night }).advice;
+    expect([advice(ill(1)), advice(ill(14)), advice(ill(20), ill(10))]).toEqual(times(3, 'rest'));
+    expect([advice(ill(15)), advice(ill(3), aCheckIn({ day: ago(1) }))]).toEqual(times(2, 'kyorugi'));
+  });
+
+  it('keeps sore areas until they are cleared', () => {
+    const checkIns = daily(
+      [['knees'], null, ['knees', 'back'], null, []],
+      (day, sore) => aCheckIn({ day, sore }),
+      1,
+    );
+    expect(calculate({ checkIns }).days.map(({ sore }) => sore.length)).toEqual([1, 1, 2, 2, 0, 0]);
+    expect(calculate({ checkIns: [aCheckIn({ day: ago(90), sore: ['feet'] })] }).today.sore).toEqual([
+      'feet',
+    ]);
+  });
+});
+
 describe('the resting heart-rate warning', () => {
   const warnings = (rates, usual = 50) =>
     calculate({ healthDays: pulses([...times(14, usual), ...rates]) })
@@ -277,7 +333,8 @@ describe("today's advice and the retest", () => {
     ['kyorugi', 'ready', { checkIns: slept(336) }],
     ['light', 'lowRecovery', { checkIns: slept(331) }],
     ['light', 'tired', { sessions: [...steady, ...hardWeek], checkIns: slept(480) }],
-    ['light', 'tired', { sessions: [...steady, ...sessions([200])], checkIns: slept(480) }],
+    ['kyorugi', 'ready', { sessions: [...steady, ...sessions([20])], checkIns: slept(480) }],
+    ['done', 'trained', { sessions: [...steady, ...sessions([30])], checkIns: slept(480) }],
     ['test', 'testDue', { sessions: steady, checkIns: slept(480), ownerTests: tested(21) }],
     ['test', 'testDue', { sessions: steady, checkIns: slept(230), ownerTests: tested(50) }],
     ['light', 'lowRecovery', { sessions: steady, checkIns: slept(220), ownerTests: tested(50) }],
@@ -287,7 +344,7 @@ describe("today's advice and the retest", () => {
       'ready',
       { sessions: steady, checkIns: slept(480), ownerTests: tested(50), healthDays: raised },
     ],
-    ['light', 'unwell', { sessions: steady, checkIns: slept(480, { unwell: true }), ownerTests: tested(50) }],
+    ['rest', 'unwell', { sessions: steady, checkIns: slept(480, { unwell: true }), ownerTests: tested(50) }],
   ])('%#: %s, because %s', (advice, reason, records) => {
     expect(calculate(records)).toMatchObject({ advice, reason });
   });
@@ -309,7 +366,7 @@ describe('the preview at launch', () => {
   const years = sessions(Array.from({ length: 1200 }, (_, day) => (day * 37) % 140));
   const preview = (all, ownerTests) =>
     previewReadiness(
-      { ...NOTHING, ownerTests, sessions: all.filter(({ day }) => day >= previewStart(TODAY)) },
+      { ...NO_RECORDS, ownerTests, sessions: all.filter(({ day }) => day >= previewStart(TODAY)) },
       null,
       TODAY,
     );
@@ -331,7 +388,12 @@ describe('the preview at launch', () => {
 });
 
 describe('days', () => {
-  it('field case 10: a session from 00:30 in Seoul stays on 10 March in Los Angeles', () => {
+  it('has every day once, across months and a leap year', () => {
+    const { days } = calculate({ sessions: sessions([10], 1200) });
+    expect(days.map(({ day }) => day)).toEqual(daily(times(1201, 0), (day) => day));
+  });
+
+  it('a session from 00:30 in Seoul stays on 10 March in Los Angeles', () => {
     const seoul = [
       aSession({ startedAt: Date.parse('2026-03-10T00:30+09:00'), day: '2026-03-10', utcOffsetMin: 540 }),
     ];
@@ -343,7 +405,7 @@ describe('days', () => {
     expect(calculate({ sessions: seoul }, { today: '2026-03-09' }).today.load).toBe(0);
   });
 
-  it('field case 11: a clock change neither adds nor drops a day', () => {
+  it('a clock change neither adds nor drops a day', () => {
     const { days, schedule } = calculate(
       { ownerTests: [ownTest({ day: '2026-10-10' })] },
       { today: '2026-10-26' },

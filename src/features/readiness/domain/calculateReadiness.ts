@@ -1,67 +1,38 @@
-import { dayFromNumber, dayNumber, daysBetween, type DayKey } from '@/shared/domain/day';
-import type { CheckIn, HealthDay, ImportedWorkout } from '@/shared/domain/wellness.types';
+import { shiftDay, type DayKey } from '@/shared/domain/day';
+import type { Schedule } from '@/shared/domain/wellness.types';
 
 import { adviseDay, scheduleRetest } from './advice';
-import { hrvBaselines } from './hrvBaseline';
+import { calendarOf, findDay, placeIn } from './calendar';
 import { countImports } from './importedLoad';
-import type { CountedImport, Readiness, ReadinessDay } from './readiness.types';
-import { mergeReadings } from './readings';
-import { recoveryBand, recoveryScore } from './recovery';
-import { restingStates } from './restingHr';
-import { formBand, loadStates } from './trainingLoad';
-
-interface DayLoad {
-  day: DayKey;
-  load: number;
-}
-
-/** The owner's records, in any order. */
-export interface OwnerRecords {
-  sessions: readonly (DayLoad & { startedAt: number; endedAt: number })[];
-  ownerTests: readonly (DayLoad & { setsRetest: boolean })[];
-  checkIns: readonly CheckIn[];
-  healthDays: readonly HealthDay[];
-  importedWorkouts: readonly ImportedWorkout[];
-}
-
-const byDay = <T extends { day: DayKey }>(records: readonly T[]): Map<DayKey, T> =>
-  new Map(records.map((record) => [record.day, record]));
-
-function loadByDay(records: readonly DayLoad[]): Map<DayKey, number> {
-  const loads = new Map<DayKey, number>();
-  for (const { day, load } of records) loads.set(day, (loads.get(day) ?? 0) + load);
-  return loads;
-}
-
-/** After a flight west a record can be dated tomorrow. It counts once that day has come. */
-function calendarOf(records: readonly { day: DayKey }[], today: DayKey): DayKey[] {
-  const first = dayNumber(records.reduce((earliest, { day }) => (day < earliest ? day : earliest), today));
-  return Array.from({ length: dayNumber(today) - first + 1 }, (_, index) => dayFromNumber(first + index));
-}
+import { morningsOf, NO_MORNING } from './mornings';
+import type { DayLoad, Morning, Outlook, OwnerRecords, Readiness, ReadinessDay } from './readiness.types';
+import { recoveryScore } from './recovery';
+import { loadStates, morningsAfter } from './trainingLoad';
 
 function calculateDays(
   calendar: readonly DayKey[],
-  records: OwnerRecords,
-  imports: readonly CountedImport[],
-  profileHr: number | null,
+  mornings: readonly Morning[],
+  own: readonly (readonly DayLoad[])[],
+  imports: readonly DayLoad[],
 ): ReadinessDay[] {
-  const checkIns = byDay(records.checkIns);
-  const healthDays = byDay(records.healthDays);
-  const ownLoads = loadByDay([...records.sessions, ...records.ownerTests]);
-  const importLoads = loadByDay(imports);
-
-  const readings = calendar.map((day) => mergeReadings(checkIns.get(day), healthDays.get(day)));
-  const loads = calendar.map((day) => (ownLoads.get(day) ?? 0) + (importLoads.get(day) ?? 0));
+  const placeOf = placeIn(calendar);
+  const [loads, whole, external] = [0, 0, 0].map((zero) => new Array<number>(calendar.length).fill(zero));
+  for (const records of [...own, imports]) {
+    records.forEach((record) => {
+      const place = placeOf(record);
+      if (place >= calendar.length) return;
+      loads[place] += record.load;
+      whole[place] += Math.round(record.load);
+      if (records === imports) external[place] += record.load;
+    });
+  }
   const training = loadStates(loads);
-  const hrv = hrvBaselines(readings);
-  const resting = restingStates(
-    readings.map((reading) => reading.restingHr),
-    profileHr,
-  );
+  const firstMorning = calendar.length - mornings.length;
 
-  return calendar.map((day, index) => {
-    // Field by field: spreading the three parts would take a third of the whole calculation's time.
-    const [morning, pulse, form] = [readings[index], resting[index], training[index]];
+  return calendar.map((day, place) => {
+    // Field by field: spreading the parts would take a third of the whole calculation's time.
+    const morning = place < firstMorning ? NO_MORNING : mornings[place - firstMorning];
+    const form = training[place];
     const result: ReadinessDay = {
       day,
       sleepMin: morning.sleepMin,
@@ -72,20 +43,23 @@ function calculateDays(
       hrvKind: morning.hrvKind,
       hrvFrom: morning.hrvFrom,
       vo2: morning.vo2,
+      weightKg: morning.weightKg,
       checkedIn: morning.checkedIn,
       unwell: morning.unwell,
-      restingBaseline: pulse.restingBaseline,
-      restingFromProfile: pulse.restingFromProfile,
-      raisedDays: pulse.raisedDays,
-      warning: pulse.warning,
+      sore: morning.sore,
+      hrvBaseline: morning.hrvBaseline,
+      restingBaseline: morning.restingBaseline,
+      restingFromProfile: morning.restingFromProfile,
+      raisedDays: morning.raisedDays,
+      warning: morning.warning,
       atl: form.atl,
       ctl: form.ctl,
       tsb: form.tsb,
       openingTsb: form.openingTsb,
       settling: form.settling,
-      load: loads[index],
-      externalLoad: importLoads.get(day) ?? 0,
-      hrvBaseline: hrv[index],
+      load: loads[place],
+      wholeLoad: whole[place],
+      externalLoad: external[place],
       recovery: null,
     };
     result.recovery = recoveryScore(result);
@@ -93,33 +67,54 @@ function calculateDays(
   });
 }
 
-export const findDay = (days: readonly ReadinessDay[], day: DayKey): ReadinessDay | undefined =>
-  days.length ? days[daysBetween(days[0].day, day)] : undefined;
+type Scheduler = (day: Parameters<typeof scheduleRetest>[2]) => Schedule | null;
 
-/** Everything on Today and Status, from the records alone. Nothing is carried over from an earlier run. */
-export function calculateReadiness(records: OwnerRecords, profileHr: number | null, day: DayKey): Readiness {
+const isDue = (schedule: Schedule | null, day: DayKey): boolean =>
+  schedule !== null && schedule.nextTestDay <= day;
+
+/** Tomorrow as Today will judge it if no more is logged, the athlete's health stays as it is, and they wake recovered. */
+function outlookAfter(days: readonly ReadinessDay[], scheduleOn: Scheduler): Outlook {
+  const { day, unwell, warning } = days[days.length - 1];
+  const [{ tsb, ctl }] = morningsAfter(
+    days.map(({ load }) => load),
+    1,
+  );
+  const morning = { tsb, ctl, unwell, warning, recovery: 100, load: 0, externalLoad: 0 };
+  return { advice: adviseDay(morning, isDue(scheduleOn(morning), shiftDay(day, 1))).advice, tsb, warning };
+}
+
+/** Everything on Today and Status, from the records alone. A caller may keep `mornings` while only training changes. */
+export function calculateReadiness(
+  records: OwnerRecords,
+  profileHr: number | null,
+  day: DayKey,
+  mornings = morningsOf(records.checkIns, records.healthDays, profileHr, day),
+): Readiness {
   const { sessions, ownerTests, checkIns, healthDays, importedWorkouts } = records;
-  const everything = [...sessions, ...ownerTests, ...checkIns, ...healthDays, ...importedWorkouts];
+  const lists = [sessions, ownerTests, checkIns, healthDays, importedWorkouts];
   const imports = countImports(importedWorkouts, sessions);
-  const days = calculateDays(calendarOf(everything, day), records, imports, profileHr);
+  const days = calculateDays(calendarOf(lists, day), mornings, [sessions, ownerTests], imports);
   const today = days[days.length - 1];
 
   const lastTest = ownerTests
     .flatMap((test) => (test.setsRetest ? test.day : []))
     .sort()
     .pop();
-  const schedule = lastTest ? scheduleRetest(lastTest, findDay(days, lastTest)?.ctl, today) : null;
-  const testDue = schedule !== null && schedule.nextTestDay <= day;
+  const scheduleOn: Scheduler = (standing) =>
+    lastTest ? scheduleRetest(lastTest, findDay(days, lastTest)?.ctl, standing) : null;
+  const schedule = scheduleOn(today);
+  const testDue = isDue(schedule, day);
 
   return {
-    days: everything.length ? days : [],
-    today,
     ...adviseDay(today, testDue),
-    recoveryBand: today.recovery === null ? null : recoveryBand(today.recovery),
-    formBand: today.tsb === null ? null : formBand(today.tsb),
+    days: lists.some((list) => list.length) ? days : [],
+    today,
+    tomorrow: outlookAfter(days, scheduleOn),
     schedule,
     testDue,
     latestVo2: days.reduce<number | null>((latest, { vo2 }) => vo2 ?? latest, null),
+    sessions,
+    ownerTests,
     imports,
   };
 }

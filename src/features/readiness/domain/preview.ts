@@ -1,8 +1,8 @@
 import { shiftDay, type DayKey } from '@/shared/domain/day';
 
-import { calculateReadiness, type OwnerRecords } from './calculateReadiness';
-import type { Readiness } from './readiness.types';
-import { BASELINE_DAYS } from './usualRange';
+import { calculateReadiness } from './calculateReadiness';
+import type { OwnerRecords, Readiness } from './readiness.types';
+import { FEWEST_TRAINING_DAYS, SETTLING_DAYS } from './trainingLoad';
 
 /** Older training has under 0.01% of the weight in today's CTL. */
 const PREVIEW_DAYS = 400;
@@ -20,8 +20,11 @@ export function previewReadiness(
 ): Readiness | null {
   const from = previewStart(today);
   const ownerTests = recent.ownerTests.filter(({ day }) => day >= from);
-  const underWayBy = shiftDay(from, BASELINE_DAYS);
-  const underWay = recent.sessions.some(({ day, load }) => load > 0 && day < underWayBy);
+  const underWayBy = shiftDay(from, SETTLING_DAYS);
+  const firstDays = recent.sessions
+    .filter(({ day, load }) => load > 0 && day < underWayBy)
+    .map(({ day }) => day);
+  const underWay = new Set(firstDays).size >= FEWEST_TRAINING_DAYS;
   const lastTest = recent.ownerTests.filter(({ setsRetest }) => setsRetest).pop();
   if (!underWay || (lastTest && lastTest.day < from)) return null;
   return calculateReadiness({ ...recent, ownerTests }, profileHr, today);

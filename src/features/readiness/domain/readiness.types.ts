@@ -1,11 +1,33 @@
-import type { DailyMetric, HrvKind, ImportedWorkout, Schedule } from '@/shared/domain/wellness.types';
+import type { DayKey } from '@/shared/domain/day';
+import type { SessionType } from '@/shared/domain/session.types';
+import type {
+  BodyArea,
+  CheckIn,
+  DailyMetric,
+  HealthDay,
+  HrvKind,
+  ImportedWorkout,
+  Schedule,
+} from '@/shared/domain/wellness.types';
 
-export type Advice = 'kyorugi' | 'light' | 'test';
-type AdviceReason = 'unwell' | 'noData' | 'testDue' | 'ready' | 'lowRecovery' | 'tired';
 export type RecoveryBand = 'good' | 'fair' | 'low';
 export type FormBand = 'fresh' | 'ready' | 'tired' | 'overloaded';
 export type RecoveryInput = 'hrv' | 'restingHr' | 'sleep' | 'form';
 export type ReadingSource = 'checkIn' | 'health';
+
+export interface DayLoad {
+  day: DayKey;
+  load: number;
+}
+
+/** The owner's records, in any order. */
+export interface OwnerRecords {
+  sessions: readonly (DayLoad & { type: SessionType; startedAt: number; endedAt: number })[];
+  ownerTests: readonly (DayLoad & { setsRetest: boolean })[];
+  checkIns: readonly CheckIn[];
+  healthDays: readonly HealthDay[];
+  importedWorkouts: readonly ImportedWorkout[];
+}
 
 export interface HrvBaseline {
   medianMs: number;
@@ -13,17 +35,19 @@ export interface HrvBaseline {
   spread: number;
 }
 
-/** What was read on one morning, and from where. */
-export interface Readings extends Pick<DailyMetric, 'sleepMin' | 'hrvMs' | 'restingHr' | 'vo2'> {
+/** What is known of one morning, and what its readings are held against. */
+export interface Morning extends Pick<DailyMetric, 'sleepMin' | 'hrvMs' | 'restingHr' | 'vo2'> {
   hrvKind: HrvKind | null;
-  checkedIn: boolean;
-  unwell: boolean;
   sleepFrom: ReadingSource;
   restingHrFrom: ReadingSource;
   hrvFrom: ReadingSource;
-}
-
-export interface RestingState {
+  weightKg: number | null;
+  checkedIn: boolean;
+  /** Without a check-in, these two are carried over from the last one. */
+  unwell: boolean;
+  sore: readonly BodyArea[];
+  /** Of the same kind as the day's reading, or as the last one. */
+  hrvBaseline: HrvBaseline | null;
   restingBaseline: number | null;
   /** Too few readings so far: the baseline is the profile's resting heart rate. */
   restingFromProfile: boolean;
@@ -38,29 +62,46 @@ export interface LoadState extends Pick<DailyMetric, 'atl' | 'ctl' | 'tsb'> {
   settling: boolean;
 }
 
-export interface ReadinessDay extends DailyMetric, Readings, RestingState, LoadState {
-  /** Of the same kind as the day's reading, or as the last one. */
-  hrvBaseline: HrvBaseline | null;
+export interface ReadinessDay extends DailyMetric, Morning, LoadState {
+  /** The sum of the day's loads as each is shown, rounded. Totals on screen use it, so that they add up. */
+  wholeLoad: number;
 }
 
 export interface CountedImport extends ImportedWorkout {
   load: number;
   /** Why it adds less than its full length. */
-  reduced: 'excluded' | 'ownSession' | 'otherImport' | null;
+  reduced: 'excluded' | 'copyExcluded' | 'ownSession' | 'partlyOwn' | 'otherImport' | null;
 }
 
-export interface Readiness {
+/** The one thing that the app says about a day. */
+export type Verdict =
+  | { advice: 'rest'; reason: 'unwell' }
+  | { advice: 'done'; reason: 'trained' }
+  | { advice: 'test'; reason: 'testDue' }
+  | { advice: 'kyorugi'; reason: 'ready' }
+  | { advice: 'light'; reason: 'noData' | 'lowRecovery' | 'tired' };
+
+export type Advice = Verdict['advice'];
+
+/** The most that tomorrow can suit. Its morning readings can only bring that down. */
+export interface Outlook {
+  advice: Advice;
+  /** The form with which it will begin. */
+  tsb: number | null;
+  warning: boolean;
+}
+
+export type Readiness = Verdict & {
   /** Every calendar day from the first record to today, oldest first. Empty without any record. */
   days: ReadinessDay[];
-  /** Its ATL, CTL and TSB are yesterday's close until it has load. */
+  /** Its ATL, CTL and TSB are yesterday's close until its load lowers TSB. */
   today: ReadinessDay;
-  advice: Advice;
-  reason: AdviceReason;
-  recoveryBand: RecoveryBand | null;
-  formBand: FormBand | null;
+  tomorrow: Outlook;
   /** Null until the owner has saved a test. */
   schedule: Schedule | null;
   testDue: boolean;
   latestVo2: number | null;
+  sessions: OwnerRecords['sessions'];
+  ownerTests: OwnerRecords['ownerTests'];
   imports: CountedImport[];
-}
+};

@@ -18,12 +18,12 @@ const POINTS_PER_HRV_DEVIATION = 25;
 const POINTS_PER_BPM = 7.5;
 export const TSB_SCALE = { from: -30, to: 10 };
 
-type Morning = Pick<
+type Scored = Pick<
   ReadinessDay,
   'hrvMs' | 'hrvBaseline' | 'restingHr' | 'restingBaseline' | 'sleepMin' | 'openingTsb'
 >;
 
-const SUB_SCORES: Record<RecoveryInput, (day: Morning) => number | null> = {
+const SUB_SCORES: Record<RecoveryInput, (day: Scored) => number | null> = {
   hrv: ({ hrvMs, hrvBaseline }) =>
     hrvMs === null || !hrvBaseline
       ? null
@@ -47,7 +47,7 @@ export interface RecoveryPart {
 }
 
 /** The inputs that the morning has. Their points add up to its score. */
-export function recoveryParts(day: Morning): RecoveryPart[] {
+export function recoveryParts(day: Scored): RecoveryPart[] {
   const parts: RecoveryPart[] = [];
   let known = 0;
   for (const input of RECOVERY_INPUTS) {
@@ -63,9 +63,18 @@ export function recoveryParts(day: Morning): RecoveryPart[] {
   return parts;
 }
 
-export function recoveryScore(day: Morning): number | null {
-  const parts = recoveryParts(day);
-  return parts.length ? Math.round(sum(parts.map((part) => part.points))) : null;
+/** The sum of `recoveryParts`, without building them: it runs for every day of ten years. */
+export function recoveryScore(day: Scored): number | null {
+  let points = 0;
+  let known = 0;
+  for (let index = 0; index < RECOVERY_INPUTS.length; index++) {
+    const input = RECOVERY_INPUTS[index];
+    const score = SUB_SCORES[input](day);
+    if (score === null) continue;
+    points += clamp(score, 0, 100) * RECOVERY_WEIGHTS[input];
+    known += RECOVERY_WEIGHTS[input];
+  }
+  return known ? Math.round(points / known) : null;
 }
 
 /** In whole points that still add up to the score: the largest remainders are the ones rounded up. */
@@ -81,13 +90,20 @@ export function recoveryBand(score: number): RecoveryBand {
   return score >= RECOVERY_EDGES.fair ? 'fair' : 'low';
 }
 
-export function isFromLoadOnly(day: Morning): boolean {
-  const parts = recoveryParts(day);
-  return parts.length === 1 && parts[0].input === 'form';
+/** What a score stands on, and the readings that it had to leave out for want of a baseline. */
+export function scoreBasis(day: Scored): { counted: RecoveryInput[]; unjudged: RecoveryInput[] } {
+  const counted = recoveryParts(day).map(({ input }) => input);
+  const readings = { hrv: day.hrvMs, restingHr: day.restingHr };
+  return {
+    counted,
+    unjudged: (['hrv', 'restingHr'] as const).filter(
+      (input) => readings[input] !== null && !counted.includes(input),
+    ),
+  };
 }
 
 /** The input that costs the most points against an ordinary morning: a full night, and the rest at baseline. */
-export function weakestInput(day: Morning): RecoveryInput | undefined {
+export function weakestInput(day: Scored): RecoveryInput | undefined {
   const shortfall = ({ input, score, weight }: RecoveryPart): number =>
     ((input === 'sleep' ? 100 : SCORE_AT_BASELINE) - score) * weight;
   return recoveryParts(day).sort((a, b) => shortfall(b) - shortfall(a))[0]?.input;

@@ -1,4 +1,4 @@
-import type { RestingState } from './readiness.types';
+import type { Morning } from './readiness.types';
 import { usualBefore } from './usualRange';
 
 export const RAISED_BPM = 5;
@@ -12,19 +12,17 @@ const ROUNDING_BPM = 1e-9;
 export const isRaised = (restingHr: number, baseline: number): boolean =>
   restingHr - baseline >= RAISED_BPM - ROUNDING_BPM;
 
-type Baseline = Pick<RestingState, 'restingBaseline' | 'restingFromProfile'>;
+type Baseline = Pick<Morning, 'restingBaseline' | 'restingFromProfile'>;
 
 /** The baseline and the warning for each calendar day. */
-export function restingStates(
-  readings: readonly (number | null)[],
-  profileHr: number | null,
-): RestingState[] {
-  const usuals = usualBefore(readings);
+export function setRestingStates(mornings: readonly Morning[], profileHr: number | null): void {
+  const usuals = usualBefore(mornings.map((morning) => morning.restingHr));
   let held: { baseline: Baseline; since: number } | null = null;
   let raisedDays = 0;
   let silentDays = 0;
 
-  return readings.map((reading, index) => {
+  mornings.forEach((morning, index) => {
+    const reading = morning.restingHr;
     // A rate that stays up for four weeks is the new normal.
     if (held && index - held.since >= LONGEST_HOLD_DAYS) held = null;
     // The profile's figure is often a guess, so it gives way as soon as there is a measured baseline.
@@ -45,6 +43,9 @@ export function restingStates(
       raisedDays = 0;
       held = null;
     }
-    return { restingBaseline, restingFromProfile, raisedDays, warning: raisedDays >= WARNING_DAYS };
+    morning.restingBaseline = restingBaseline;
+    morning.restingFromProfile = restingFromProfile;
+    morning.raisedDays = raisedDays;
+    morning.warning = raisedDays >= WARNING_DAYS;
   });
 }

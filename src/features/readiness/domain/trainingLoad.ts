@@ -6,6 +6,9 @@ export const ATL_DAYS = 7;
 export const CTL_DAYS = 42;
 export const SETTLING_DAYS = 14;
 const FEWEST_START_DAYS = 7;
+/** So many days without load end a stretch of training. */
+const BREAK_DAYS = 21;
+export const FEWEST_TRAINING_DAYS = 4;
 
 /** Fresh is above its edge; the other two begin at theirs. */
 export const FORM_EDGES = { fresh: 10, ready: -10, tired: -20 } as const;
@@ -21,8 +24,30 @@ export function formBand(tsb: number): FormBand {
   return tsb >= FORM_EDGES.tired ? 'tired' : 'overloaded';
 }
 
+/**
+ * Where the averages begin: at the first stretch of real training, or else at the one under way. A stray entry from
+ * before would start them near zero, and make an ordinary week look like overload.
+ */
+export function trainingStart(loads: readonly number[]): number | null {
+  let [start, last, trained] = [0, -Infinity, 0];
+  for (let day = 0; day < loads.length; day++) {
+    if (loads[day] <= 0) continue;
+    if (day - last > BREAK_DAYS) [start, trained] = [day, 0];
+    last = day;
+    if (++trained === FEWEST_TRAINING_DAYS) return start;
+  }
+  return loads.length - 1 - last > BREAK_DAYS ? null : start;
+}
+
+interface Close {
+  atl: number;
+  ctl: number;
+}
+
+const formAt = ({ atl, ctl }: Close): number => ctl - atl;
+
 /** Both averages at the close of each day. They start at the athlete's own level: from zero, TSB would sink for months. */
-function closesOf(loads: readonly number[]): { atl: number; ctl: number }[] {
+function closesOf(loads: readonly number[]): Close[] {
   const firstDays = loads.slice(0, SETTLING_DAYS);
   let atl = sum(firstDays) / Math.max(FEWEST_START_DAYS, firstDays.length);
   let ctl = atl;
@@ -35,21 +60,40 @@ function closesOf(loads: readonly number[]): { atl: number; ctl: number }[] {
 
 /** `dailyLoads` holds one load for each calendar day, and ends with today. */
 export function loadStates(dailyLoads: readonly number[]): LoadState[] {
-  const first = dailyLoads.findIndex((load) => load > 0);
-  if (first < 0) return dailyLoads.map(() => NO_LOAD_YET);
+  const first = trainingStart(dailyLoads);
+  if (first === null) return dailyLoads.map(() => NO_LOAD_YET);
 
   const loads = dailyLoads.slice(first);
-  // Today is no rest day until it is over.
-  const closes = closesOf(loads[loads.length - 1] > 0 ? loads : loads.slice(0, -1));
+  const todaysAge = loads.length - 1;
+  const closes = closesOf(loads);
+  // While settling, each day moves the starting value. A morning may only know the days before it.
+  const openingAt = (age: number): Close =>
+    (age < SETTLING_DAYS ? closesOf(loads.slice(0, age)) : closes)[age - 1];
+  // Today is no rest day until it is over, so a light session must not stand for the whole of it.
+  const waits =
+    todaysAge > 0 && !(loads[todaysAge] > 0 && formAt(closes[todaysAge]) < formAt(openingAt(todaysAge)));
+  const shown = waits && todaysAge < SETTLING_DAYS ? closesOf(loads.slice(0, -1)) : closes;
+  const lastShown = waits ? todaysAge - 1 : todaysAge;
 
   return dailyLoads.map((_, index) => {
     const age = index - first;
     if (age < 0) return NO_LOAD_YET;
-    const { atl, ctl } = closes[Math.min(age, closes.length - 1)];
+    const { atl, ctl } = shown[Math.min(age, lastShown)];
     const settling = age < SETTLING_DAYS;
     if (age === 0) return { atl, ctl, tsb: null, openingTsb: null, settling };
-    // While settling, each workout moves the starting value. A morning may only know the days before it.
-    const opening = (settling ? closesOf(loads.slice(0, age)) : closes)[age - 1];
-    return { atl, ctl, tsb: ctl - atl, openingTsb: opening.ctl - opening.atl, settling };
+    return { atl, ctl, tsb: ctl - atl, openingTsb: formAt(openingAt(age)), settling };
+  });
+}
+
+/** The mornings after each of the last `count` days of `dailyLoads`, once those days are over. */
+export function morningsAfter(
+  dailyLoads: readonly number[],
+  count: number,
+): Pick<LoadState, 'tsb' | 'ctl'>[] {
+  const first = trainingStart([...dailyLoads, 0]);
+  const closes = first === null ? [] : closesOf(dailyLoads.slice(first));
+  return Array.from({ length: count }, (_, index) => {
+    const close: Close | undefined = closes[closes.length - count + index];
+    return { tsb: close ? formAt(close) : null, ctl: close?.ctl ?? 0 };
   });
 }

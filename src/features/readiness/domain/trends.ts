@@ -1,41 +1,35 @@
-import { daysBetween, shiftDay, weekStart, type DayKey } from '@/shared/domain/day';
-import { sum } from '@/shared/domain/numbers';
+import { shiftDay } from '@/shared/domain/day';
+import { mean } from '@/shared/domain/numbers';
 
-import { findDay } from './calculateReadiness';
+import { findDay } from './calendar';
 import type { ReadinessDay } from './readiness.types';
 
 const WEEK = 7;
-const STEADY_SHARE = 0.03;
+const STEADY = { atlShare: 0.1, ctlShare: 0.03, tsb: 2 };
 
-export type FitnessTrend = 'rising' | 'steady' | 'falling';
+export type Direction = 'rising' | 'steady' | 'falling';
 
-/** Against the same weekday a week before, so that the rhythm of the week cancels out. */
-export function fitnessTrend(days: readonly ReadinessDay[], day: ReadinessDay): FitnessTrend {
-  const before = findDay(days, shiftDay(day.day, -WEEK))?.ctl ?? 0;
-  if (Math.abs(day.ctl - before) <= STEADY_SHARE * before) return 'steady';
-  return day.ctl > before ? 'rising' : 'falling';
-}
+export const directionOf = (change: number, steadyWithin: number): Direction =>
+  Math.abs(change) <= steadyWithin ? 'steady' : change > 0 ? 'rising' : 'falling';
 
-interface WeekLoad {
-  /** Monday to Sunday. */
-  days: { day: DayKey; load: number }[];
-  total: number;
-  /** Up to the same weekday, since a whole week would always win. */
-  lastWeekSoFar: number;
-}
-
-export function weekLoad(days: readonly ReadinessDay[], today: DayKey): WeekLoad {
-  const monday = weekStart(today);
-  const from = (first: DayKey, length: number): WeekLoad['days'] =>
-    Array.from({ length }, (_, index) => shiftDay(first, index)).map((day) => ({
-      day,
-      load: findDay(days, day)?.load ?? 0,
-    }));
-  const total = (loads: WeekLoad['days']): number => sum(loads.map(({ load }) => load));
-  const week = from(monday, WEEK);
+/** Against the same weekday a week before, so that the rhythm of the week cancels out. Null while settling. */
+export function loadTrends(
+  days: readonly ReadinessDay[],
+  day: ReadinessDay,
+): Record<'atl' | 'ctl' | 'tsb', Direction> | null {
+  const before = findDay(days, shiftDay(day.day, -WEEK));
+  if (!before || !day.ctl || day.settling) return null;
   return {
-    days: week,
-    total: total(week),
-    lastWeekSoFar: total(from(shiftDay(monday, -WEEK), daysBetween(monday, today) + 1)),
+    atl: directionOf(day.atl - before.atl, STEADY.atlShare * before.atl),
+    ctl: directionOf(day.ctl - before.ctl, STEADY.ctlShare * before.ctl),
+    tsb: directionOf((day.tsb ?? 0) - (before.tsb ?? 0), STEADY.tsb),
   };
 }
+
+/** The mean of the readings in the seven days that end at place `last`. */
+export const weekMean = <Day>(
+  days: readonly Day[],
+  last: number,
+  read: (day: Day) => number | null,
+): number | null =>
+  mean(days.slice(Math.max(0, last + 1 - WEEK), last + 1).flatMap((day) => read(day) ?? []));

@@ -128,6 +128,16 @@ it('recalculates nothing for a note, an export, a backup or a health sync that b
   expect(result.current.data).toBe(before);
 });
 
+it('gives the profile the latest weigh-in, and the one before when that is taken back', async () => {
+  const weightAfter = async (write) => (await write, (await repository.profile.get()).weightKg);
+  const weighIn = (days, weightKg) => repository.checkIns.save(aCheckIn({ day: ago(days), weightKg }));
+  expect(await weightAfter(weighIn(1, 70))).toBe(70);
+  expect(await weightAfter(weighIn(5, 72))).toBe(70);
+  expect(await weightAfter(repository.checkIns.remove(ago(1)))).toBe(72);
+  await repository.profile.save({ ...profile, weightKg: 66 });
+  expect(await weightAfter(weighIn(0, null))).toBe(66);
+});
+
 it("fills the owner's physiology from the baseline and the latest VO₂max", async () => {
   const days = [8, 7, 6, 5, 4, 3, 2].map((back) =>
     aHealthDay({ day: ago(back), restingHr: 47, vo2: back > 3 ? 60 - back : null }),

@@ -1,14 +1,21 @@
 import type { Format } from '@/i18n';
-import { linePath, type Drawing, type Point, type Shape } from '@/shared/presentation/charts/drawing';
-import { marker, type MarkerKind } from '@/shared/presentation/charts/marker';
+import { clamp, mean } from '@/shared/domain/numbers';
+import {
+  barPath,
+  linePath,
+  type Drawing,
+  type Point,
+  type Shape,
+} from '@/shared/presentation/charts/drawing';
+import { markers, type MarkerKind } from '@/shared/presentation/charts/marker';
 import { niceTicks, plotFrame, xLabels, type Plot } from '@/shared/presentation/charts/scale';
-import { clamp } from '@/shared/domain/numbers';
 import type { Tone } from '@/theme/palette';
 
 import { RECOVERY_EDGES } from '../domain/recovery';
+import { FORM_EDGES } from '../domain/trainingLoad';
+import { weekMean } from '../domain/trends';
 import { PERIOD_DAYS, type DayPoint, type Metric } from './statusSeries';
 import { LEVEL_TONES, markColor } from './tones';
-import { FORM_EDGES } from '../domain/trainingLoad';
 
 const HEIGHT = 150;
 const LABEL_PX = 60;
@@ -26,24 +33,53 @@ export const CHART_COLORS = {
   dayLoad: 'inputBorder',
   fatigue: 'secondary',
   fitness: 'info',
+  mean: 'ink',
+  limit: 'secondary',
 } as const;
 
+/** Past a month, the daily zigzag hides the trend. Lines and bars then show weekly means. */
+export const isLongRange = (points: readonly DayPoint[]): boolean => points.length > PERIOD_DAYS.month;
+
 /** The axis unit: sleep is kept in minutes and read in hours. */
-const unitOf = (metric: Metric): number => (metric === 'sleep' ? 60 : 1);
+const unitOf = (metric: Metric, format: Format): number =>
+  metric === 'sleep' ? 60 : metric === 'weight' ? format.unit('weight').size : 1;
 
-/** In the load chart the bars are the day's load, and the dots follow fatigue. */
+/** In the load chart the bars are the day's load, and the dots follow ATL. */
 const dotValue = (metric: Metric, { value, source }: DayPoint): number | null =>
-  metric === 'load' && value !== null && source ? source.atl : value;
+  metric === 'load' ? source?.atl || null : value;
 
-function ticksFor(metric: Metric, points: readonly DayPoint[]): number[] {
+interface Bar {
+  first: number;
+  last: number;
+  load: number;
+}
+
+function loadBars(points: readonly DayPoint[]): Bar[] {
+  const span = isLongRange(points) ? PERIOD_DAYS.week : 1;
+  return Array.from({ length: Math.ceil(points.length / span) }, (_, back) => {
+    const last = points.length - 1 - back * span;
+    const first = Math.max(0, last + 1 - span);
+    return {
+      first,
+      last,
+      load: mean(points.slice(first, last + 1).flatMap(({ value }) => value ?? [])) ?? 0,
+    };
+  }).filter(({ load }) => load > 0);
+}
+
+function ticksFor(metric: Metric, points: readonly DayPoint[], unit: number, limit: number | null): number[] {
   if (metric === 'recovery') return [0, RECOVERY_EDGES.fair, RECOVERY_EDGES.good, 100];
-  const values = points.flatMap(({ value, usual }) =>
-    [value ?? [], usual ? [usual.low, usual.high] : []].flat(),
+  const values = points.flatMap((point) =>
+    [dotValue(metric, point) ?? [], point.usual ? [point.usual.low, point.usual.high] : []].flat(),
   );
   if (metric === 'load')
-    values.push(0, ...points.flatMap(({ source }) => (source ? [source.atl, source.ctl] : [])));
+    values.push(
+      0,
+      ...loadBars(points).map(({ load }) => load),
+      ...points.map(({ source }) => source?.ctl ?? 0),
+    );
   if (metric === 'form') values.push(FORM_EDGES.ready, FORM_EDGES.fresh);
-  const unit = unitOf(metric);
+  if (limit) values.push(limit);
   const [min, max] = [Math.min(...values) / unit, Math.max(...values) / unit];
   // Whole steps only, which also keeps a flat series from filling the chart with noise.
   const room = Math.max(0, 4 - (max - min)) / 2;
@@ -65,13 +101,48 @@ function runsOf<T>(points: readonly DayPoint[], read: (point: DayPoint, index: n
 function linePathOf(
   points: readonly DayPoint[],
   plot: Plot,
-  read: (point: DayPoint) => number | null,
+  read: (point: DayPoint, index: number) => number | null,
 ): string {
   const at = (point: DayPoint, index: number): Point | null => {
-    const value = read(point);
+    const value = read(point, index);
     return value === null ? null : [plot.x(index), plot.y(value)];
   };
   return runsOf(points, at).map(linePath).join('');
+}
+
+/** Weight swings from day to day, so its line is always the trend. */
+export const showsMean = (metric: Metric, points: readonly DayPoint[]): boolean =>
+  metric === 'weight' || (metric !== 'load' && metric !== 'vo2' && isLongRange(points));
+
+function trace(metric: Metric, points: readonly DayPoint[], plot: Plot): Shape {
+  const value = (point: DayPoint): number | null => dotValue(metric, point);
+  return showsMean(metric, points)
+    ? {
+        kind: 'path',
+        d: linePathOf(points, plot, (_, index) => weekMean(points, index, value)),
+        stroke: CHART_COLORS.mean,
+        strokeWidth: 1.5,
+      }
+    : { kind: 'path', d: linePathOf(points, plot, value), stroke: CHART_COLORS.fatigue, opacity: 0.55 };
+}
+
+function dots(metric: Metric, points: readonly DayPoint[], plot: Plot, step: number): Shape[] {
+  // Three months of ATL in four shapes would be a tangle, and the form chart has the same colours.
+  const plain = metric === 'load' && isLongRange(points);
+  const radius = plain ? 1.5 : clamp(step * 0.42, 2, 5);
+  const placed: Partial<Record<Tone, Point[]>> = {};
+  points.forEach((point, index) => {
+    const value = dotValue(metric, point);
+    const tone = point.level && !plain ? LEVEL_TONES[point.level] : 'info';
+    if (value !== null) (placed[tone] ??= []).push([plot.x(index), plot.y(value)]);
+  });
+  return (Object.entries(placed) as [Tone, Point[]][]).map(([tone, at]) => {
+    if (plain) return markers('circle', at, radius, CHART_COLORS.fatigue);
+    const { marker, hollow } = TONE_MARKERS[tone];
+    return hollow
+      ? { ...markers(marker, at, radius - 0.5, markColor(tone), true), fill: 'surface' }
+      : markers(marker, at, radius, markColor(tone));
+  });
 }
 
 function usualBand(points: readonly DayPoint[], plot: Plot): Shape[] {
@@ -90,23 +161,15 @@ function usualBand(points: readonly DayPoint[], plot: Plot): Shape[] {
 }
 
 function loadLayers(points: readonly DayPoint[], plot: Plot, step: number): Shape[] {
-  const width = Math.min(18, step * 0.65);
-  const bars = points.flatMap(({ value }, index): Shape[] =>
-    value
-      ? [
-          {
-            kind: 'rect',
-            x: plot.x(index) - width / 2,
-            y: plot.y(value),
-            width,
-            height: plot.bottom - plot.y(value),
-            fill: CHART_COLORS.dayLoad,
-          },
-        ]
-      : [],
+  const half = Math.min(18, step * 0.65) / 2;
+  const bars = loadBars(points).map(({ first, last, load }) =>
+    barPath(plot.x(first) - half, plot.x(last) + half, plot.y(load), plot.bottom),
   );
   const fitness = linePathOf(points, plot, ({ source }) => source?.ctl || null);
-  return [...bars, { kind: 'path', d: fitness, stroke: CHART_COLORS.fitness, strokeWidth: 2 }];
+  return [
+    { kind: 'path', d: bars.join(''), fill: CHART_COLORS.dayLoad },
+    { kind: 'path', d: fitness, stroke: CHART_COLORS.fitness, strokeWidth: 2 },
+  ];
 }
 
 function dayLabels(points: readonly DayPoint[], plot: Plot, step: number, format: Format): Shape[] {
@@ -124,52 +187,42 @@ export interface DayChartLayout {
   plot: Plot;
 }
 
-/** One dot a day, over the athlete's usual range. The line breaks at a day without a reading. */
+/** One dot a day, over the athlete's usual range. The line breaks at a day without a reading. `limit` is dashed. */
 export function dayChart(
   metric: Metric,
   points: readonly DayPoint[],
   width: number,
   format: Format,
+  limit: number | null = null,
 ): DayChartLayout {
+  const unit = unitOf(metric, format);
   const plot = plotFrame({
     width,
     height: HEIGHT,
     xSpan: [-0.5, points.length - 0.5],
-    yTicks: ticksFor(metric, points),
-    yLabel: (value) => (metric === 'form' ? format.signed : format.number)(value / unitOf(metric)),
+    yTicks: ticksFor(metric, points, unit, limit),
+    yLabel: (value) => (metric === 'form' ? format.signed : format.number)(value / unit),
   });
   const step = plot.x(1) - plot.x(0);
-  const radius = clamp(step * 0.42, 2, 5);
-
-  const dots = points.flatMap((point, index) => {
-    const value = dotValue(metric, point);
-    if (value === null) return [];
-    const tone = point.level ? LEVEL_TONES[point.level] : 'info';
-    const { marker: kind, hollow } = TONE_MARKERS[tone];
-    const dot = marker(
-      kind,
-      [plot.x(index), plot.y(value)],
-      hollow ? radius - 0.5 : radius,
-      markColor(tone),
-      hollow,
-    );
-    return hollow ? { ...dot, fill: 'surface' as const } : dot;
-  });
-  const line: Shape = {
-    kind: 'path',
-    d: linePathOf(points, plot, (point) => dotValue(metric, point)),
-    stroke: CHART_COLORS.fatigue,
-    opacity: 0.55,
-  };
-  const under = metric === 'load' ? loadLayers(points, plot, step) : [];
   const shapes = [
     ...usualBand(points, plot),
     ...plot.grid,
     ...dayLabels(points, plot, step, format),
-    ...under,
-    line,
-    ...dots,
+    ...(metric === 'load' ? loadLayers(points, plot, step) : []),
+    trace(metric, points, plot),
+    ...dots(metric, points, plot, step),
   ];
+  if (limit)
+    shapes.push({
+      kind: 'line',
+      x1: plot.left,
+      x2: plot.right,
+      y1: plot.y(limit),
+      y2: plot.y(limit),
+      stroke: CHART_COLORS.limit,
+      strokeWidth: 1.5,
+      dash: '5 5',
+    });
   return { drawing: { width, height: HEIGHT, shapes }, plot };
 }
 

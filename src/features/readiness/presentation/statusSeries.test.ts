@@ -1,8 +1,9 @@
-import { formatFor } from '@/i18n';
+import { formatFor, i18n } from '@/i18n';
 import { aHealthDay } from '@/test/records';
 
 import { calculateReadiness } from '../domain/calculateReadiness';
 import { dayChart, dayIndexAt } from './dayChart';
+import { summaryFigures } from './figures';
 import { periodDays, seriesOf } from './statusSeries';
 
 const TODAY = '2026-03-12';
@@ -40,14 +41,33 @@ it("judges each day against that day's usual range", () => {
 it('draws one dot for each reading, a shape for each colour, and a gap for the missing day', () => {
   const { drawing, plot } = dayChart('restingHr', points, 300, formatFor('en'));
   const dots = drawing.shapes.filter(({ fill }) => ['good', 'fairMark', 'low'].includes(fill));
-  expect(dots.map((dot) => (dot.kind === 'circle' ? 'round' : dot.d.match(/[ML]/g).length))).toEqual([
-    'round',
-    'round',
-    'round',
-    4,
-    4,
-    3,
-  ]);
+  const outlines = ({ d }) =>
+    d.match(/M[^M]*/g).map((dot) => (dot.includes('a') ? 'round' : dot.match(/[ML]/g).length));
+  expect(dots.map(outlines)).toEqual([['round', 'round', 'round'], [4, 4], [3]]);
   expect(drawing.shapes.find((shape) => shape.kind === 'path' && shape.stroke).d.match(/M/g)).toHaveLength(2);
   expect([-40, plot.x(3), 900].map((x) => dayIndexAt(x, plot, 7))).toEqual([0, 3, 6]);
+});
+
+it("sums up each figure's latest value, word and direction, however old the reading", () => {
+  const vo2 = [
+    ['2026-01-20', 50],
+    ['2026-02-25', 52],
+  ].map(([day, value]) => aHealthDay({ day, vo2: value }));
+  const records = {
+    sessions: [],
+    ownerTests: [],
+    checkIns: [],
+    importedWorkouts: [],
+    healthDays: [...vo2, ...healthDays],
+  };
+  const figures = summaryFigures(
+    calculateReadiness(records, null, TODAY).days,
+    i18n.t,
+    formatFor('en'),
+  ).flat();
+  expect(Object.fromEntries(figures.map((figure) => [figure.name, figure]))).toMatchObject({
+    restingHr: { value: '58', word: 'Warning', tone: 'low', direction: 'rising', day: TODAY },
+    vo2: { value: '52.0', direction: 'rising', day: '2026-02-25' },
+    sleep: { value: null, direction: null },
+  });
 });

@@ -1,6 +1,5 @@
-import { shiftDay, type DayKey } from '@/shared/domain/day';
+import { daysBetween, shiftDay, type DayKey } from '@/shared/domain/day';
 
-import { findDay } from '../domain/calculateReadiness';
 import { hrvDeviations } from '../domain/hrvBaseline';
 import type { FormBand, ReadinessDay, RecoveryBand } from '../domain/readiness.types';
 import { recoveryBand } from '../domain/recovery';
@@ -12,7 +11,7 @@ export const PERIODS = ['week', 'month', 'quarter'] as const;
 export type Period = (typeof PERIODS)[number];
 export const PERIOD_DAYS: Record<Period, number> = { week: 7, month: 30, quarter: 90 };
 
-export type Metric = 'recovery' | 'sleep' | 'hrv' | 'restingHr' | 'vo2' | 'load' | 'form';
+export type Metric = 'recovery' | 'sleep' | 'hrv' | 'restingHr' | 'vo2' | 'weight' | 'load' | 'form';
 
 /** The word that goes with a dot's colour. */
 export type Level =
@@ -26,6 +25,7 @@ export type Level =
   | 'farUnder'
   | 'raised'
   | 'warning'
+  | 'unwell'
   | 'noBaseline';
 
 export interface Range {
@@ -52,7 +52,11 @@ interface MetricRule {
 }
 
 const RULES: Record<Metric, MetricRule> = {
-  recovery: { value: (day) => day.recovery, level: recoveryBand, usual: 'recent' },
+  recovery: {
+    value: (day) => day.recovery,
+    level: (score, { unwell }) => (unwell ? 'unwell' : recoveryBand(score)),
+    usual: 'recent',
+  },
   sleep: {
     value: (day) => day.sleepMin,
     level: (minutes) =>
@@ -83,8 +87,9 @@ const RULES: Record<Metric, MetricRule> = {
       baseline === null ? null : { low: baseline - RAISED_BPM, high: baseline + RAISED_BPM },
   },
   vo2: { value: (day) => day.vo2, level: () => null, usual: 'recent' },
+  weight: { value: (day) => day.weightKg, level: () => null, usual: () => null },
   load: {
-    value: (day) => (day.ctl > 0 ? day.load : null),
+    value: (day) => (day.ctl > 0 || day.load > 0 ? day.wholeLoad : null),
     level: (_, { tsb }) => (tsb === null ? null : formBand(tsb)),
     usual: () => null,
   },
@@ -94,6 +99,19 @@ const RULES: Record<Metric, MetricRule> = {
 export function readMetric(metric: Metric, day: ReadinessDay | undefined): Pick<DayPoint, 'value' | 'level'> {
   const value = day ? RULES[metric].value(day) : null;
   return { value, level: day && value !== null ? RULES[metric].level(value, day) : null };
+}
+
+/** The last day with a reading, at or before place `until`. */
+export function latestReading(
+  metric: Metric,
+  days: readonly ReadinessDay[],
+  until = days.length - 1,
+): { place: number; value: number; level: Level | null } | null {
+  for (let place = until; place >= 0; place--) {
+    const value = RULES[metric].value(days[place]);
+    if (value !== null) return { place, value, level: RULES[metric].level(value, days[place]) };
+  }
+  return null;
 }
 
 /** The days of a period, `pagesBack` periods before the one that ends today. */
@@ -109,16 +127,18 @@ export function seriesOf(
   shown: readonly DayKey[],
 ): DayPoint[] {
   const { usual } = RULES[metric];
-  const lead = Array.from({ length: BASELINE_DAYS }, (_, index) => shiftDay(shown[0], index - BASELINE_DAYS));
+  const first = days.length ? daysBetween(days[0].day, shown[0]) : 0;
+  const withLead = Array.from(
+    { length: BASELINE_DAYS + shown.length },
+    (_, index) => first + index - BASELINE_DAYS,
+  );
   const recent =
     usual === 'recent'
-      ? usualBefore([...lead, ...shown].map((day) => readMetric(metric, findDay(days, day)).value)).slice(
-          BASELINE_DAYS,
-        )
+      ? usualBefore(withLead.map((place) => readMetric(metric, days[place]).value)).slice(BASELINE_DAYS)
       : [];
 
   return shown.map((day, index) => {
-    const source = findDay(days, day);
+    const source: ReadinessDay | undefined = days[first + index];
     const spread = recent[index];
     const range =
       usual === 'recent'

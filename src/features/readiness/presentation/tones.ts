@@ -1,9 +1,7 @@
 import type { ColorName, Tone } from '@/theme/palette';
 
-import type { Advice, FormBand } from '../domain/readiness.types';
+import type { FormBand } from '../domain/readiness.types';
 import type { Level } from './statusSeries';
-
-export const ADVICE_TONES: Record<Advice, Tone> = { kyorugi: 'good', light: 'fair', test: 'info' };
 
 export const FORM_TONES: Record<FormBand, Tone> = {
   fresh: 'info',
@@ -26,6 +24,7 @@ export const LEVEL_TONES: Record<Level, Tone> = {
   farUnder: 'low',
   raised: 'fair',
   warning: 'low',
+  unwell: 'low',
   noBaseline: 'info',
 };
 

@@ -1,42 +1,23 @@
 import type { TFunction } from 'i18next';
 
 import type { Format } from '@/i18n';
-import { daysBetween } from '@/shared/domain/day';
+import { daysBetween, type DayKey } from '@/shared/domain/day';
+import type { BodyArea } from '@/shared/domain/wellness.types';
+import type { Tone } from '@/theme/palette';
 
 import { FITNESS_RISE_PCT, RETEST_DAYS, RETEST_SHIFT_DAYS, TEST_RECOVERY } from '../domain/advice';
-import type { Readiness } from '../domain/readiness.types';
-import { weakestInput } from '../domain/recovery';
-import type { Level, Metric } from './statusSeries';
+import type { Readiness, ReadinessDay, RecoveryInput } from '../domain/readiness.types';
+import { RECOVERY_INPUTS, recoveryBand, scoreBasis } from '../domain/recovery';
+import { readMetric, type Level, type Metric } from './statusSeries';
 
 /** A band's edge is a whole number, so a rounded figure could seem to stand on the wrong side of it. */
-export const LOAD_DIGITS = 1;
-
-/** Why the day suits what it does, with the figure that decided it. */
-export function adviceSentence({ reason, today }: Readiness, t: TFunction, format: Format): string {
-  const recovery = format.number(today.recovery ?? 0);
-  switch (reason) {
-    case 'lowRecovery':
-      return t(`readiness.reason.lowRecovery.${weakestInput(today) ?? 'form'}`, { recovery });
-    case 'tired':
-      return t('readiness.reason.tired', { recovery, form: format.signed(today.tsb ?? 0, LOAD_DIGITS) });
-    case 'ready':
-      return t(today.tsb === null ? 'readiness.reason.readyNoLoad' : 'readiness.reason.ready', { recovery });
-    case 'testDue':
-      return t('readiness.reason.testDue', { recovery });
-    default:
-      return t(`readiness.reason.${reason}`);
-  }
-}
-
-export function planSentence({ advice, today }: Readiness, t: TFunction): string {
-  if (today.unwell) return t('readiness.plan.rest');
-  return t(`readiness.plan.${today.warning && advice === 'kyorugi' ? 'mainOnly' : advice}`);
-}
+export const FORM_DIGITS = 1;
 
 function whyTestWaits({ advice, today }: Readiness, t: TFunction): string | null {
   if (advice === 'test') return null;
   if (today.unwell) return t('readiness.nextTest.waitsForHealth');
   if (today.warning) return t('readiness.nextTest.waitsForPulse');
+  if (advice === 'done') return t('readiness.nextTest.waitsForFreshDay');
   return t('readiness.nextTest.waitsForRecovery', { recovery: TEST_RECOVERY });
 }
 
@@ -65,21 +46,74 @@ export function nextTestText(
   };
 }
 
-export function metricText(metric: Metric, value: number, format: Format): string {
+export function countdownText(day: DayKey, today: DayKey, t: TFunction): string {
+  const count = daysBetween(today, day);
+  return count > 1
+    ? t('readiness.weeks.inDays', { count })
+    : t(count ? 'readiness.weeks.tomorrow' : 'readiness.weeks.today');
+}
+
+/** A figure and its unit. */
+export function metricParts(metric: Metric, value: number, format: Format): [amount: string, unit?: string] {
   switch (metric) {
     case 'sleep':
-      return format.duration(value * 60);
+      return [format.duration(value * 60)];
     case 'hrv':
-      return `${format.number(value)} ms`;
+      return [format.number(value), 'ms'];
     case 'restingHr':
-      return `${format.number(value, Number.isInteger(value) ? 0 : 1)} bpm`;
+      return [format.number(value, Number.isInteger(value) ? 0 : 1), 'bpm'];
     case 'vo2':
-      return `${format.number(value, 1)} ml/kg/min`;
+      return [format.number(value, 1), 'ml/kg/min'];
+    case 'weight':
+      return [format.amount('weight', value, 1), format.unit('weight').symbol];
     case 'form':
-      return format.signed(value, LOAD_DIGITS);
+      return [format.signed(value, FORM_DIGITS)];
     default:
-      return format.number(value);
+      return [format.number(value)];
   }
+}
+
+export const metricText = (metric: Metric, value: number, format: Format): string =>
+  metricParts(metric, value, format).join(' ');
+
+export const soreText = (areas: readonly BodyArea[], t: TFunction): string =>
+  t('readiness.checkIn.soreAreas', { areas: areas.map((area) => t(`readiness.area.${area}`)).join(', ') });
+
+/** The morning's readings, each with its unit. */
+export const readingTexts = (day: ReadinessDay, format: Format): string[] =>
+  (['sleep', 'restingHr', 'hrv', 'weight'] as const).flatMap((metric) => {
+    const { value } = readMetric(metric, day);
+    return value === null ? [] : metricText(metric, value, format);
+  });
+
+/** A day's score as a word and a colour. Illness outranks a good score. */
+export function recoveryMark(
+  { recovery, unwell }: ReadinessDay,
+  t: TFunction,
+): { word: string; tone: Tone | null } {
+  if (unwell) return { word: levelText('unwell', t), tone: null };
+  if (recovery === null) return { word: t('common.noData'), tone: null };
+  return { word: levelText(recoveryBand(recovery), t), tone: recoveryBand(recovery) };
+}
+
+/** What a score stands on when inputs are missing, and why a reading that was given did not count. */
+export function basisText(
+  day: ReadinessDay,
+  t: TFunction,
+): { from: string | null; unjudged: string | null; sole: boolean } {
+  const { counted, unjudged } = scoreBasis(day);
+  const missing = RECOVERY_INPUTS.filter((input) => !counted.includes(input));
+  const list = (inputs: RecoveryInput[]): string =>
+    inputs.map((input) => t(`readiness.basis.input.${input}`)).join(', ');
+  const some =
+    counted.length === 1
+      ? t(`readiness.basis.only.${counted[0]}`)
+      : t('readiness.basis.without', { inputs: list(missing) });
+  return {
+    from: counted.length && missing.length ? some : null,
+    sole: counted.length === 1,
+    unjudged: unjudged.length ? t('readiness.basis.unjudged', { inputs: list(unjudged) }) : null,
+  };
 }
 
 export function levelText(level: Level, t: TFunction): string {

@@ -1,19 +1,23 @@
 import Thermometer from 'lucide-react-native/icons/thermometer';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '@/i18n';
+import { shiftDay } from '@/shared/domain/day';
 import { LIMITS } from '@/shared/domain/limits';
 import { HRV_KINDS, type HrvKind } from '@/shared/domain/wellness.types';
-import { FormChoice, FormNumber } from '@/shared/ui/form/controls';
+import { FormChoice, FormMeasure, FormNumber } from '@/shared/ui/form/controls';
 import { FormScreen } from '@/shared/ui/form/FormScreen';
 import { Row } from '@/shared/ui/Row';
 
 import { SleepField } from '../components/SleepField';
+import { SoreField } from '../components/SoreField';
 import { StrapMeasurement } from '../components/StrapMeasurement';
 import { WithDay } from '../components/WithDay';
+import { findDay } from '../domain/calendar';
 import { checkInForm, readCheckIn, type CheckInForm } from '../domain/checkInForm';
+import { NO_MORNING } from '../domain/mornings';
 import type { Readiness, ReadinessDay, ReadingSource } from '../domain/readiness.types';
 import { useSaveCheckIn } from '../hooks/mutations';
 import { readMetric, type Metric } from '../presentation/statusSeries';
@@ -32,11 +36,14 @@ function CheckIn({ day, readiness }: { day: ReadinessDay; readiness: Readiness }
   const { t } = useTranslation();
   const format = useFormat();
   const { write } = useSaveCheckIn(day.day);
+  const weightUnit = format.unit('weight');
+  const dayBefore = findDay(readiness.days, shiftDay(day.day, -1)) ?? NO_MORNING;
+  const [measurable] = useState(day.day === readiness.today.day);
   const form = useForm<CheckInForm>({
-    defaultValues: checkInForm(day, lastHrvKind(readiness), format.typed),
+    defaultValues: checkInForm(day, lastHrvKind(readiness), weightUnit, format.typed),
   });
   const { control, setValue } = form;
-  const [hrv, unwell] = useWatch({ control, name: ['hrv', 'unwell'] });
+  const [hrv, unwell, sore] = useWatch({ control, name: ['hrv', 'unwell', 'sore'] });
 
   function healthHint(metric: Metric, source: ReadingSource): string | undefined {
     const { value } = readMetric(metric, day);
@@ -54,7 +61,7 @@ function CheckIn({ day, readiness }: { day: ReadinessDay; readiness: Readiness }
   return (
     <FormScreen
       form={form}
-      save={(values) => write(readCheckIn(day.day, values))}
+      save={(values) => write(readCheckIn(values, day, dayBefore, weightUnit))}
       eyebrow={format.day(day.day, 'heading')}
       title={t('readiness.today.checkIn')}
     >
@@ -86,7 +93,17 @@ function CheckIn({ day, readiness }: { day: ReadinessDay; readiness: Readiness }
           options={HRV_KINDS.map((kind) => ({ value: kind, label: kind.toUpperCase() }))}
         />
       )}
-      {day.day === readiness.today.day && <StrapMeasurement onMeasured={takeMeasured} />}
+      {measurable && <StrapMeasurement onMeasured={takeMeasured} />}
+      <FormMeasure
+        control={control}
+        name="weight"
+        quantity="weight"
+        label={t('readiness.metric.weight')}
+        optional
+        limit={LIMITS.weightKg}
+        hint={t('readiness.checkIn.weightHint')}
+      />
+      <SoreField areas={sore} onChange={(areas) => setValue('sore', areas, AS_TYPED)} />
       <Row
         icon={Thermometer}
         tone="fair"

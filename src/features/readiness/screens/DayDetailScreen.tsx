@@ -1,18 +1,18 @@
 import { router } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '@/i18n';
 import { shiftDay } from '@/shared/domain/day';
 import { AppText } from '@/shared/ui/AppText';
-import { IconButton } from '@/shared/ui/Button';
+import { Button, IconButton } from '@/shared/ui/Button';
 import { Columns, HStack, Section } from '@/shared/ui/layout';
 import { Loaded } from '@/shared/ui/Loaded';
 import { Screen } from '@/shared/ui/Screen';
 
-import { ImportedWorkouts } from '../components/ImportedWorkouts';
 import { LoadChips } from '../components/LoadChips';
 import { LoadSources } from '../components/LoadSources';
 import { MorningCard } from '../components/MorningCard';
@@ -21,6 +21,7 @@ import { WarningBanner } from '../components/WarningBanner';
 import { WithDay } from '../components/WithDay';
 import type { Readiness, ReadinessDay } from '../domain/readiness.types';
 import { useTraining } from '../hooks/useTraining';
+import { warningText } from '../presentation/verdict';
 
 export function DayDetailScreen(): ReactElement {
   return <WithDay>{(day, readiness) => <DayDetail day={day} readiness={readiness} />}</WithDay>;
@@ -50,7 +51,7 @@ function DayDetail({ day, readiness }: { day: ReadinessDay; readiness: Readiness
         </HStack>
       }
     >
-      <WarningBanner day={day} />
+      <WarningBanner message={warningText(day, t, format)} />
       <Columns
         first={<MorningCard day={day} />}
         second={
@@ -63,17 +64,27 @@ function DayDetail({ day, readiness }: { day: ReadinessDay; readiness: Readiness
                     title={t('readiness.day.training')}
                     action={
                       <AppText kind="label">
-                        {t('readiness.day.total', { load: format.number(day.load) })}
+                        {t('readiness.day.total', { load: format.number(day.wholeLoad) })}
                       </AppText>
                     }
                   >
-                    <TrainingRows training={records} day={day.day} empty={t('readiness.day.noTraining')} />
+                    <TrainingRows
+                      training={records}
+                      imports={imports}
+                      day={day.day}
+                      empty={t('readiness.day.noTraining')}
+                    />
+                    <Button
+                      kind="secondary"
+                      icon={Plus}
+                      label={t('readiness.day.add')}
+                      onPress={() => router.push(`/log-past?day=${day.day}`)}
+                    />
                   </Section>
                   <LoadSources training={records} imports={imports} />
                 </>
               )}
             </Loaded>
-            <ImportedWorkouts imports={imports} />
           </>
         }
       />

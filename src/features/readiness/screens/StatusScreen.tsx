@@ -1,32 +1,75 @@
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import ChartLine from 'lucide-react-native/icons/chart-line';
-import { useDeferredValue, useState, type ReactElement } from 'react';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { DayKey } from '@/shared/domain/day';
 import { Button } from '@/shared/ui/Button';
 import { EmptyState } from '@/shared/ui/EmptyState';
-import { Columns } from '@/shared/ui/layout';
 import { Loaded } from '@/shared/ui/Loaded';
 import { Screen } from '@/shared/ui/Screen';
-import { Staged } from '@/shared/ui/Staged';
 
-import { MetricCard } from '../components/MetricCard';
-import { PeriodChoice, PeriodPager, type Page } from '../components/PeriodPicker';
-import type { Readiness } from '../domain/readiness.types';
-import { PERIOD_DAYS, periodDays, type Metric } from '../presentation/statusSeries';
+import { DailyCharts } from '../components/status/DailyCharts';
+import type { Page } from '../components/status/PeriodPicker';
+import { Summary } from '../components/status/Summary';
+import { ViewSwitch } from '../components/status/ViewSwitch';
+import { Competitions } from '../components/weeks/Competitions';
+import { WeeksAhead } from '../components/weeks/WeeksAhead';
 import { useReadiness } from '../hooks/useReadiness';
+import { PERIOD_DAYS } from '../presentation/statusSeries';
 
 export function StatusScreen(): ReactElement {
   const { t } = useTranslation();
   const query = useReadiness();
+  const view = useLocalSearchParams().view === 'weeks' ? 'weeks' : 'days';
+  const [picked, setPicked] = useState<Page | null>(null);
+  // One day for all the charts, so that a poor night can be read against that morning's pulse.
+  const [chosen, setChosen] = useState<DayKey | null>(null);
+  const hasWeeks = (query.data?.days.length ?? 0) > 2 * PERIOD_DAYS.week;
+  const page: Page = picked ?? { period: hasWeeks ? 'month' : 'week', pagesBack: 0 };
+  const choose = (day: DayKey): void => setChosen(day === query.data?.today.day ? null : day);
+
+  function showToday(): void {
+    setChosen(null);
+    setPicked({ ...page, pagesBack: 0 });
+  }
+
   return (
     <Screen
       title={t('common.tabs.status')}
-      subtitle={query.data?.days.length ? t('readiness.status.subtitle') : undefined}
+      footer={
+        view === 'days' &&
+        (chosen !== null || page.pagesBack > 0) && (
+          <Button kind="secondary" icon={Undo2} label={t('readiness.status.toToday')} onPress={showToday} />
+        )
+      }
     >
       <Loaded query={query}>
-        {(readiness) => (readiness.days.length ? <Charts readiness={readiness} /> : <NoRecords />)}
+        {(readiness) =>
+          readiness.days.length ? (
+            <>
+              <Summary days={readiness.days} />
+              <ViewSwitch view={view} onChange={(next) => router.setParams({ view: next })} />
+              {view === 'weeks' ? (
+                <WeeksAhead readiness={readiness} />
+              ) : (
+                <DailyCharts
+                  days={readiness.days}
+                  page={page}
+                  onPage={setPicked}
+                  chosen={chosen}
+                  onChoose={choose}
+                />
+              )}
+            </>
+          ) : (
+            <>
+              <NoRecords />
+              <Competitions />
+            </>
+          )
+        }
       </Loaded>
     </Screen>
   );
@@ -47,40 +90,5 @@ function NoRecords(): ReactElement {
         onPress={() => router.push('/settings/health')}
       />
     </EmptyState>
-  );
-}
-
-function Charts({ readiness: { days, today } }: { readiness: Readiness }): ReactElement {
-  const [page, setPage] = useState<Page>({
-    period: days.length > 2 * PERIOD_DAYS.week ? 'month' : 'week',
-    pagesBack: 0,
-  });
-  const shown = periodDays(page.period, today.day, page.pagesBack);
-  return (
-    <>
-      <Columns
-        first={<PeriodChoice page={page} onChange={setPage} />}
-        second={<PeriodPager page={page} shown={shown} firstDay={days[0].day} onChange={setPage} />}
-      />
-      <Cards days={days} shown={shown} />
-    </>
-  );
-}
-
-function Cards({ days, shown }: { days: Readiness['days']; shown: readonly DayKey[] }): ReactElement {
-  // One day for all the charts, so that a poor night can be read against that morning's pulse.
-  const [chosen, setChosen] = useState<DayKey | null>(null);
-  // Seven charts take longer than a tap may. They follow a new period or a save without holding anything up.
-  const [drawnDays, drawnShown] = [useDeferredValue(days), useDeferredValue(shown)];
-  const card = (metric: Metric): ReactElement => (
-    <MetricCard metric={metric} days={drawnDays} shown={drawnShown} chosen={chosen} onChoose={setChosen} />
-  );
-  return (
-    <Staged>
-      {card('recovery')}
-      <Columns first={card('load')} second={card('form')} />
-      <Columns first={card('sleep')} second={card('hrv')} />
-      <Columns first={card('restingHr')} second={card('vo2')} />
-    </Staged>
   );
 }

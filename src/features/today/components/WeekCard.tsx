@@ -2,16 +2,19 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { weekLoad, type Readiness } from '@/features/readiness';
+import type { Readiness } from '@/features/readiness';
 import { useFormat } from '@/i18n';
 import { sum } from '@/shared/domain/numbers';
 import type { SessionSummary } from '@/shared/domain/session.types';
+import { joined } from '@/shared/presentation/joined';
 import { AppText } from '@/shared/ui/AppText';
 import { Card, HStack } from '@/shared/ui/layout';
 import { space } from '@/theme/metrics';
 import { usePalette } from '@/theme/usePalette';
 
-const BAR = { tallest: 64, empty: 3, width: 22 };
+import { weekLoad } from '../domain/weekLoad';
+
+const BAR = { tallest: 40, empty: 3, width: 16 };
 
 export function WeekCard({
   readiness,
@@ -36,15 +39,24 @@ export function WeekCard({
     .map(({ day, load }) => t('readiness.week.dayLoad', { day: format.day(day), load: format.number(load) }));
 
   return (
-    <Card
-      title={t('readiness.week.title')}
-      action={<AppText kind="label">{t('readiness.day.total', { load: format.number(week.total) })}</AppText>}
-    >
-      <HStack accessible role="img" aria-label={spoken.join('. ')} gap="hair" style={styles.bars}>
+    <Card style={styles.card}>
+      <View style={styles.totals}>
+        <AppText kind="tag" role="heading" aria-level={2}>
+          {t('readiness.week.title')}
+        </AppText>
+        <AppText kind="button">{t('readiness.day.total', { load: format.number(week.total) })}</AppText>
+        <AppText kind="caption">{joined(totals)}</AppText>
+        {week.lastWeekSoFar > 0 && (
+          <AppText kind="caption">
+            {t('readiness.week.versus', { load: format.number(week.lastWeekSoFar) })}
+          </AppText>
+        )}
+      </View>
+      <HStack accessible role="img" aria-label={spoken.join('. ')} style={styles.bars}>
         {week.days.map(({ day, load }) => (
           <View key={day} style={styles.column}>
             {load > 0 && (
-              <AppText kind="caption" maxFontSizeMultiplier={1.2}>
+              <AppText kind="caption" maxFontSizeMultiplier={1} style={styles.small}>
                 {format.number(load)}
               </AppText>
             )}
@@ -60,27 +72,23 @@ export function WeekCard({
             <AppText
               kind={day === today ? 'tag' : 'caption'}
               color={day === today ? 'accent' : 'secondary'}
-              maxFontSizeMultiplier={1.2}
+              maxFontSizeMultiplier={1}
+              style={styles.small}
             >
               {format.day(day, 'weekday')}
             </AppText>
           </View>
         ))}
       </HStack>
-      <View>
-        <AppText kind="label">{totals.filter(Boolean).join(' · ')}</AppText>
-        {week.lastWeekSoFar > 0 && (
-          <AppText kind="caption">
-            {t('readiness.week.versus', { load: format.number(week.lastWeekSoFar) })}
-          </AppText>
-        )}
-      </View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  bars: { alignItems: 'flex-end' },
-  column: { flex: 1, alignItems: 'center', gap: space.xs },
+  card: { flexDirection: 'row', gap: space.xs, paddingVertical: space.sm + space.xs, paddingRight: space.sm },
+  totals: { flex: 2 },
+  bars: { flex: 3, alignItems: 'flex-end', gap: 0 },
+  column: { flex: 1, alignItems: 'center', gap: space.hair },
+  small: { fontSize: 11, lineHeight: 14 },
   bar: { width: BAR.width, borderRadius: BAR.empty },
 });

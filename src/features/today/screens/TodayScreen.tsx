@@ -1,29 +1,35 @@
 import { router } from 'expo-router';
-import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Play from 'lucide-react-native/icons/play';
+import Plus from 'lucide-react-native/icons/plus';
 import Settings from 'lucide-react-native/icons/settings';
+import Trophy from 'lucide-react-native/icons/trophy';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { BackupReminder } from '@/features/backup';
+import { UnreadKinds } from '@/features/health';
 import {
-  AdviceCard,
-  CheckInRow,
+  countdownText,
   LoadChips,
   NextTest,
   TrainingRows,
+  useNextCompetition,
   useTodayReadiness,
   useTraining,
-  WarningBanner,
 } from '@/features/readiness';
 import { useFormat } from '@/i18n';
 import { weekStart } from '@/shared/domain/day';
 import { useToday } from '@/shared/hooks/useNow';
+import { AppText } from '@/shared/ui/AppText';
 import { Button, IconButton } from '@/shared/ui/Button';
-import { Columns, Section } from '@/shared/ui/layout';
+import { Columns, HStack, VStack } from '@/shared/ui/layout';
 import { Loaded } from '@/shared/ui/Loaded';
+import { Row } from '@/shared/ui/Row';
 import { Screen } from '@/shared/ui/Screen';
+import { space } from '@/theme/metrics';
 
+import { VerdictCard } from '../components/VerdictCard';
 import { WeekCard } from '../components/WeekCard';
 
 export function TodayScreen(): ReactElement {
@@ -32,11 +38,13 @@ export function TodayScreen(): ReactElement {
   const today = useToday();
   const week = useTraining(weekStart(today), today);
   const query = useTodayReadiness();
+  const next = useNextCompetition();
 
   return (
     <Screen
       eyebrow={format.day(today, 'heading')}
       title={t('common.tabs.today')}
+      subtitle={next && `${next.name} · ${countdownText(next.day, today, t)}`}
       action={
         <IconButton icon={Settings} label={t('common.settings')} onPress={() => router.push('/settings')} />
       }
@@ -50,46 +58,67 @@ export function TodayScreen(): ReactElement {
     >
       <Loaded query={query}>
         {(readiness) => (
-          <>
-            <WarningBanner day={readiness.today} />
-            <Columns
-              first={
-                <>
-                  <AdviceCard readiness={readiness} />
-                  <CheckInRow today={readiness.today} />
-                </>
-              }
-              second={
-                <>
-                  <LoadChips days={readiness.days} day={readiness.today} />
+          <Columns
+            first={
+              <>
+                <VerdictCard readiness={readiness} />
+                <UnreadKinds />
+              </>
+            }
+            second={
+              <>
+                <Loaded query={week}>
+                  {(training) => (
+                    <View>
+                      <WeekCard readiness={readiness} sessions={training.sessions} />
+                      <HStack style={styles.heading}>
+                        <AppText kind="label" role="heading" aria-level={2} style={styles.grow}>
+                          {t('readiness.today.sessions')}
+                        </AppText>
+                        <Button
+                          kind="quiet"
+                          icon={Plus}
+                          label={t('readiness.today.logPast')}
+                          onPress={() => router.push('/log-past')}
+                          style={styles.logPast}
+                        />
+                      </HStack>
+                      <VStack gap="sm">
+                        <TrainingRows
+                          training={training}
+                          imports={readiness.imports}
+                          day={today}
+                          empty={t('readiness.today.noSessions')}
+                        />
+                      </VStack>
+                    </View>
+                  )}
+                </Loaded>
+                <LoadChips days={readiness.days} day={readiness.today} />
+                <VStack gap="sm">
                   <NextTest readiness={readiness} onPress={() => router.navigate('/test')} />
-                  <Loaded query={week}>
-                    {(training) => (
-                      <>
-                        <Section title={t('readiness.today.sessions')}>
-                          <TrainingRows
-                            training={training}
-                            day={today}
-                            empty={t('readiness.today.noSessions')}
-                          />
-                          <Button
-                            kind="secondary"
-                            icon={CalendarPlus}
-                            label={t('readiness.today.logPast')}
-                            onPress={() => router.push('/log-past')}
-                          />
-                        </Section>
-                        <WeekCard readiness={readiness} sessions={training.sessions} />
-                      </>
-                    )}
-                  </Loaded>
-                  <BackupReminder />
-                </>
-              }
-            />
-          </>
+                  <Row
+                    icon={Trophy}
+                    tone="info"
+                    title={t('readiness.status.views.weeks')}
+                    detail={
+                      next ? t('readiness.weeks.open', { name: next.name }) : t('readiness.weeks.invite')
+                    }
+                    onPress={() => router.navigate('/status?view=weeks')}
+                  />
+                </VStack>
+                <BackupReminder />
+              </>
+            }
+          />
         )}
       </Loaded>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  heading: { marginTop: space.xs },
+  grow: { flex: 1 },
+  logPast: { maxWidth: '65%', paddingHorizontal: 0, paddingVertical: 0, gap: space.xs },
+});

@@ -35,7 +35,7 @@ it('shows the advice and the score in its colour, in the app’s language', asyn
   expect(shown()).toMatchObject({
     advice: 'Kyorugi',
     score: '80',
-    scoreLabel: 'Recovery: Good',
+    scoreLabel: 'Good · From sleep only',
     colors: { dark: { score: palettes.dark.good } },
   });
   await act(async () => showLanguage('ko'));

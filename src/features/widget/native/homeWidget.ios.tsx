@@ -46,7 +46,7 @@ function Layout(card: Partial<WidgetCard>, { colorScheme }: WidgetEnvironment): 
       {line(card.advice, 18, colors.ink, card.scoreLabel ? 2 : 4)}
       <Spacer />
       {line(card.score, 36, colors.score, 1)}
-      {line(card.scoreLabel, 12, colors.score, 1)}
+      {line(card.scoreLabel, 12, colors.score, 2)}
     </VStack>
   );
 }

@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 
-import type { Readiness } from '@/features/readiness';
+import { basisText, recoveryMark, verdictText, type Readiness } from '@/features/readiness';
 import type { Format } from '@/i18n/format';
 import { instantAt, shiftDay } from '@/shared/domain/day';
 import { palettes, type ColorName } from '@/theme/palette';
@@ -46,20 +46,18 @@ export const emptyPlan = (t: TFunction): WidgetPlan => ({
   expired: invitation(t),
 });
 
-export function widgetPlan(
-  { advice, recoveryBand, today }: Pick<Readiness, 'advice' | 'recoveryBand' | 'today'>,
-  t: TFunction,
-  format: Format,
-): WidgetPlan {
-  const band = recoveryBand ? t(`readiness.recoveryBand.${recoveryBand}`) : t('common.noData');
+export function widgetPlan(readiness: Readiness, t: TFunction, format: Format): WidgetPlan {
+  const { today } = readiness;
+  const { word, tone } = recoveryMark(today, t);
+  const { from, sole } = basisText(today, t);
   return {
     current: {
       // The date, not "Today": the system may redraw a widget some time after midnight.
       heading: format.day(today.day),
-      advice: t(`readiness.advice.${advice}`),
+      advice: verdictText(readiness, t, format).title,
       score: today.recovery === null ? '' : format.number(today.recovery),
-      scoreLabel: `${t('readiness.metric.recovery')}: ${band}`,
-      colors: colorsFor(recoveryBand ?? 'secondary'),
+      scoreLabel: sole ? `${word} · ${from}` : `${t('readiness.metric.recovery')}: ${word}`,
+      colors: colorsFor(tone ?? 'secondary'),
     },
     until: instantAt(shiftDay(today.day, 1)),
     expired: invitation(t),

@@ -8,7 +8,6 @@ export default {
     vo2: 'VO₂ max',
     workouts: 'Other apps’ workouts',
   },
-  found: 'Synced',
   sessions: 'Taekwondo, strength and running sessions',
   waiting_one: '{{count}} session is waiting. It is tried again at each launch.',
   waiting_other: '{{count}} sessions are waiting. They are tried again at each launch.',
@@ -24,4 +23,17 @@ export default {
   install:
     'Install or update Health Connect, then open this app again. Until then, a ten-second check-in each morning does the same job.',
   checkIn: 'Morning check-in',
+  latest: 'Latest: {{day}}',
+  unread: 'Could not be read. Try Sync now.',
+  unreadFrom: 'Not read from {{store}}',
+  rate: {
+    title: 'Rate this workout',
+    type: 'Closest type',
+    pulse: {
+      reading: 'Reading its pulse from the health store…',
+      found: 'The session takes {{time}} of pulse from the health store.',
+      none: 'No pulse was found for it, so your effort sets the load.',
+      failed: 'Its pulse could not be read. Open this again later, or save and let your effort set the load.',
+    },
+  },
 } as const;

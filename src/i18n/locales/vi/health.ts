@@ -11,7 +11,6 @@ export default {
     vo2: 'VO₂ max',
     workouts: 'Buổi tập từ ứng dụng khác',
   },
-  found: 'Đã đồng bộ',
   sessions: 'Các buổi tập taekwondo, sức mạnh và chạy bộ',
   waiting_other: '{{count}} buổi tập đang chờ. Ứng dụng sẽ thử lại mỗi lần mở.',
   lastSync: 'Đồng bộ lần cuối: {{day}}, {{time}}',
@@ -27,4 +26,17 @@ export default {
   install:
     'Hãy cài hoặc cập nhật Health Connect rồi mở lại ứng dụng này. Trong lúc chờ, mười giây ghi nhận mỗi sáng là đủ thay thế.',
   checkIn: 'Ghi nhận buổi sáng',
+  latest: 'Gần nhất: {{day}}',
+  unread: 'Không đọc được. Hãy thử Đồng bộ ngay.',
+  unreadFrom: 'Không đọc được từ {{store}}',
+  rate: {
+    title: 'Đánh giá buổi tập này',
+    type: 'Loại gần nhất',
+    pulse: {
+      reading: 'Đang đọc nhịp tim từ ứng dụng sức khỏe…',
+      found: 'Buổi tập lấy {{time}} nhịp tim từ ứng dụng sức khỏe.',
+      none: 'Không tìm thấy nhịp tim, nên tải được tính từ mức gắng sức.',
+      failed: 'Không đọc được nhịp tim. Hãy mở lại sau, hoặc lưu để tính tải từ mức gắng sức.',
+    },
+  },
 } satisfies Translation<typeof en>;

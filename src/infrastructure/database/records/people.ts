@@ -1,7 +1,7 @@
 import { LIMITS, TEXT_LIMITS } from '@/shared/domain/limits';
 import { LANGUAGES, SEXES, type Athlete, type Body, type Profile } from '@/shared/domain/person.types';
 
-import { id, instant, oneOf, orNull, text, within, type Fields, type Shelf } from './field';
+import { added, id, instant, oneOf, orNull, text, within, type Fields, type Shelf } from './field';
 
 export const body: Fields<Body> = {
   sex: oneOf(SEXES),
@@ -19,6 +19,7 @@ export const PROFILE: Shelf<Profile> = {
     hrMax: orNull(within(LIMITS.hrMax)),
     hrRest: orNull(within(LIMITS.hrRest)),
     language: oneOf(LANGUAGES),
+    weightClassKg: added(orNull(within(LIMITS.weightKg)), null),
   },
 };
 

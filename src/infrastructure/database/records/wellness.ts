@@ -1,5 +1,7 @@
-import { TEXT_LIMITS } from '@/shared/domain/limits';
+import { LIMITS, TEXT_LIMITS } from '@/shared/domain/limits';
+import { SESSION_TYPES } from '@/shared/domain/session.types';
 import {
+  BODY_AREAS,
   HRV_KINDS,
   type CheckIn,
   type Competition,
@@ -7,7 +9,21 @@ import {
   type ImportedWorkout,
 } from '@/shared/domain/wellness.types';
 
-import { amount, dated, day, flag, id, instant, oneOf, orNull, text, type Shelf } from './field';
+import {
+  added,
+  amount,
+  dated,
+  day,
+  flag,
+  id,
+  instant,
+  listOf,
+  oneOf,
+  orNull,
+  text,
+  within,
+  type Shelf,
+} from './field';
 
 const reading = orNull(amount);
 
@@ -19,13 +35,28 @@ const morning = {
   hrvKind: orNull(oneOf(HRV_KINDS)),
 };
 
-export const CHECK_INS: Shelf<CheckIn> = { key: 'day', fields: { ...morning, unwell: flag } };
+export const CHECK_INS: Shelf<CheckIn> = {
+  key: 'day',
+  fields: {
+    ...morning,
+    unwell: flag,
+    weightKg: added(orNull(within(LIMITS.weightKg)), null),
+    sore: added(orNull(listOf(oneOf(BODY_AREAS))), null),
+  },
+};
 
 export const HEALTH_DAYS: Shelf<HealthDay> = { key: 'day', fields: { ...morning, vo2: reading } };
 
 export const IMPORTED_WORKOUTS: Shelf<ImportedWorkout> = {
   key: 'id',
-  fields: { id, ...dated, endedAt: instant, sourceName: text(Infinity), excluded: flag },
+  fields: {
+    id,
+    ...dated,
+    endedAt: instant,
+    sourceName: text(Infinity),
+    excluded: flag,
+    type: added(orNull(oneOf(SESSION_TYPES)), null),
+  },
 };
 
 export const COMPETITIONS: Shelf<Competition> = {

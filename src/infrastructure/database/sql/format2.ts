@@ -27,6 +27,15 @@ CREATE TABLE competitions (
 
 CREATE TABLE drafts (kind TEXT PRIMARY KEY, draft TEXT NOT NULL) STRICT;
 
+CREATE TABLE retractions (id TEXT PRIMARY KEY, triesLeft INTEGER NOT NULL) STRICT, WITHOUT ROWID;
+CREATE TRIGGER retractSession AFTER DELETE ON sessions BEGIN
+  INSERT INTO retractions VALUES (old.id, 5);
+END;
+CREATE TRIGGER reinstateSession AFTER INSERT ON sessions WHEN new.id IN (SELECT id FROM retractions) BEGIN
+  DELETE FROM retractions WHERE id = new.id;
+  UPDATE sessions SET healthExported = 0 WHERE id = new.id AND healthExported;
+END;
+
 DROP TABLE dailyMetrics;
 DROP TABLE restingBaseline;
 DROP TABLE schedule;

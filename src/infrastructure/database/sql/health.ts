@@ -2,7 +2,16 @@ import type { SessionSummary } from '@/shared/domain/session.types';
 import type { HealthDay, ImportedWorkout } from '@/shared/domain/wellness.types';
 
 import type { Database } from './database';
-import { amend, remove, save, select, selectNewest, type DayRange, type OnConflict } from './rows';
+import {
+  amend,
+  remove,
+  save,
+  select,
+  selectByKey,
+  selectNewest,
+  type DayRange,
+  type OnConflict,
+} from './rows';
 import { selectionOf } from './columns';
 
 export interface HealthSync {
@@ -10,6 +19,8 @@ export interface HealthSync {
   workouts: ImportedWorkout[];
   /** Stored workouts of these days that are not in `workouts` are removed. */
   replaceWorkouts?: DayRange;
+  /** The ids of workouts that the store says were deleted. */
+  deleted?: string[];
 }
 
 /** Each sync reads the last weeks again. A row that comes back as it is stored keeps its stamp, and is no change. */
@@ -34,18 +45,22 @@ const KEEP_EXCLUSION: OnConflict = (columns) => {
 
 export const healthIn = (database: Database) => ({
   /** A null never erases a stored reading and `excluded` is kept, because a refused read looks like an empty one. */
-  merge: ({ days, workouts, replaceWorkouts }: HealthSync): Promise<void> =>
+  merge: ({ days, workouts, replaceWorkouts, deleted = [] }: HealthSync): Promise<void> =>
     database.write(async (sql, changed) => {
       if (await save(sql, 'healthDays', days, KEEP_READINGS))
         changed(['healthDays'], ...days.map(({ day }) => day));
       if (await save(sql, 'importedWorkouts', workouts, KEEP_EXCLUSION)) changed(['importedWorkouts']);
-      if (!replaceWorkouts) return;
       const current = new Set(workouts.map(({ id }) => id));
-      const stored = await selectNewest<ImportedWorkout>(sql, 'importedWorkouts', replaceWorkouts);
-      const gone = stored.map(({ id }) => id).filter((id) => !current.has(id));
+      const stored = replaceWorkouts
+        ? await selectNewest<ImportedWorkout>(sql, 'importedWorkouts', replaceWorkouts)
+        : [];
+      const gone = [...deleted, ...stored.map(({ id }) => id).filter((id) => !current.has(id))];
       await remove(sql, 'importedWorkouts', gone);
       if (gone.length) changed(['importedWorkouts']);
     }),
+
+  workout: (id: string): Promise<ImportedWorkout | null> =>
+    database.read((sql) => selectByKey(sql, 'importedWorkouts', id)),
 
   setExcluded: (workoutId: string, excluded: boolean): Promise<void> =>
     database.write(async (sql, changed) => {
@@ -62,10 +77,29 @@ export const healthIn = (database: Database) => ({
       ),
     ),
 
-  /** Not the user's change, so the sessions keep their stamps. */
-  markExported: (sessionId: string): Promise<void> =>
+  /** Not the user's change, so the session keeps its stamp. One that was edited since it was `written` stays queued. */
+  markExported: (sessionId: string, written?: SessionSummary): Promise<void> =>
     database.write(async (sql, changed) => {
+      const [stored] = await select(sql, 'sessions', `${selectionOf('sessions', 'summary')} WHERE id = ?`, [
+        sessionId,
+      ]);
+      if (written && JSON.stringify(written) !== JSON.stringify(stored)) return;
       await sql.query('UPDATE sessions SET healthExported = 1 WHERE id = ?', [sessionId]);
       changed(['exports']);
+    }),
+
+  /** The ids of deleted sessions whose copies may still be in the health store. Triggers keep the list. */
+  pendingRetractions: (): Promise<string[]> =>
+    database.read(async (sql) =>
+      (await sql.query<{ id: string }>('SELECT id FROM retractions WHERE triesLeft > 0')).map(({ id }) => id),
+    ),
+
+  /** Health Connect may refuse to delete what it never had, so failures are counted and then given up. */
+  markRetraction: (sessionId: string, outcome: 'done' | 'failed'): Promise<void> =>
+    database.write(async (sql) => {
+      await sql.query(
+        `UPDATE retractions SET triesLeft = ${outcome === 'done' ? '0' : 'triesLeft - 1'} WHERE id = ?`,
+        [sessionId],
+      );
     }),
 });

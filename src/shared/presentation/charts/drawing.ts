@@ -38,6 +38,15 @@ export type Point = readonly [x: number, y: number];
 export const linePath = (points: readonly Point[]): string =>
   points.map(([x, y], index) => `${index ? 'L' : 'M'}${x.toFixed(1)} ${y.toFixed(1)}`).join('');
 
+/** A rectangle as part of a path, so that many bars are one shape. */
+export const barPath = (left: number, right: number, top: number, bottom: number): string =>
+  `${linePath([
+    [left, bottom],
+    [left, top],
+    [right, top],
+    [right, bottom],
+  ])}Z`;
+
 /** A shape's SVG attributes, in camel case. Text is 11 px and grey unless it says otherwise. */
 export function svgAttributes(
   shape: Shape,

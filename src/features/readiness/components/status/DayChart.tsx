@@ -6,13 +6,14 @@ import type { DayKey } from '@/shared/domain/day';
 import { DrawingView, WithWidth } from '@/shared/ui/charts/DrawingView';
 import { usePalette } from '@/theme/usePalette';
 
-import { dayChart, dayIndexAt, type DayChartLayout } from '../presentation/dayChart';
-import type { DayPoint, Metric } from '../presentation/statusSeries';
+import { dayChart, dayIndexAt, type DayChartLayout } from '../../presentation/dayChart';
+import type { DayPoint, Metric } from '../../presentation/statusSeries';
 import { DayScrubber } from './DayScrubber';
 
 interface Props {
   metric: Metric;
   points: readonly DayPoint[];
+  limit?: number | null;
   label: string;
   valueText: string;
   index: number;
@@ -25,9 +26,9 @@ export function DayChart(props: Props): ReactElement {
 }
 
 // Apart from the cursor, so that a scrub moves one line and draws nothing again.
-function LaidOut({ metric, points, width, ...cursor }: Props & { width: number }): ReactElement {
+function LaidOut({ metric, points, width, limit, ...cursor }: Props & { width: number }): ReactElement {
   const format = useFormat();
-  return <Scrubbed {...cursor} points={points} layout={dayChart(metric, points, width, format)} />;
+  return <Scrubbed {...cursor} points={points} layout={dayChart(metric, points, width, format, limit)} />;
 }
 
 function Scrubbed({

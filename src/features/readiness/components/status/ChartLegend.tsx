@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import type { LegendItem } from '@/shared/presentation/charts/marker';
 import { Legend } from '@/shared/ui/charts/Legend';
 
-import { CHART_COLORS, TONE_MARKERS } from '../presentation/dayChart';
-import type { DayPoint, Level, Metric } from '../presentation/statusSeries';
-import { LEVEL_TONES, markColor } from '../presentation/tones';
-import { levelText } from '../presentation/wording';
+import { CHART_COLORS, isLongRange, showsMean, TONE_MARKERS } from '../../presentation/dayChart';
+import type { DayPoint, Level, Metric } from '../../presentation/statusSeries';
+import { LEVEL_TONES, markColor } from '../../presentation/tones';
+import { levelText } from '../../presentation/wording';
 
 const LEVELS = Object.keys(LEVEL_TONES) as Level[];
 
@@ -24,9 +24,13 @@ export function ChartLegend({
     return (
       <Legend
         items={[
-          { label: t('readiness.status.dayLoad'), color: CHART_COLORS.dayLoad, marker: 'square' },
+          {
+            label: t(`readiness.status.${isLongRange(points) ? 'weekLoad' : 'dayLoad'}`),
+            color: CHART_COLORS.dayLoad,
+            marker: 'square',
+          },
           { label: t('readiness.status.fatigueDots'), color: CHART_COLORS.fatigue },
-          { label: t('readiness.status.fitnessLine'), color: CHART_COLORS.fitness, marker: 'square' },
+          { label: t('readiness.status.fitnessLine'), color: CHART_COLORS.fitness, marker: 'dash' },
         ]}
       />
     );
@@ -45,5 +49,7 @@ export function ChartLegend({
       marker: 'square',
       hollow: true,
     });
+  if (showsMean(metric, points))
+    items.push({ label: t('readiness.status.weekMean'), color: CHART_COLORS.mean, marker: 'dash' });
   return <Legend items={items} />;
 }

@@ -11,7 +11,7 @@ import { IconButton } from '@/shared/ui/Button';
 import { Choices } from '@/shared/ui/Choices';
 import { HStack } from '@/shared/ui/layout';
 
-import { PERIOD_DAYS, PERIODS, type Period } from '../presentation/statusSeries';
+import { PERIOD_DAYS, PERIODS, type Period } from '../../presentation/statusSeries';
 
 export interface Page {
   period: Period;

@@ -23,6 +23,7 @@ const READER_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }, { name: 'a
 
 interface Props {
   label: string;
+  hint?: string;
   /** The chosen day and its value, for a screen reader. */
   valueText: string;
   count: number;
@@ -36,6 +37,7 @@ interface Props {
 /** Makes a chart a slider over its days: by finger, mouse, keyboard or screen reader. */
 export function DayScrubber({
   label,
+  hint,
   valueText,
   count,
   index,
@@ -70,7 +72,7 @@ export function DayScrubber({
     web: { onKeyDown: (event: KeyboardEvent) => obey(event.key) && event.preventDefault() } as ViewProps,
     default: {
       accessibilityRole: 'adjustable',
-      accessibilityHint: t('readiness.status.chartHint'),
+      accessibilityHint: hint ?? t('readiness.status.chartHint'),
       accessibilityActions: READER_ACTIONS,
       onAccessibilityAction: ({ nativeEvent }: AccessibilityActionEvent) => void obey(nativeEvent.actionName),
     },

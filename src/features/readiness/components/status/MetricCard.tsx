@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -14,10 +14,10 @@ import { Card, HStack } from '@/shared/ui/layout';
 import { Tappable } from '@/shared/ui/Tappable';
 import { space } from '@/theme/metrics';
 
-import type { ReadinessDay } from '../domain/readiness.types';
-import { seriesOf, type DayPoint, type Metric } from '../presentation/statusSeries';
-import { LEVEL_TONES } from '../presentation/tones';
-import { levelText, LOAD_DIGITS, metricText } from '../presentation/wording';
+import type { ReadinessDay } from '../../domain/readiness.types';
+import { latestReading, seriesOf, type DayPoint, type Metric } from '../../presentation/statusSeries';
+import { LEVEL_TONES } from '../../presentation/tones';
+import { levelText, metricText } from '../../presentation/wording';
 import { ChartLegend } from './ChartLegend';
 import { DayChart } from './DayChart';
 
@@ -27,6 +27,7 @@ const HOW_TO_GET = {
   hrv: 'morning',
   restingHr: 'morning',
   vo2: 'vo2',
+  weight: 'weight',
   load: 'load',
   form: 'load',
 } as const satisfies Record<Metric, string>;
@@ -37,13 +38,43 @@ interface Props {
   shown: readonly DayKey[];
   chosen: DayKey | null;
   onChoose(day: DayKey): void;
+  /** A dashed line across the chart. */
+  limit?: number | null;
+  children?: ReactNode;
 }
 
 const openDay = (day: DayKey): void => router.push(`/day/${day}`);
 
-export function MetricCard({ metric, days, shown, chosen, onChoose }: Props): ReactElement {
+export function MetricCard({ days, shown, ...card }: Props): ReactElement {
+  const points = seriesOf(card.metric, days, shown);
+  return points.some(({ value }) => value !== null) ? (
+    <SeriesCard {...card} points={points} />
+  ) : (
+    <EmptyCard {...card} days={days} />
+  );
+}
+
+/** Gives the latest reading where the period has none, and else says how to get one. */
+function EmptyCard({ metric, days, children }: Pick<Props, 'metric' | 'days' | 'children'>): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const latest = latestReading(metric, days);
   return (
-    <SeriesCard metric={metric} points={seriesOf(metric, days, shown)} chosen={chosen} onChoose={onChoose} />
+    <Card
+      title={t(`readiness.metric.${metric}`)}
+      action={!latest && <Badge label={t('common.noData')} />}
+      style={styles.card}
+    >
+      <AppText kind="subtitle">
+        {latest
+          ? t('readiness.status.latest', {
+              value: metricText(metric, latest.value, format),
+              day: format.day(days[latest.place].day, 'date'),
+            })
+          : t(`readiness.status.missing.${HOW_TO_GET[metric]}`)}
+      </AppText>
+      {children}
+    </Card>
   );
 }
 
@@ -53,20 +84,14 @@ function SeriesCard({
   points,
   chosen,
   onChoose,
+  limit,
+  children,
 }: Omit<Props, 'days' | 'shown'> & { points: readonly DayPoint[] }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const name = t(`readiness.metric.${metric}`);
   const known = points.filter((point) => point.value !== null);
-  const average = mean(points.flatMap((point) => point.value ?? []));
-
-  if (average === null) {
-    return (
-      <Card title={name} action={<Badge label={t('common.noData')} />} style={styles.card}>
-        <AppText kind="subtitle">{t(`readiness.status.missing.${HOW_TO_GET[metric]}`)}</AppText>
-      </Card>
-    );
-  }
+  const average = mean(known.map((point) => point.value ?? 0)) ?? 0;
 
   const point = points.find(({ day }) => day === chosen) ?? known[known.length - 1];
   const day = format.day(point.day);
@@ -75,10 +100,10 @@ function SeriesCard({
   const level = metric === 'load' ? null : point.level;
   const word = level && levelText(level, t);
   const averages =
-    metric === 'load' && point.value !== null && point.source
+    metric === 'load' && point.source?.ctl
       ? t('readiness.status.averages', {
-          fatigue: format.number(point.source.atl, LOAD_DIGITS),
-          fitness: format.number(point.source.ctl, LOAD_DIGITS),
+          fatigue: format.number(point.source.atl),
+          fitness: format.number(point.source.ctl),
         })
       : null;
   const reading = `${day}: ${[value, word, averages].filter(Boolean).join(', ')}`;
@@ -117,6 +142,7 @@ function SeriesCard({
       <DayChart
         metric={metric}
         points={points}
+        limit={limit}
         label={name}
         valueText={reading}
         index={points.indexOf(point)}
@@ -124,6 +150,7 @@ function SeriesCard({
         onOpen={openDay}
       />
       <ChartLegend metric={metric} points={points} />
+      {children}
     </Card>
   );
 }

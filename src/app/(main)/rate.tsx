@@ -1,0 +1,1 @@
+export { RateWorkoutScreen as default } from '@/features/rating';

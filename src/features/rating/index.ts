@@ -1,0 +1,1 @@
+export { RateWorkoutScreen } from './screens/RateWorkoutScreen';
