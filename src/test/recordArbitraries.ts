@@ -22,7 +22,7 @@ import {
 // Adding zero turns −0, which JSON cannot hold, into 0.
 const within = ({ min, max, whole }: NumberLimit) =>
   whole ? fc.integer({ min, max }) : fc.double({ min, max, noNaN: true }).map((value) => value + 0);
-const amount = within({ min: 0, max: 1e6 });
+const amount = within({ min: 0, max: 1e5 });
 const maybe = <Value>(value: fc.Arbitrary<Value>) => fc.option(value, { freq: 3 });
 const few = <Value>(value: fc.Arbitrary<Value>) => fc.array(value, { maxLength: 4 });
 const record = <Shape>(shape: { [Key in keyof Shape]: fc.Arbitrary<Shape[Key]> }) =>
@@ -88,7 +88,12 @@ const anyKick = record({
   doubt: maybe(fc.constantFrom(...DOUBTS)),
 });
 
-const readings = { day, sleepMin: maybe(amount), restingHr: maybe(amount), hrvMs: maybe(amount) };
+const readings = {
+  day,
+  sleepMin: maybe(fc.nat(1200)),
+  restingHr: maybe(within(LIMITS.restingHr)),
+  hrvMs: maybe(within(LIMITS.hrvMs)),
+};
 
 export const anyRecords = few(record({ alias: text, ...body }).map(anAthlete)).chain((athletes) =>
   record({

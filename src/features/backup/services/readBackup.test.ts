@@ -88,6 +88,7 @@ it.each([
   ['sessions[1].endedAt', (file) => (file.sessions[1].endedAt = file.sessions[1].startedAt - 1)],
   ['sessions[1].day', (file) => (file.sessions[1].day = '2126-03-01')],
   ['sessions[1].day', (file) => (file.sessions[1].day = '2096-03-01')],
+  ['sessions[1].load', (file) => (file.sessions[1].load = 1e8)],
   ['sessions[1].id', (file) => (file.sessions[1].id = 'a')],
   ['tests[0].totalKicks', (file) => file.tests[0].totalKicks++],
   ['tests[0].sets', (file) => file.tests[0].sets.pop()],

@@ -106,15 +106,23 @@ describe('onto a device with records of its own', () => {
   });
 });
 
-it('leaves an empty device empty again when undone', async () => {
-  const { repository } = sqlStorage();
+it('leaves an empty device empty again when undone, and the health store as it was', async () => {
+  const { database, repository } = sqlStorage();
   const athlete = anAthlete();
   const { undo } = await restore(
     repository,
-    backupText({ athletes: [athlete], tests: [aKickTest({ athleteId: athlete.id })] }, BACKED_UP_AT),
+    backupText(
+      {
+        athletes: [athlete],
+        sessions: [aSession({ healthExported: true })],
+        tests: [aKickTest({ athleteId: athlete.id })],
+      },
+      BACKED_UP_AT,
+    ),
   );
   expect((await repository.archive.backupState()).lastBackupAt).toBe(BACKED_UP_AT);
   await undo();
+  expect(await database.read((sql) => sql.query('SELECT id FROM retractions'))).toEqual([]);
   expect(Object.values((await repository.archive.usage()).counts).filter(Boolean)).toEqual([]);
   expect((await repository.archive.backupState()).lastBackupAt).toBeNull();
 });

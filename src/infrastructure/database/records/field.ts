@@ -98,8 +98,8 @@ export const within = ({ min, max, whole }: NumberLimit): Field<number> => ({
 });
 
 export const anyNumber: Field<number> = { column: 'number', check: () => z.number() };
-/** Of any unit: beyond every real figure, and small enough to add up and to draw. */
-const FAR = 10_000_000;
+/** Beyond every real figure in any unit, a week in milliseconds included. */
+const FAR = 1e9;
 export const amount = within({ min: 0, max: FAR });
 export const count = within({ min: 0, max: FAR, whole: true });
 export const figure = orNull(anyNumber);

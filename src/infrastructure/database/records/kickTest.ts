@@ -35,7 +35,7 @@ import {
   type Shelf,
 } from './field';
 import { body } from './people';
-import { hrSamples, hrSeries, notes, physiology } from './training';
+import { hrSamples, hrSeries, load, notes, physiology } from './training';
 
 type Figure = number | null;
 type PackedKick = [number, Leg, boolean, Figure, Figure, Figure, Kick['doubt'], string?];
@@ -130,7 +130,7 @@ export const TESTS: Shelf<PackedTest> = {
     vo2Est: figure,
     kcal: figure,
     trimp: figure,
-    load: amount,
+    load,
     notes,
     counterVersion: count,
     body: bulky(object(body)),

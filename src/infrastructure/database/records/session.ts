@@ -36,7 +36,7 @@ import {
   type Shelf,
 } from './field';
 import { seriesCodec } from './series';
-import { hrSamples, hrSeries, notes, physiology, TIME } from './training';
+import { hrSamples, hrSeries, load, notes, physiology, TIME } from './training';
 
 /** 10⁻⁷ degrees is about a centimetre. */
 const DEGREES = { scale: 1e7, advances: true };
@@ -91,7 +91,7 @@ export const SESSIONS: Shelf<PackedSession> = {
     }),
     trimp: figure,
     kcal: figure,
-    load: amount,
+    load,
     loadSource: oneOf(LOAD_SOURCES),
     healthExported: flag,
     physiology,

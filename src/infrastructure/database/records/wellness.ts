@@ -26,6 +26,8 @@ import {
 } from './field';
 
 const reading = orNull(amount);
+/** A zero counts as no reading. */
+const typed = (max: number) => orNull(within({ min: 0, max }));
 
 const morning = {
   day,
@@ -39,6 +41,9 @@ export const CHECK_INS: Shelf<CheckIn> = {
   key: 'day',
   fields: {
     ...morning,
+    sleepMin: typed(60 * LIMITS.sleepHours.max),
+    restingHr: typed(LIMITS.restingHr.max),
+    hrvMs: typed(LIMITS.hrvMs.max),
     unwell: flag,
     weightKg: added(orNull(within(LIMITS.weightKg)), null),
     sore: added(orNull(listOf(oneOf(BODY_AREAS))), null),

@@ -35,7 +35,7 @@ export interface Restored extends MergeOutcome {
 
 const ADD_ONLY: MergeChoices = { prefer: 'device', takeProfile: false };
 /** What a rebuilt database keeps besides the records. */
-const OTHER_TABLES = ['entitlement', 'backupState', 'drafts'];
+const OTHER_TABLES = ['entitlement', 'backupState', 'drafts', 'retractions'];
 
 async function selectBytes(sql: Sql): Promise<number> {
   const query = 'SELECT page_count * page_size AS bytes FROM pragma_page_count, pragma_page_size';

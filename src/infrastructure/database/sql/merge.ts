@@ -186,6 +186,10 @@ export async function takeBack(sql: Sql, { added, replaced, baselines }: Undo): 
   // First, or a test that moved to a new athlete would go with them.
   for (const { kind, records } of replaced) await shelve<RecordKind>(sql, kind, records, OVERWRITE);
   for (const kind of RECORD_KINDS) await remove(sql, kind, added[kind]);
+  // Their copies in the health store are the earlier install's, and stay.
+  await sql.query('DELETE FROM retractions WHERE id IN (SELECT value FROM json_each(?))', [
+    JSON.stringify(added.sessions),
+  ]);
   await sql.query('DELETE FROM baselines');
   await insert(sql, 'baselines', Object.keys(baselines[0] ?? {}), baselines, KEEP);
 }
