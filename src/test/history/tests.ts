@@ -1,11 +1,24 @@
 import { buildKickTest, type Subject } from '../../features/kick-test/domain/buildKickTest';
+import { packReplay } from '../../features/kick-test/domain/replay';
 import { isDuring, setsOf, testMs } from '../../features/kick-test/domain/timetable';
 import { datedAt } from '../../shared/domain/day';
 import { LEGS, type Kick, type KickTest } from '../../shared/domain/kickTest.types';
 import { roundTo } from '../../shared/domain/numbers';
 import { MAIN_PROTOCOL as protocol } from '../../shared/domain/protocol';
+import { createKicker } from '../kicker';
 import { createRandom } from '../kicker/random';
 import { pulseTrace } from './pulse';
+
+/** A left and a right kick to this share of hip height, which every sample kick of that kind replays. */
+function replaysAt(height: number): (string | undefined)[] {
+  const kicker = createKicker({
+    script: [{ stand: 500 }, { kicks: 2, overMs: 1600, height }, { stand: 500 }],
+  });
+  const poses = kicker.frames().flatMap(({ t, points }) => (points ? { t, points } : []));
+  return kicker.kicks.map(({ t }) => packReplay(poses, t) ?? undefined);
+}
+
+const REPLAYS = { counted: replaysAt(1.15), tooLow: replaysAt(0.72) };
 
 /** The nth test. `form` runs from 0 for a subject's first test to 1 for the last. */
 export function sampleTest(n: number, startedAt: number, form: number, subject: Subject): KickTest {
@@ -29,6 +42,7 @@ export function sampleTest(n: number, startedAt: number, form: number, subject: 
         heightCm: roundTo(heightCm * (tooLow ? 0.4 : 0.63 - 0.015 * set) + random.normal(3), 1),
         powerW: Math.round(0.29 * weightKg * speed ** 2),
         doubt: null,
+        replay: REPLAYS[tooLow ? 'tooLow' : 'counted'][index % 2],
       };
     });
   });

@@ -99,7 +99,7 @@ export function createRecorder(protocol: Protocol, body: KickerBody, createdAt: 
       const step =
         steps.find(({ end }) => t < end) ??
         (t < lastSetEnd(protocol) + FOLLOW_THROUGH_MS ? sets[sets.length - 1] : null);
-      const kicking = step?.kind === 'set';
+      const kicking = step?.kind === 'set' && t < step.end;
       const lost = kicking && t - Math.max(seenAt, step.start) >= LOST_AFTER_MS;
       const due = cueDue(advancedTo, t);
       const cue = lost && !wasLost ? 'stepIntoFrame' : lost && due && isCoaching(due) ? null : due;

@@ -151,6 +151,10 @@ describe('comparison', () => {
       '10.0',
       expect.not.stringMatching(/\d/),
     ]);
+    expect([file.tests[0], test].map((some) => /earlier version/.test(withheld(some)[0]))).toEqual([
+      true,
+      false,
+    ]);
     expect(comparisonRow('Total kicks', test, file).slice(1)).toEqual(['180', '150']);
     const speeds = progressReport(fileOf([...file.tests, test]), wording()).sections.find(
       ({ title }) => title === 'Velocity (m/s)',

@@ -1,3 +1,4 @@
+import { COUNTER_VERSION } from '@/engine';
 import type { KickTest } from '@/shared/domain/kickTest.types';
 import { sum } from '@/shared/domain/numbers';
 import { NO_VALUE } from '@/shared/presentation/clockText';
@@ -7,7 +8,7 @@ import { ageIn } from '../domain/buildKickTest';
 import { changeIn, type Comparison } from '../domain/comparison';
 import { MEASURES, type Metric, metricsOf } from '../domain/measures';
 import { ADULT_AGE } from '../domain/metrics';
-import { changeText, metricWording } from './metricWording';
+import { CAMERA_METRICS, changeText, metricWording } from './metricWording';
 import type { Wording } from './wording.types';
 
 type Figure = Exclude<Metric, 'totalKicks'>;
@@ -94,5 +95,9 @@ export function figureBlocks(test: KickTest, comparisons: Comparison[], words: W
       text: words.t('kickTest.withheld.line', { figures, why: why ?? '' }),
     };
   });
+  const outdated =
+    test.counterVersion < COUNTER_VERSION &&
+    CAMERA_METRICS.some((metric) => MEASURES[metric].of(test) !== null);
+  if (outdated) lines.unshift({ kind: 'text', small: true, text: words.t('kickTest.note.oldCounter') });
   return [...(measured.length > 0 ? [{ kind: 'stats' as const, stats: measured }] : []), ...lines];
 }

@@ -1,3 +1,4 @@
+import { clamp } from '@/shared/domain/numbers';
 import { type Drawing, linePath, type Point, type Shape } from '@/shared/presentation/charts/drawing';
 import { type LegendItem, marker } from '@/shared/presentation/charts/marker';
 import { niceTicks, type Plot, plotFrame, xLabels } from '@/shared/presentation/charts/scale';
@@ -14,6 +15,8 @@ import type { Wording } from './wording.types';
 const HEIGHT = 160;
 /** With less width than this for each test, only the best one is labelled. */
 const LABEL_ROOM = 34;
+/** With less than this, an ordinary test is only a bend in the line. */
+const DOT_ROOM = 8;
 
 const MARKS = {
   best: { color: 'good', marker: 'diamond' },
@@ -65,14 +68,9 @@ function seriesDrawing(series: Series, words: Wording, width: number): Drawing {
 
   const dots = readings.flatMap((reading, index): Shape[] => {
     const { marker: kind = 'circle', color, hollow } = markOf(reading, series);
+    if (room < DOT_ROOM && kind === 'circle' && !hollow) return [];
     const [x, y] = points[index];
-    const dot = marker(
-      kind,
-      [x, y],
-      reading === best ? 5 : Math.min(4, Math.max(1.5, room / 3)),
-      color,
-      hollow,
-    );
+    const dot = marker(kind, [x, y], reading === best ? 5 : clamp(room / 3, 2.5, 4), color, hollow);
     if (room < LABEL_ROOM && reading !== best) return [dot];
     return [
       dot,

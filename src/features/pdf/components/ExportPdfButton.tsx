@@ -10,7 +10,8 @@ import { Button } from '@/shared/ui/Button';
 import { usePdfExport } from '../hooks/usePdfExport';
 
 interface Props {
-  report: Report;
+  /** A function, where the screen does not show the report and so has not made it. */
+  report: Report | (() => Report);
   /** They come last in the PDF, before any details. On screen they have their own editable card. */
   notes?: string | null;
   disabled?: boolean;
@@ -23,6 +24,12 @@ export function ExportPdfButton({ report, notes, disabled }: Props): ReactElemen
   const noted: ReportSection[] = notes
     ? [{ title: t('common.notes'), blocks: [{ kind: 'text', text: notes }] }]
     : [];
+
+  async function make(): Promise<Report[]> {
+    const made = typeof report === 'function' ? report() : report;
+    return [{ ...made, sections: [...made.sections, ...noted] }];
+  }
+
   return (
     <Button
       kind="secondary"
@@ -30,7 +37,7 @@ export function ExportPdfButton({ report, notes, disabled }: Props): ReactElemen
       label={t('pdf.export')}
       busy={busy}
       disabled={disabled}
-      onPress={() => exportPdf(async () => [{ ...report, sections: [...report.sections, ...noted] }])}
+      onPress={() => exportPdf(make)}
     />
   );
 }

@@ -82,6 +82,8 @@ export default {
     otherCounter:
       'Speed, power and height are left out for tests that another version of the app measured, as they do not compare.',
     band: 'The level is from published tables of competing athletes aged about 20, who kicked a bag.',
+    oldCounter:
+      'An earlier version of the app measured this test. Its count holds, but its speed, power and height may be well out.',
   },
   model: { full: 'full', lite: 'light' },
   withheld: {

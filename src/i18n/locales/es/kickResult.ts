@@ -86,6 +86,8 @@ export default {
     otherCounter:
       'Se omiten la velocidad, la potencia y la altura de los tests medidos con otra versión de la app, porque no son comparables.',
     band: 'El nivel procede de tablas publicadas de competidores de unos 20 años, que pateaban un saco.',
+    oldCounter:
+      'Este test se midió con una versión anterior de la app. El recuento vale, pero la velocidad, la potencia y la altura pueden desviarse bastante.',
   },
   model: { full: 'completo', lite: 'ligero' },
   withheld: {

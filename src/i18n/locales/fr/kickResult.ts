@@ -87,6 +87,8 @@ export default {
     otherCounter:
       'La vitesse, la puissance et la hauteur des tests mesurés par une autre version de l’app sont omises, car elles ne sont pas comparables.',
     band: 'Le niveau vient de tables publiées sur des compétiteurs d’environ 20 ans, qui frappaient un sac.',
+    oldCounter:
+      'Ce test a été mesuré par une ancienne version de l’app. Le compte reste valable, mais la vitesse, la puissance et la hauteur peuvent être nettement faussées.',
   },
   model: { full: 'complet', lite: 'léger' },
   withheld: {

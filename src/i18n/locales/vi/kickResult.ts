@@ -86,6 +86,8 @@ export default {
     otherCounter:
       'Tốc độ, công suất và độ cao của các bài đo bằng phiên bản khác của ứng dụng được bỏ ra vì không so sánh được.',
     band: 'Xếp loại theo bảng đã công bố của các vận động viên thi đấu khoảng 20 tuổi, đá vào bao cát.',
+    oldCounter:
+      'Bài này do phiên bản cũ của ứng dụng đo. Số cú đá vẫn đúng, nhưng tốc độ, công suất và độ cao có thể lệch nhiều.',
   },
   model: { full: 'đầy đủ', lite: 'nhẹ' },
   withheld: {

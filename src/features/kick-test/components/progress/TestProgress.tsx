@@ -58,7 +58,7 @@ export function TestProgress({ athlete }: { athlete?: Athlete }): ReactElement |
         section={{ blocks: [{ kind: 'text', small: true, text: title }, ...seriesBlocks(series, words)] }}
       />
       {all.some(({ best }) => best) && <ReportCard section={bestsSection(all, words)} />}
-      <ExportPdfButton report={progressReport(file, words, athlete?.alias)} />
+      <ExportPdfButton report={() => progressReport(file, words, athlete?.alias)} />
     </Section>
   );
 }
