@@ -48,6 +48,10 @@ export interface Standing {
   best: 'holds' | 'beaten' | null;
 }
 
+/** The comparison that the verdict follows: the first, unless only the test before shows a fall. */
+export const leadOf = (comparisons: Comparison[]): Comparison | undefined =>
+  comparisons.find(({ change }) => change.verdict === 'worse') ?? comparisons.at(0);
+
 export function standingOf(test: KickTestSummary, { tests, baseline }: TestFile): Standing {
   const peers = canBeBaseline(test)
     ? tests.filter(

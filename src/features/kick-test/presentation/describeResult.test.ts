@@ -84,6 +84,18 @@ describe('the verdict', () => {
     ]);
   });
 
+  it('does not cheer an old gain over a fresh fall, nor prescribe rest to one who is coming back', () => {
+    const [first, peak, fall, low, rising] = [50, 70, 60, 40, 45].map((count) =>
+      ofCounts([count, count, count]),
+    );
+    const file = fileOf([first, peak, fall, low, rising]);
+    expect([fall, rising].map((test) => verdict(test, file).title)).toEqual([
+      'Below the previous test',
+      'Below the baseline',
+    ]);
+    expect([fall, rising].map((test) => remarks(test, file).includes('tiredness'))).toEqual([true, false]);
+  });
+
   it('says when a personal best has been beaten since', () => {
     const tests = [50, 60, 70].map((count) => ofCounts([count, count, count]));
     expect(tests.map((test) => verdict(test, fileOf(tests)).title)).toEqual([

@@ -14,7 +14,7 @@ import type { Wording } from './wording.types';
 
 const HEIGHT = 160;
 /** With less width than this for each test, only the best one is labelled. */
-const LABEL_ROOM = 34;
+const LABEL_ROOM = 30;
 /** With less than this, an ordinary test is only a bend in the line. */
 const DOT_ROOM = 8;
 

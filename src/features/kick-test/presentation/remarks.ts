@@ -3,7 +3,7 @@ import { sum } from '@/shared/domain/numbers';
 import type { Remark } from '@/shared/presentation/report.types';
 
 import { ageIn } from '../domain/buildKickTest';
-import { canBeBaseline, changeIn, type Standing } from '../domain/comparison';
+import { canBeBaseline, changeIn, leadOf, type Standing } from '../domain/comparison';
 import { cadenceOf, cadenceWindowMs } from '../domain/evidence';
 import { MEASURES, metricsOf } from '../domain/measures';
 import { isTyped, listedKicks, USUAL_RECOVERY } from '../domain/metrics';
@@ -62,11 +62,11 @@ function height(test: KickTest): Observation | null {
 
 /** Tiredness is suggested only for a fall that low kicks do not explain, and that is not already turning. */
 function setback(test: KickTest, { comparisons }: Standing): Observation | null {
-  const verdicts = comparisons.map(({ change }) => change.verdict);
-  if (verdicts[0] !== 'worse' || verdicts.includes('better')) return null;
+  const lead = leadOf(comparisons);
+  if (lead?.change.verdict !== 'worse' || comparisons.at(-1)?.change.verdict === 'better') return null;
   const withLow = (some: KickTestSummary) => ({ ...some, totalKicks: some.totalKicks + lowAttempts(some) });
   const count = lowAttempts(test);
-  if (!count || changeIn('totalKicks', withLow(comparisons[0].reference), withLow(test))?.verdict === 'worse')
+  if (!count || changeIn('totalKicks', withLow(lead.reference), withLow(test))?.verdict === 'worse')
     return { advice: 'restFirst' };
   return height(test) ? null : { finding: 'tooLow', count, advice: 'height' };
 }

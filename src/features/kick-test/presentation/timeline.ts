@@ -28,6 +28,7 @@ const timeScale = ({ setMs }: Protocol, width: number) =>
 /** A strip a set, with a stem for each kick: up for the left leg, and down for the right. */
 function timelineDrawing(attempts: Attempt[], protocol: Protocol, words: Wording, width: number): Drawing {
   const x = timeScale(protocol, width);
+  const strokeWidth = width * protocol.sets > 5 * attempts.length ? 3 : 2;
   const strips = setsOf(protocol).flatMap(({ set, start }): Shape[] => {
     const top = set * STRIP.height;
     const middle = top + STRIP.heading + STRIP.stem + 2;
@@ -39,7 +40,7 @@ function timelineDrawing(attempts: Attempt[], protocol: Protocol, words: Wording
     const stems = LEGS.map((leg): Shape => {
       const counted = own.filter((kick) => kick.leg === leg && kick.counts);
       const d = counted.map((kick) => linePath([at(kick, 2), at(kick, STRIP.stem)])).join('');
-      return { kind: 'path', d, stroke: MARKS[leg].color, strokeWidth: width > 4 * own.length ? 3 : 2 };
+      return { kind: 'path', d, stroke: MARKS[leg].color, strokeWidth };
     });
     const marks = own.flatMap((kick) => {
       if (kick.counts && kick.camera) return [];

@@ -5,7 +5,7 @@ import { joined } from '@/shared/presentation/joined';
 import type { Verdict } from '@/shared/presentation/report.types';
 
 import { bandOf } from '../domain/bands';
-import { canBeBaseline, type Standing } from '../domain/comparison';
+import { canBeBaseline, leadOf, type Standing } from '../domain/comparison';
 import { cameraCount } from '../domain/metrics';
 import { flagOf } from '../domain/trackingQuality';
 import { setBarsDrawing } from './charts';
@@ -52,8 +52,9 @@ function judge({ comparisons, baseline, best }: Standing, words: Wording): Judge
   if (baseline === 'none') lines.push(t('kickTest.verdict.onceSaved'));
 
   if (best) return { tone: 'good', triumph: true, title: t(`kickTest.verdict.best.${best}`), lines };
-  if (comparisons.length === 0) return { tone: 'info', title: t('kickTest.verdict.first'), lines };
-  const [{ kind, change }] = comparisons;
+  const lead = leadOf(comparisons);
+  if (!lead) return { tone: 'info', title: t('kickTest.verdict.first'), lines };
+  const { kind, change } = lead;
   const { verdict } = change;
   return {
     tone: TONES[verdict],
