@@ -5,10 +5,10 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { PremiumGate } from '@/features/premium';
-import type { DayKey } from '@/shared/domain/day';
+import { type DayKey, dayOf, MINUTE_MS } from '@/shared/domain/day';
 import { countLimit, PROTOCOL_IDS, type ProtocolId, protocolOf, PROTOCOLS } from '@/shared/domain/protocol';
 import { parseDecimal } from '@/shared/domain/typedNumber';
-import { useToday } from '@/shared/hooks/useNow';
+import { useNow } from '@/shared/hooks/useNow';
 import { FormChoice, FormNumber } from '@/shared/ui/form/controls';
 import { FormDay } from '@/shared/ui/form/FormDay';
 import { FormScreen } from '@/shared/ui/form/FormScreen';
@@ -37,7 +37,8 @@ export function HandTestScreen(): ReactElement {
 
 function HandForm({ protocol: offered, alias, subjectAt }: TestOrder): ReactElement {
   const { t } = useTranslation();
-  const today = useToday();
+  const now = useNow(MINUTE_MS);
+  const today = dayOf(now);
   const [id] = useState(randomUUID);
   const { write } = useSaveTest();
   const form = useForm<HandEntry>({
@@ -46,7 +47,7 @@ function HandForm({ protocol: offered, alias, subjectAt }: TestOrder): ReactElem
   const { control } = form;
   const protocol = protocolOf(useWatch({ control, name: 'protocol' }));
 
-  async function save({ day, counts }: HandEntry, now: number): Promise<boolean> {
+  async function save({ day, counts }: HandEntry): Promise<boolean> {
     if (!subjectAt) return false;
     const dated = datedOn(day, now);
     const kicks = setsOf(protocol).map(({ set }) => parseDecimal(counts[set]) ?? 0);
@@ -59,7 +60,7 @@ function HandForm({ protocol: offered, alias, subjectAt }: TestOrder): ReactElem
       eyebrow={alias}
       title={t('kickTest.hand.title')}
       subtitle={t('kickTest.hand.subtitle')}
-      save={(entry) => save(entry, Date.now())}
+      save={save}
       onSaved={() => router.replace(`/result/${id}`)}
     >
       <FormChoice
