@@ -49,6 +49,8 @@ test('History filters, and a row can be annotated and deleted', async ({ page })
   await page.getByRole('radio', { name: 'Tests' }).click();
   await expect(button(page, /^Kibon/)).toBeHidden();
   await expect(button(page, /^3×45 test/)).toBeVisible();
+  await page.getByRole('radio', { name: 'Poomsae' }).click();
+  await expect(shown(page, 'Nothing matches')).toBeVisible();
   await page.getByRole('radio', { name: 'Kibon' }).click();
   await expect(button(page, /^Strength/)).toBeHidden();
 
@@ -65,6 +67,30 @@ test('History filters, and a row can be annotated and deleted', async ({ page })
   await openTab(page, 'History');
   await expect(button(page, /^Strength/)).toBeVisible();
   await expect(button(page, /^Kibon/)).toBeHidden();
+});
+
+test('the calendar shows each day’s load and each week’s total, and a search finds an exercise', async ({
+  page,
+}) => {
+  const strengthSets = [{ exercise: 'Front squat', reps: 8, kg: 60 }];
+  await page.setViewportSize({ width: 390, height: 844 });
+  await seed(page, {
+    sessions: [
+      aSession({ type: 'kyorugi', rounds: 12, activeSec: 6300, rpe: 10, ...daysAgo(2) }),
+      aSession({ type: 'strength', strengthSets, ...daysAgo(3) }),
+    ],
+  });
+  await openTab(page, 'History');
+  await expect(button(page, /RPE/)).toHaveCount(2);
+  const heights = await button(page, /RPE/).evaluateAll((rows) => rows.map((row) => row.clientHeight));
+  expect(new Set(heights)).toEqual(new Set([72]));
+
+  await button(page, 'Calendar').click();
+  await expect(button(page, 'Wednesday, March 18, Kyorugi, Load 105')).toBeVisible();
+  await expect(shown(page, 'Week · 2 h 45 min · Load 141')).toBeVisible();
+  await expectSoundScreen(page);
+  await field(page, 'Search').fill('SQUAT');
+  await expect(button(page, /RPE/)).toHaveText([/^Strength/]);
 });
 
 test('History scrolls on to its oldest row', async ({ page }) => {

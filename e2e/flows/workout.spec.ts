@@ -112,20 +112,59 @@ test('a refused location disables the outdoor run until it is allowed', async ({
   await expect(button(page, /^Outdoor run/)).toBeEnabled();
 });
 
-test('kyorugi times its rounds through a lock, and reaches its report', async ({ page }) => {
+test('three timed rounds run from one tap, and a double tap acts once', async ({ page }) => {
   await seed(page);
   await startWorkout(page, 'Kyorugi');
-  await choice(page, '2:00').click();
-  await button(page, 'Start round 1').click();
+  await button(page, 'Start round 1').dblclick({ delay: 40 });
+  await expect(shown(page, 'Round 1 of 3')).toBeVisible();
+  await page.clock.fastForward('03:30');
+  await expect(shown(page, 'Round 2 of 3')).toBeVisible();
+  await page.clock.fastForward('06:00');
+  await expect(figure(page, 'Work: 6:00')).toBeVisible();
   await expectSoundScreen(page);
-  await page.clock.fastForward('03:00');
-  await button(page, 'Start round 2').click();
-  await page.clock.fastForward('03:00');
-  await expect(figure(page, 'Work: 4:00')).toBeVisible();
+  await button(page, 'Finish').click();
+  await effort(page, 8).click();
+  await button(page, 'Save session').dblclick({ delay: 100 });
+  await expect(figure(page, 'Rounds: 3')).toBeVisible();
+  await expect(shown(page, /rounds of 2:00, rests of 1:00/)).toBeVisible();
+});
+
+test('a class goes from part to part, survives a reload at its effort sheet, and reads as one', async ({
+  page,
+}) => {
+  const nextPart = async (type: string) => {
+    await page.clock.fastForward('30:00');
+    await button(page, 'Next part').click();
+    if (type === 'Kyorugi') await page.getByRole('checkbox', { name: /^Record heart rate/ }).click();
+    await button(page, type).click();
+  };
+  await fakeStrap(page);
+  await seed(page);
+  await button(page, 'Start workout').click();
+  await pairStrap(page);
+  await button(page, /^Kibon/).click();
+  await nextPart('Poomsae');
+  await expect(figure(page, '150 bpm')).toBeVisible();
+  await page.getByRole('checkbox', { name: 'Koryo' }).click();
+  await button(page, 'One more of Koryo').dblclick();
+  await nextPart('Kyorugi');
+  await page.clock.fastForward('30:00');
+  await expect(shown(page, 'Class, part 3')).toBeVisible();
+  await expect(page.getByRole('alert')).toBeHidden();
+  await button(page, 'Finish').click();
   await expectSoundScreen(page);
-  await finishWorkout(page);
-  await expect(heading(page, 'Kyorugi')).toBeVisible();
-  await expect(figure(page, 'Rounds: 2')).toBeVisible();
+
+  page.on('dialog', (dialog) => dialog.accept());
+  await page.reload();
+  for (const [part, rpe] of [5, 4, 8].entries()) await effort(page, rpe).nth(part).click();
+  await button(page, 'Save class').click();
+  await expect(figure(page, /^Duration: 1:30:/)).toBeVisible();
+  await expect(page.getByRole('row', { name: 'Koryo 3' })).toBeVisible();
+  await button(page, 'Done').click();
+  await openTab(page, 'History');
+  await button(page, /^Kibon \+ Poomsae \+ Kyorugi.*1 h 30 min/).click();
+  await button(page, /^Kyorugi.*RPE 8/).click();
+  await expect(figure(page, 'Load: 24')).toBeVisible();
 });
 
 test('poomsae needs an effort, survives a reload, and Back from its report leads to Today', async ({
@@ -206,6 +245,8 @@ test('strength is prefilled from last time, and sets can be repeated, changed an
   await field(page, 'Load').fill('7,2,5');
   await button(page, 'Done').click();
   await expect(shown(page, /^Load must be a number/)).toBeVisible();
+  await field(page, 'Load').fill('1,000');
+  await expect(shown(page, /do you mean 1 or 1000/)).toBeVisible();
   await field(page, 'Load').fill('72,5');
   await button(page, 'Done').click();
   await button(page, /Set 1/).click();
@@ -215,6 +256,16 @@ test('strength is prefilled from last time, and sets can be repeated, changed an
   await finishWorkout(page);
   await expect(heading(page, 'Strength')).toBeVisible();
   await expect(figure(page, 'Volume: 1,060 kg')).toBeVisible();
+  await button(page, /^Front squat/).click();
+  await expect(shown(page, 'Best: 8 × 72.5 kg')).toBeVisible();
+
+  await button(page, 'Back').click();
+  await button(page, 'Done').click();
+  await startWorkout(page, 'Strength');
+  await button(page, 'Repeat last session').click();
+  await button(page, 'Log 8 × 60 kg').click();
+  await expect(button(page, 'Log 8 × 72.5 kg')).toBeVisible();
+  await expect(figure(page, 'Volume: 480 kg')).toBeVisible();
 });
 
 test('a treadmill run adds up its speeds, and a typed distance replaces them', async ({ page }) => {
@@ -230,27 +281,75 @@ test('a treadmill run adds up its speeds, and a typed distance replaces them', a
   await expect(figure(page, /^Distance: 2\.0\d km/)).toBeVisible();
   await expectSoundScreen(page);
   await button(page, 'Finish').click();
+  await field(page, 'Distance').fill('52');
+  await button(page, 'Save session').click();
+  await expect(shown(page, /^Distance is too far/)).toBeInViewport();
   await field(page, 'Distance').fill('2,3');
   await saveWorkout(page);
   await expect(figure(page, 'Distance: 2.30 km')).toBeVisible();
 });
 
-test('a past session is logged on its day, and never in the future', async ({ page }) => {
+test('yesterday’s class is logged in six taps, corrected in four, and not logged twice unasked', async ({
+  page,
+}) => {
+  const logClass = async () => {
+    const taps = [
+      button(page, 'Log a past session'),
+      ...['Kyorugi', 'Yesterday', '90'].map((name) => choice(page, name)),
+    ];
+    for (const control of [...taps, effort(page, 8), button(page, 'Save')]) await control.click();
+  };
   await seed(page);
-  await button(page, 'Log a past session').click();
-  await choice(page, 'Kyorugi').click();
-  await choice(page, '90').click();
-  await effort(page, 8).click();
+  await logClass();
+  await expect(figure(page, /^Load: 72/)).toBeVisible();
+  await expect(shown(page, /^Thu, Mar 19, 2026$/)).toBeVisible();
+  await button(page, 'Done').click();
+
+  await openTab(page, 'History');
+  for (const control of [
+    button(page, /^Kyorugi/),
+    button(page, /^Edit$/),
+    effort(page, 6),
+    button(page, 'Save'),
+  ])
+    await control.click();
+  await expect(figure(page, /^Load: 54/)).toBeVisible();
+
+  await button(page, 'Back').click();
+  await openTab(page, 'Today');
+  await logClass();
+  await expect(heading(page, 'Already in your log?')).toBeVisible();
+  await button(page, 'Cancel').click();
+  await choice(page, 'Today').click();
   await field(page, 'Start time').fill('1830');
   await button(page, 'Save').click();
-  await expect(shown(page, /has not ended yet/)).toBeVisible();
-  await expectSoundScreen(page);
+  await expect(shown(page, /has not ended yet/)).toBeInViewport();
+});
+
+test('a free user reopens a session entered two months back, deletes it and undoes that', async ({
+  page,
+}) => {
+  await seed(page);
+  await button(page, 'Log a past session').click();
   await choice(page, 'Earlier').click();
-  await field(page, 'Date').fill('2026-03-21');
+  await button(page, 'Previous month').dblclick();
+  await expectSoundScreen(page);
+  await choice(page, 'Thu, Jan 15, 2026').click();
+  await choice(page, '60').click();
+  await effort(page, 5).click();
+  await field(page, 'Notes').fill('Séance légère');
   await button(page, 'Save').click();
-  await expect(shown(page, 'Date cannot be in the future.')).toBeVisible();
-  await choice(page, 'Yesterday').click();
+  await expect(shown(page, 'Workout: choose one.')).toBeInViewport();
+  await choice(page, 'Kibon').click();
   await button(page, 'Save').click();
-  await expect(figure(page, /^Load: 72/)).toBeVisible();
-  await expect(shown(page, /Mar 19.*6:30.PM/)).toBeVisible();
+  await button(page, 'Done').click();
+
+  await openTab(page, 'History');
+  await button(page, /^Kibon.*Jan 15/).click();
+  await button(page, 'Delete session').click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Delete' }).click();
+  await expect(shown(page, 'No sessions yet')).toBeVisible();
+  await button(page, 'Undo').click();
+  await field(page, 'Search').fill('seance');
+  await expect(button(page, /^Kibon.*Jan 15/)).toBeVisible();
 });

@@ -1,1 +1,2 @@
+export { ExerciseScreen } from './screens/ExerciseScreen';
 export { HistoryScreen } from './screens/HistoryScreen';

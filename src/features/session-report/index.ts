@@ -1,1 +1,2 @@
+export { ClassReportScreen } from './screens/ClassReportScreen';
 export { SessionReportScreen } from './screens/SessionReportScreen';

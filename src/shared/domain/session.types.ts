@@ -1,4 +1,4 @@
-import type { Dated } from './day';
+import type { Dated, DayKey } from './day';
 import type { HrSample, HrSource, Physiology, ZoneSeconds } from './heartRate.types';
 
 export const SESSION_TYPES = [
@@ -11,7 +11,8 @@ export const SESSION_TYPES = [
 ] as const;
 export type SessionType = (typeof SESSION_TYPES)[number];
 
-export const LOAD_SOURCES = ['trimp', 'rpe'] as const;
+/** `mixed` is TRIMP plus the effort load of the minutes without a pulse. */
+export const LOAD_SOURCES = ['trimp', 'rpe', 'mixed'] as const;
 export type LoadSource = (typeof LOAD_SOURCES)[number];
 
 /** Every `t`, `start` and `end` below is whole ms from the start of the session. */
@@ -32,6 +33,14 @@ export interface RouteBreak {
 export interface Round {
   start: number;
   end: number;
+  /** How long its clock was stopped, as for a referee's break. */
+  pausedMs?: number;
+}
+
+/** Rounds that were not on the clock, and so have no place in the session's time. */
+export interface TypedRounds {
+  count: number;
+  workSec: number | null;
 }
 
 /** The treadmill's speed from `t` until the next entry. */
@@ -42,8 +51,19 @@ export interface SpeedEntry {
 
 export interface StrengthSet {
   exercise: string;
+  /** 1 for a hold. */
   reps: number;
+  /** Negative for assistance. */
   kg: number;
+  holdSec?: number;
+  /** The load is added to the body's own weight, or taken from it. */
+  bodyweight?: boolean;
+}
+
+export interface Practice {
+  /** A key of the syllabus, or the athlete's own words. */
+  item: string;
+  repeats: number;
 }
 
 /** What lists load: a session without its samples and route. */
@@ -51,6 +71,13 @@ export interface SessionSummary extends Dated {
   id: string;
   type: SessionType;
   endedAt: number;
+  /** False for a session that was entered with a day alone. Its `startedAt` only orders it. */
+  hasStartTime: boolean;
+  /** Shared by the parts of one class. */
+  classId: string | null;
+  /** The day on which its own day was typed in. Null for one that was recorded. */
+  enteredOn: DayKey | null;
+  practice: Practice[];
   /** The running clock in kyorugi, and the moving time in a run. */
   activeSec: number;
   rounds: number | null;
@@ -70,14 +97,19 @@ export interface SessionSummary extends Dated {
   healthExported: boolean;
 }
 
-export interface Session extends SessionSummary {
-  physiology: Physiology;
+/** May reach past the session's end, or be of a type that it once had. See `countedPart`. */
+export interface SessionDetails {
   hrSamples: HrSample[];
   /** Already filtered. `distanceM` is the distance along it, unless that was typed or is a watch's own. */
   route: RoutePoint[];
   /** In order. */
   routeBreaks: RouteBreak[];
   roundSpans: Round[];
+  typedRounds: TypedRounds | null;
   speedEntries: SpeedEntry[];
   strengthSets: StrengthSet[];
+}
+
+export interface Session extends SessionSummary, SessionDetails {
+  physiology: Physiology;
 }

@@ -4,7 +4,7 @@ const set = (exercise, reps, kg) => ({ exercise, reps, kg });
 const today = [set('Squat', 10, 40), set('Pull-up', 8, 0), set('squat ', 5, 72.5), set('Squat', 6, 72.5)];
 
 it('groups sets by exercise however it was typed, and adds up the volume', () => {
-  expect(byExercise(today).map(({ name, sets }) => [name, sets.map(({ index }) => index)])).toEqual([
+  expect(byExercise(today).map(({ name, sets }) => [name, sets.map((each) => today.indexOf(each))])).toEqual([
     ['Squat', [0, 2, 3]],
     ['Pull-up', [1]],
   ]);
@@ -13,11 +13,15 @@ it('groups sets by exercise however it was typed, and adds up the volume', () =>
 
 it('takes the working set of the last session that had the exercise', () => {
   const latest = latestExercises([today, [set('Squat', 5, 100), set('Lunge', 12, 20)]]);
-  expect(latest.map(topSet)).toMatchObject([
+  expect(latest.map(({ sets }) => topSet(sets))).toMatchObject([
     set('Squat', 6, 72.5),
     set('Pull-up', 8, 0),
     set('Lunge', 12, 20),
   ]);
+});
+
+it('counts neither a hold nor assistance as volume', () => {
+  expect(volumeKg([{ ...set('Plank', 1, 10), holdSec: 45 }, set('Dip', 8, -20), set('Dip', 5, 10)])).toBe(50);
 });
 
 it('keeps the spelling in use', () => {

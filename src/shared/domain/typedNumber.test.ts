@@ -1,5 +1,5 @@
 import { LIMITS } from './limits';
-import { numberProblem, parseDecimal, thousandsReading } from './typedNumber';
+import { numberProblem, parseDecimal, parseSeconds, thousandsReading } from './typedNumber';
 
 it.each(['72,5', '72.5', ' 72.5 ', '72,50', '７２．５', '72.5\u00a0'])(
   'field case 17: reads %j as 72.5',
@@ -27,4 +27,9 @@ it('sees two readings in 1,000, where a field could hold either', () => {
     ['1,000', ' 1.200', '0,125', '72,5', '42.195'].map((text) => thousandsReading(text, { max }));
   expect(read(1000)).toEqual([1000, 1200, null, null, null]);
   expect(read(300)).toEqual([null, null, null, null, null]);
+});
+
+it('reads a short time in seconds, or in minutes and seconds', () => {
+  expect(['90', '1:30', ' 1.30', '1,30', '０:４５'].map(parseSeconds)).toEqual([90, 90, 90, 90, 45]);
+  expect(['1.5', '1:75', '-5', ''].map(parseSeconds)).toEqual([null, null, null, null]);
 });

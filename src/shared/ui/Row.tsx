@@ -22,6 +22,8 @@ interface Props {
   tone?: Tone;
   /** Shown before the chevron. Put a control here only in a row that has no `onPress`. */
   trailing?: ReactNode;
+  /** False where the trailing part needs the room. */
+  chevron?: boolean;
   onPress?(): void;
   disabled?: boolean;
   /** Makes the row a choice: one of several, or with `checkbox` a yes or no. */
@@ -35,6 +37,7 @@ export function Row({
   icon,
   tone,
   trailing,
+  chevron = true,
   onPress,
   disabled,
   selected,
@@ -71,11 +74,13 @@ export function Row({
       style={box}
     >
       {content}
-      <Icon
-        icon={isChoice ? marks[Number(selected)] : ChevronRight}
-        color={selected ? 'accent' : 'secondary'}
-        size={20}
-      />
+      {chevron && (
+        <Icon
+          icon={isChoice ? marks[Number(selected)] : ChevronRight}
+          color={selected ? 'accent' : 'secondary'}
+          size={20}
+        />
+      )}
     </Tappable>
   );
 }

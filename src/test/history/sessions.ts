@@ -2,6 +2,7 @@ import { sessionOf, type Recording } from '../../features/workout/domain/recordi
 import { datedAt, MINUTE_MS } from '../../shared/domain/day';
 import type { Physiology } from '../../shared/domain/heartRate.types';
 import { clamp } from '../../shared/domain/numbers';
+import { SYLLABUS } from '../../shared/domain/practice';
 import { EARTH_RADIUS_M, RADIANS } from '../../shared/domain/route';
 import type { RoutePoint, Session, SessionType } from '../../shared/domain/session.types';
 import { createRandom, type Random } from '../kicker/random';
@@ -44,14 +45,17 @@ function lap(random: Random, durationMs: number): RoutePoint[] {
   });
 }
 
-function detailsOf(type: SessionType, random: Random, durationMs: number): Partial<Recording> {
+function detailsOf(n: number, type: SessionType, random: Random, durationMs: number): Partial<Recording> {
   switch (type) {
     case 'kyorugi':
       return {
-        rounds: Array.from({ length: Math.floor((durationMs - WARM_UP_MS) / ROUND_EVERY_MS) }, (_, round) => {
-          const start = WARM_UP_MS + round * ROUND_EVERY_MS;
-          return { start, end: start + ROUND_MS };
-        }),
+        roundSpans: Array.from(
+          { length: Math.floor((durationMs - WARM_UP_MS) / ROUND_EVERY_MS) },
+          (_, round) => {
+            const start = WARM_UP_MS + round * ROUND_EVERY_MS;
+            return { start, end: start + ROUND_MS };
+          },
+        ),
       };
     case 'strength':
       return {
@@ -64,8 +68,14 @@ function detailsOf(type: SessionType, random: Random, durationMs: number): Parti
       return { route: lap(random, durationMs) };
     case 'run_treadmill':
       return { speedEntries: [9, 11.5, 12.5].map((kmh, step) => ({ t: step * WARM_UP_MS, kmh })) };
-    default:
-      return {};
+    default: {
+      // Three at a time, working round the syllabus.
+      const items = SYLLABUS[type].slice(0, 10);
+      const repeats = type === 'kibon' ? 40 : 4;
+      return {
+        practice: [0, 1, 2].map((place) => ({ item: items[(3 * (n >> 3) + place) % items.length], repeats })),
+      };
+    }
   }
 }
 
@@ -80,11 +90,12 @@ export function plannedSession(
   const [type, minutes, usualEffort] = PLAN[n % PLAN.length];
   const durationMs = Math.round(minutes * 60 * (volume + random.within(0.12))) * 1000;
   const effort = usualEffort + random.within(0.04);
-  const details = detailsOf(type, random, durationMs);
+  const details = detailsOf(n, type, random, durationMs);
 
   function effortAt(t: number): number {
     if (t < WARM_UP_MS) return 0.35 + (0.2 * t) / WARM_UP_MS;
-    if (details.rounds) return details.rounds.some(({ start, end }) => t >= start && t < end) ? effort : 0.4;
+    if (details.roundSpans)
+      return details.roundSpans.some(({ start, end }) => t >= start && t < end) ? effort : 0.4;
     return effort + (type.startsWith('run') ? (0.08 * t) / durationMs : 0.13 * Math.sin(t / 50_000));
   }
 

@@ -1,61 +1,35 @@
-import { router } from 'expo-router';
-import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import ListIcon from 'lucide-react-native/icons/list';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
-import { PremiumOffer } from '@/features/premium';
 import { UnratedRow, WatchFilesButton } from '@/features/watch-files';
-import { useFormat } from '@/i18n';
+import { monthOf } from '@/shared/domain/month';
 import { SESSION_TYPES } from '@/shared/domain/session.types';
-import { AppText } from '@/shared/ui/AppText';
-import { Button } from '@/shared/ui/Button';
+import { useToday } from '@/shared/hooks/useNow';
+import { IconButton } from '@/shared/ui/Button';
 import { Choices } from '@/shared/ui/Choices';
-import { EmptyState } from '@/shared/ui/EmptyState';
-import { List } from '@/shared/ui/List';
+import { HStack, VStack } from '@/shared/ui/layout';
 import { Loaded } from '@/shared/ui/Loaded';
 import { Screen } from '@/shared/ui/Screen';
-import { SessionRow } from '@/shared/ui/SessionRow';
-import { TestRow } from '@/shared/ui/TestRow';
-import { space } from '@/theme/metrics';
 
-import type { HistoryRow } from '../domain/historyRows';
-import { useHistory, type HistoryFilter } from '../hooks/useHistory';
+import { HistoryList } from '../components/HistoryList';
+import { SearchBox } from '../components/SearchBox';
+import { useHistory, type HistoryView } from '../hooks/queries';
 
-const FIRST_PAGE = 60;
-
-function Entry({ row }: { row: HistoryRow }): ReactElement {
-  const format = useFormat();
-  if (row.kind === 'session') return <SessionRow dated session={row.record} />;
-  if (row.kind === 'test') return <TestRow test={row.record} />;
-  return (
-    <AppText kind="eyebrow" role="heading" aria-level={2} style={styles.spaced}>
-      {format.day(row.day, 'month')}
-    </AppText>
-  );
-}
-
-function Empty({ filter }: { filter: HistoryFilter }): ReactElement {
-  const { t } = useTranslation();
-  const kind = filter === 'tests' ? 'tests' : 'sessions';
-  return (
-    <EmptyState
-      icon={NotebookPen}
-      title={t(`history.empty.${kind}.title`)}
-      message={t(`history.empty.${kind}.message`)}
-    >
-      <Button
-        label={t(`history.empty.${kind}.action`)}
-        onPress={() => router.navigate(kind === 'tests' ? '/test' : '/workout')}
-      />
-    </EmptyState>
-  );
-}
+const FIRST_PAGE = 30;
 
 export function HistoryScreen(): ReactElement {
   const { t } = useTranslation();
-  const [{ filter, limit }, setView] = useState({ filter: 'all' as HistoryFilter, limit: FIRST_PAGE });
-  const history = useHistory(filter, limit);
+  const today = useToday();
+  const [view, setView] = useState<HistoryView>({
+    filter: 'all',
+    search: '',
+    month: null,
+    limit: FIRST_PAGE,
+  });
+  const history = useHistory({ ...view, search: view.search.trim() });
+  const change = (to: Partial<HistoryView>): void => setView({ ...view, limit: FIRST_PAGE, ...to });
   const filters = [
     { value: 'all' as const, label: t('history.all') },
     { value: 'tests' as const, label: t('history.tests') },
@@ -70,29 +44,26 @@ export function HistoryScreen(): ReactElement {
       action={<WatchFilesButton />}
     >
       <UnratedRow />
-      <Choices
-        scroll
-        label={t('history.filter')}
-        options={filters}
-        value={filter}
-        onChange={(value) => setView({ filter: value, limit: FIRST_PAGE })}
-      />
-      <Loaded query={history}>
-        {({ rows, hasMore, hidesOlder }) => (
-          <List
-            key={filter}
-            data={rows}
-            renderItem={({ item }) => <Entry row={item} />}
-            onEndReachedThreshold={3}
-            onEndReached={() => hasMore && !history.isFetching && setView({ filter, limit: limit * 2 })}
-            ListEmptyComponent={hidesOlder ? null : <Empty filter={filter} />}
-            ListFooterComponent={hidesOlder && !hasMore ? <PremiumOffer locked="history" /> : null}
-            ListFooterComponentStyle={styles.spaced}
+      <VStack gap="sm">
+        <HStack>
+          {/* A search is of the whole log, not of the month that happens to show. */}
+          <SearchBox value={view.search} onChange={(search) => change({ search, month: null })} />
+          <IconButton
+            icon={view.month ? ListIcon : CalendarDays}
+            color="accent"
+            label={t(view.month ? 'history.list' : 'history.calendar')}
+            onPress={() => change({ month: view.month ? null : monthOf(today) })}
           />
-        )}
-      </Loaded>
+        </HStack>
+        <Choices
+          scroll
+          label={t('history.filter')}
+          options={filters}
+          value={view.filter}
+          onChange={(filter) => change({ filter })}
+        />
+      </VStack>
+      <Loaded query={history}>{(data) => <HistoryList history={data} onChange={change} />}</Loaded>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ spaced: { paddingTop: space.sm } });

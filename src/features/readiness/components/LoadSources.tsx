@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useFormat } from '@/i18n';
-import { MINUTE_MS } from '@/shared/domain/day';
+import { effortMinutes } from '@/shared/domain/sessionLoad';
 import { AppText } from '@/shared/ui/AppText';
 import { Card, HStack } from '@/shared/ui/layout';
 
@@ -30,9 +30,10 @@ export function LoadSources({
           ? t('readiness.day.trimp')
           : session.rpe === null
             ? t('watchFiles.unrated.short')
-            : t('readiness.day.rpe', {
+            : (session.loadSource === 'mixed' ? 'TRIMP + ' : '') +
+              t('readiness.day.rpe', {
                 rpe: session.rpe,
-                minutes: format.number((session.endedAt - session.startedAt) / MINUTE_MS),
+                minutes: format.number(effortMinutes(session)),
               }),
     })),
     ...training.tests.map((test) => ({

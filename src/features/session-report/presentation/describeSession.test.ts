@@ -3,34 +3,35 @@ import * as fc from 'fast-check';
 import { formatFor, i18n } from '@/i18n';
 import { aSession, steadyHeartRate } from '@/test/records';
 
+import { describeClass } from './describeClass';
 import { describeSession } from './describeSession';
 
-const words = { t: i18n.getFixedT('en'), format: formatFor('en') };
-const CALM = {
-  weekLoad: 0,
-  previousWeekLoad: 0,
-  form: null,
-  unwell: false,
-  restingHrWarning: false,
-  testDueNextDay: false,
-};
+const wordsIn = (units) => ({ t: i18n.getFixedT('en'), format: formatFor('en', { region: null, units }) });
 
-function report(session, { earlier = [], earlierSets = [], ...training } = {}) {
-  return describeSession(
-    {
-      session: aSession(session),
-      earlier: earlier.map(aSession),
-      earlierSets,
-      training: { ...CALM, ...training },
-    },
-    words,
-  );
+function contextOf(session, { earlier = [], ...given } = {}) {
+  const before = earlier.map(aSession);
+  const nothing = { earlierSets: [], practised: [], weeks: { week: 0, previous: 0 }, nextDay: null };
+  return { session: aSession(session), earlier: before, bests: before, ...nothing, ...given };
 }
+const report = (session, given) =>
+  describeSession(contextOf(session, given), wordsIn(given?.units ?? 'metric'));
 const said =
-  (section) =>
+  (title) =>
   (...given) =>
-    report(...given).overview[section].blocks[0].remarks.map(({ text }) => text);
-const [insights, steps] = [said(1), said(2)];
+    report(...given)
+      .overview.find((section) => section.title === title)
+      ?.blocks[0].remarks.map(({ text }) => text) ?? [];
+const [insights, steps] = [said('What stands out'), said('Next steps')];
+const summary = (...given) => report(...given).overview[0].blocks;
+const sparring = (count, work, rest) => ({
+  type: 'kyorugi',
+  rounds: count,
+  roundSpans: Array.from({ length: count }, (_, n) => ({
+    start: n * (work + rest) * 1000,
+    end: (n * (work + rest) + work) * 1000,
+  })),
+});
+const lifting = (...strengthSets) => ({ type: 'strength', strengthSets });
 const times = (count, session) => Array(count).fill(session);
 const withPulse = (avgBpm, rpe) => ({
   rpe,
@@ -60,9 +61,57 @@ describe('the summary', () => {
     expect(details).toEqual([]);
   });
 
-  it('says when a failing strap left the load to the effort', () => {
-    const { overview } = report({ trimp: 3, avgBpm: 150, peakBpm: 150, zoneSec: [0, 720, 0, 0, 0] });
-    expect(overview[0].blocks[2].text).toMatch(/covered only 20% of the session/);
+  it('shows both parts of the load when the strap came off, and takes no headline from the pulse', () => {
+    const patchy = { ...withPulse(150, 8), activeSec: 5400, trimp: 100.4, load: 124.4, loadSource: 'mixed' };
+    const [ring, , origin] = summary(patchy);
+    expect(ring.value).toBe('8/10');
+    expect(origin.text).toBe(
+      'The load is a TRIMP of 100.4, plus 24.0 for the time without a pulse: RPE 8 × 30 min ÷ 10.',
+    );
+  });
+
+  it('leads sparring with its rounds and its time in zones 4 and 5', () => {
+    const [ring, { stats }] = summary({
+      ...sparring(3, 120, 60),
+      ...withPulse(140, 8),
+      zoneSec: [2700, 0, 0, 600, 300],
+    });
+    expect([ring.title, ring.value, stats[0]]).toEqual([
+      '15:00 in Z4–5',
+      '25%',
+      { label: 'Rounds', value: '3' },
+    ]);
+  });
+
+  it('has no ring on strength', () => {
+    expect(summary({ ...lifting(), ...withPulse(110, 7) }).map(({ kind }) => kind)).toEqual([
+      'stats',
+      'text',
+    ]);
+  });
+
+  it('shows no more pulse than session, only the zones that were used, and shares that add up', () => {
+    const [{ blocks }] = report({
+      ...withPulse(150, 6),
+      activeSec: 600.6,
+      zoneSec: [0, 201, 200, 200, 0],
+    }).details;
+    expect(blocks[0].stats.at(-1)).toEqual({ label: 'Time with pulse', value: '10:00' });
+    expect(blocks[2].bars.map(({ value }) => value)).toEqual(['3:20 · 34%', '3:20 · 33%', '3:20 · 33%']);
+  });
+
+  it('adds up a class from its parts as they are shown', () => {
+    const parts = [{ load: 22.5 }, { ...sparring(3, 120, 60), load: 31.5 }].map((part) =>
+      contextOf({ classId: 'c', ...part }),
+    );
+    const { title, overview } = describeClass(parts, wordsIn('metric'));
+    expect([title, ...overview[0].blocks[0].stats.map(({ value }) => value)]).toEqual([
+      'Kibon + Kyorugi',
+      '2:00:00',
+      '55',
+      '3',
+    ]);
+    expect(overview[1].blocks[0].remarks).toMatchObject([{ title: 'Kyorugi' }]);
   });
 });
 
@@ -71,9 +120,7 @@ describe('insights', () => {
     expect(insights({ rpe: 9 }, { earlier: times(3, { rpe: 6 }) })[0]).toMatch(
       /54 is 50% above your usual 36/,
     );
-    expect(insights({ rpe: 9 }, { earlier: times(3, withPulse(150, 6)) })).toEqual([
-      expect.stringMatching(/do not compare/),
-    ]);
+    expect(insights({ rpe: 9 }, { earlier: times(3, withPulse(150, 6)) })).toEqual([]);
   });
 
   it("set felt effort against the athlete's own at that pulse", () => {
@@ -93,10 +140,46 @@ describe('insights', () => {
     }));
     const session = { type: 'kyorugi', activeSec: 660, rounds: 3, roundSpans, hrSamples };
     expect(insights(session).slice(0, 2)).toEqual([
-      expect.stringMatching(/fell 30 bpm after the early rounds and 8 after/),
-      expect.stringMatching(/1\.0 to 1: rounds of 2 min, rests of 2 min/),
+      expect.stringMatching(/fell 30 bpm after the early rounds and 20 after/),
+      expect.stringMatching(/1\.0 to 1: rounds of 2:00, rests of 2:00/),
     ]);
-    expect(steps(session)).toContain('To train at match rhythm, cut the rests to 1 min.');
+    expect(steps(session)).toContain('To train at match rhythm, cut the rests to 1:00.');
+  });
+
+  it.each([
+    [90, 45, /2\.0 to 1: rounds of 1:30, rests of 0:45\. That is in line/],
+    [120, 84, /rounds of 2:00, rests of 1:24\. A match is/],
+    [300, 10, /5:00, rests of 0:10: at 30\.0 to 1, the rests were far shorter than a match/],
+  ])('state rounds of %i s with rests of %i s as they were', (work, rest, text) => {
+    expect(insights(sparring(3, work, rest))).toEqual([expect.stringMatching(text)]);
+  });
+
+  it('name no usual round where the rounds had none', () => {
+    const roundSpans = [
+      [0, 20],
+      [80, 200],
+      [260, 560],
+    ].map(([start, end]) => ({ start: start * 1000, end: end * 1000 }));
+    expect(insights({ type: 'kyorugi', rounds: 3, roundSpans }).join()).not.toMatch(/rounds of/i);
+  });
+
+  it('count the measured effort of an hour in zone 5 that was rated 7', () => {
+    expect(insights({ ...withPulse(182, 7), zoneSec: [0, 0, 0, 0, 3600] })[0]).toMatch(
+      /more than an RPE of 7: 1 h in zones 4 and 5/,
+    );
+  });
+
+  it('name what was once practised and has been left out', () => {
+    const practised = [
+      ['koryo', '2026-02-01'],
+      ['taegeuk8', '2026-01-01'],
+      ['taegeuk7', '2026-03-01'],
+      ['Old drill', '2020-01-01'],
+    ];
+    const session = { type: 'poomsae', day: '2026-03-10', practice: [{ item: 'taegeuk8', repeats: 4 }] };
+    expect(insights(session, { practised: practised.map(([item, day]) => ({ item, day })) })).toEqual([
+      'Not ticked for a while: Koryo (37 days).',
+    ]);
   });
 
   it('find a fading pace, and give the pace to set out at', () => {
@@ -118,28 +201,34 @@ describe('insights', () => {
   it('find a best lift, however the exercise was spelled', () => {
     const session = { type: 'strength', strengthSets: [{ exercise: 'Squat', reps: 5, kg: 82.5 }] };
     expect(insights(session, { earlierSets: [{ exercise: 'squat', reps: 5, kg: 80 }] })[0]).toBe(
-      'A new best in Squat: 82.5 kg, up from 80 kg.',
+      'A new best in Squat: 5 × 82.5 kg, past 5 × 80 kg.',
     );
   });
 
+  it('find a longer hold and less assistance, in the athlete’s units', () => {
+    const best = (set, before, units) =>
+      insights(lifting({ exercise: 'X', ...set }), { earlierSets: [{ exercise: 'X', ...before }], units })[0];
+    const [hold, dip] = [
+      { reps: 1, kg: 0 },
+      { reps: 8, bodyweight: true },
+    ];
+    expect(best({ ...hold, holdSec: 75 }, { ...hold, holdSec: 45 })).toMatch(/1:15, past 45 s/);
+    expect(best({ ...dip, kg: -10 }, { ...dip, kg: -20 }, 'imperial')).toMatch(
+      /8 × body − 22 lb, past 8 × body − 44.1 lb/,
+    );
+    expect(best({ reps: 5, kg: 60.0103 }, { reps: 5, kg: 60 }, 'imperial')).not.toMatch(/best/);
+  });
+
   it('warn of a jump in the week', () => {
-    expect(insights({}, { weekLoad: 320, previousWeekLoad: 200 })[0]).toMatch(/320, up 60% on the 200/);
+    expect(insights({}, { weeks: { week: 320, previous: 200 } })[0]).toMatch(/320, up 60% on the 200/);
   });
 });
 
-it.each([
-  [{ unwell: true, restingHrWarning: true }, 5, /Rest until/],
-  [{ restingHrWarning: true }, 5, /only the main session/],
-  [{ form: { tsb: -24, band: 'overloaded' } }, 5, /down to −24/],
-  [{ form: { tsb: -12, band: 'tired' }, testDueNextDay: true }, 5, /−12. Keep it to light/],
-  [{ form: { tsb: 2, band: 'ready' } }, 8, /After an RPE of 8/],
-  [{ testDueNextDay: true }, 5, /test is due/],
-  [{ form: { tsb: 2, band: 'ready' } }, 5, /\+2, so there is room/],
-])('the next day follows %j at RPE %i', (training, rpe, step) => {
-  expect(steps({ rpe }, training)[0]).toMatch(step);
+it('takes its word on the next day from Today, and has none of its own', () => {
+  expect([steps({ rpe: 9 }, { nextDay: 'Spar.' }), steps({ rpe: 9 })]).toEqual([['Spar.'], []]);
 });
 
-it('always says one to four things, each with a figure and nothing left blank', () => {
+it('says at most four things, each with a figure and nothing left blank', () => {
   const rpe = fc.integer({ min: 0, max: 10 });
   const session = fc.oneof(
     fc.record({ rpe, activeSec: fc.nat(9000), rounds: fc.nat(9), volumeKg: fc.nat(9000) }),
@@ -148,12 +237,11 @@ it('always says one to four things, each with a figure and nothing left blank', 
   );
   const history = fc.record({
     earlier: fc.array(session),
-    weekLoad: fc.nat(900),
-    previousWeekLoad: fc.nat(900),
+    weeks: fc.record({ week: fc.nat(900), previous: fc.nat(900) }),
   });
   fc.assert(
     fc.property(session, history, (given, state) => {
-      expect([1, 2, 3, 4]).toContain(insights(given, state).length);
+      expect(insights(given, state).length).toBeLessThanOrEqual(4);
       insights(given, state).forEach((text) => expect(text).toMatch(/\d/));
       expect(JSON.stringify(report(given, state))).not.toMatch(/{{|NaN|∞|undefined|report\./);
     }),

@@ -2,21 +2,37 @@ import { heartRateCurve } from '@/shared/presentation/charts/heartRateCurve';
 import { clockText, NO_VALUE } from '@/shared/presentation/clockText';
 import { ZONES } from '@/shared/domain/heartRate';
 import { sum } from '@/shared/domain/numbers';
+import { practiceName } from '@/shared/presentation/practiceText';
+import { holdText } from '@/shared/presentation/setText';
 import type { ReportBlock, ReportSection } from '@/shared/presentation/report.types';
-import type { Session } from '@/shared/domain/session.types';
+import type { Session, StrengthSet } from '@/shared/domain/session.types';
 import { byExercise, volumeKg } from '@/shared/domain/strength';
 
 import type { Words } from './context.types';
-import { durationMs, ROUND_RECOVERY_SEC, roundFigures } from './measures';
+import { apportion, durationMs, ROUND_RECOVERY_SEC, roundFigures, shownZones } from './measures';
 
 /** Each gives null for a session that has nothing to show there. */
 type Detail = (session: Session, words: Words) => ReportSection | null;
 
+/** The zones in which any time was spent. */
+export function zoneBars(zoneSec: readonly number[], { t, format }: Words): ReportBlock {
+  const percents = apportion(zoneSec, 100);
+  return {
+    kind: 'bars',
+    bars: ZONES.filter((zone) => zoneSec[zone - 1]).map((zone) => ({
+      label: `Z${zone} ${t(`common.zone.${zone}`)}`,
+      value: `${clockText(zoneSec[zone - 1])} · ${format.percent(percents[zone - 1])}`,
+      fraction: zoneSec[zone - 1] / sum(zoneSec),
+      color: `zone${zone}`,
+    })),
+  };
+}
+
 export const heartRateSection: Detail = (session, { t, format }) => {
-  const { trimp, kcal, avgBpm, peakBpm, zoneSec, physiology, hrSamples, roundSpans } = session;
+  const { trimp, kcal, avgBpm, peakBpm, physiology, hrSamples, roundSpans } = session;
   if (trimp === null || avgBpm === null || peakBpm === null) return null;
 
-  const total = sum(zoneSec) || 1;
+  const zoneSec = shownZones(session);
   const bound = (bpm: number, assumed: boolean): string =>
     assumed ? t('report.assumed', { bpm: format.number(bpm) }) : format.number(bpm);
   const spans = roundSpans.map((round, index) => ({ ...round, label: String(index + 1) }));
@@ -43,15 +59,7 @@ export const heartRateSection: Detail = (session, { t, format }) => {
         draw: (width) =>
           heartRateCurve({ samples: hrSamples, durationMs: durationMs(session), physiology, width, spans }),
       },
-      {
-        kind: 'bars',
-        bars: ZONES.map((zone) => ({
-          label: `Z${zone} ${t(`common.zone.${zone}`)}`,
-          value: `${clockText(zoneSec[zone - 1])} · ${format.percent((100 * zoneSec[zone - 1]) / total)}`,
-          fraction: zoneSec[zone - 1] / total,
-          color: `zone${zone}`,
-        })),
-      },
+      zoneBars(zoneSec, { t, format }),
       { kind: 'text', small: true, text: spans.length ? `${t('report.shadedRounds')} ${caption}` : caption },
     ],
   };
@@ -75,20 +83,47 @@ export const roundsSection: Detail = (session, { t, format }) => {
   ];
   if (withPulse)
     blocks.push({ kind: 'text', small: true, text: t('report.roundsKey', { seconds: ROUND_RECOVERY_SEC }) });
+  if (session.typedRounds)
+    blocks.push({
+      kind: 'text',
+      small: true,
+      text: t('report.untimedRounds', { rounds: t('common.rounds', { count: session.typedRounds.count }) }),
+    });
   return { title: t('report.rounds'), blocks };
 };
 
 export const setsSection: Detail = ({ strengthSets }, { t, format }) => {
   if (!strengthSets.length) return null;
-  const blocks = byExercise(strengthSets).map(({ name, sets }): ReportBlock => ({
-    kind: 'table',
-    head: [name, t('report.reps'), 'kg', t('report.volume')],
-    rows: sets.map((set, index) => [
+  const { symbol } = format.unit('weight');
+  const loadOf = ({ kg, bodyweight }: StrengthSet): string =>
+    kg ? `${bodyweight ? (kg < 0 ? '−' : '+') : ''}${format.amount('weight', Math.abs(kg))}` : NO_VALUE;
+
+  const blocks = byExercise(strengthSets).map(({ name, sets }): ReportBlock => {
+    const columns = volumeKg(sets) ? 4 : sets.some(({ kg }) => kg) ? 3 : 2;
+    const head = [
+      name,
+      t(sets.every(({ holdSec }) => holdSec) ? 'report.hold' : 'report.reps'),
+      symbol,
+      t('report.volume'),
+    ];
+    const rows = sets.map((set, index) => [
       t('report.setNumber', { number: index + 1 }),
-      String(set.reps),
-      set.kg ? format.typed(set.kg) : NO_VALUE,
-      set.kg ? format.number(volumeKg([set])) : NO_VALUE,
-    ]),
-  }));
+      set.holdSec ? holdText(set.holdSec, format) : String(set.reps),
+      loadOf(set),
+      volumeKg([set]) ? format.amount('weight', volumeKg([set]), 0) : NO_VALUE,
+    ]);
+    return { kind: 'table', head: head.slice(0, columns), rows: rows.map((row) => row.slice(0, columns)) };
+  });
+  if (strengthSets.some(({ bodyweight }) => bodyweight))
+    blocks.push({ kind: 'text', small: true, text: t('report.setsKey') });
   return { title: t('report.sets'), blocks };
+};
+
+export const practiceSection: Detail = ({ practice }, { t, format }) => {
+  if (!practice.length) return null;
+  const rows = practice.map(({ item, repeats }) => [practiceName(item, t), format.number(repeats)]);
+  return {
+    title: t('report.practised'),
+    blocks: [{ kind: 'table', head: [t('report.technique'), t('report.repeats')], rows }],
+  };
 };

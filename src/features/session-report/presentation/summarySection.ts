@@ -1,31 +1,49 @@
-import { clockText } from '@/shared/presentation/clockText';
-import { MINUTE_MS } from '@/shared/domain/day';
-import { effortColor, effortKey } from '@/shared/domain/effort';
+import { effortColor, effortKey, hardSeconds } from '@/shared/domain/effort';
 import { reserveFraction, zoneOf } from '@/shared/domain/heartRate';
 import { LIMITS } from '@/shared/domain/limits';
-import { sum } from '@/shared/domain/numbers';
-import type { ReportBlock, ReportSection, Stat } from '@/shared/presentation/report.types';
+import { roundTo, sum } from '@/shared/domain/numbers';
 import type { Session } from '@/shared/domain/session.types';
-import { FULL_COVERAGE } from '@/shared/domain/sessionLoad';
+import { effortMinutes, FULL_COVERAGE } from '@/shared/domain/sessionLoad';
+import { totalReps } from '@/shared/domain/strength';
+import { clockText } from '@/shared/presentation/clockText';
+import { joined } from '@/shared/presentation/joined';
+import type { ReportBlock, ReportSection, Stat } from '@/shared/presentation/report.types';
+import { startText } from '@/shared/presentation/sessionLine';
 
 import type { Words } from './context.types';
-import { durationMs, pulseCoverage } from './measures';
+import { durationMs, pulseCoverage, shownZones } from './measures';
 import { runNotes, runTotals } from './runSections';
 
-function intensityRing({ avgBpm, physiology, rpe, loadSource }: Session, { t, format }: Words): ReportBlock {
-  if (avgBpm === null || loadSource === 'rpe') {
-    if (rpe === null)
-      return { kind: 'remarks', remarks: [{ tone: 'fair', text: t('watchFiles.unrated.report') }] };
+type Ring = Extract<ReportBlock, { kind: 'ring' }>;
+
+export const whenText = (session: Session, { format }: Words): string =>
+  joined([format.day(session.day, 'full'), startText(session, format)]);
+
+const effortRing = (rpe: number, { t }: Words): Ring => ({
+  kind: 'ring',
+  fraction: rpe / LIMITS.rpe.max,
+  color: effortColor(rpe),
+  value: `${rpe}/${LIMITS.rpe.max}`,
+  title: t(effortKey(rpe)),
+  text: t('report.intensityFelt'),
+});
+
+function pulseRing(session: Session, avgBpm: number, { t, format }: Words): Ring {
+  if (session.type === 'kyorugi') {
+    // An average over work and rest would describe neither.
+    const zoneSec = shownZones(session);
+    const fraction = hardSeconds(zoneSec) / (sum(zoneSec) || 1);
+    const title = t('report.hardTitle', { time: clockText(hardSeconds(zoneSec)) });
     return {
       kind: 'ring',
-      fraction: rpe / LIMITS.rpe.max,
-      color: effortColor(rpe),
-      value: `${rpe}/${LIMITS.rpe.max}`,
-      title: t(effortKey(rpe)),
-      text: t('report.intensityFelt'),
+      fraction,
+      color: 'zone4',
+      value: format.percent(100 * fraction),
+      title,
+      text: t('report.hardShare'),
     };
   }
-  const [fraction, zone] = [reserveFraction(avgBpm, physiology), zoneOf(avgBpm, physiology)];
+  const [fraction, zone] = [reserveFraction(avgBpm, session.physiology), zoneOf(avgBpm, session.physiology)];
   // Rounded down, so that 69.6% is not shown as 70% beside the zone that ends there.
   const value = format.percent(Math.floor(fraction * 100 + 1e-9));
   return {
@@ -40,61 +58,74 @@ function intensityRing({ avgBpm, physiology, rpe, loadSource }: Session, { t, fo
 
 function typeTotals(session: Session, words: Words): Stat[] {
   const { t, format } = words;
-  const { rounds, activeSec, distanceM, strengthSets, volumeKg } = session;
+  const { rounds, roundSpans, typedRounds, activeSec, distanceM, strengthSets, volumeKg } = session;
   if (rounds) {
+    const isTimed = roundSpans.length > 0 || Boolean(typedRounds?.workSec);
     return [
       { label: t('report.rounds'), value: format.number(rounds) },
-      { label: t('report.workTime'), value: clockText(activeSec) },
+      ...(isTimed ? [{ label: t('report.workTime'), value: clockText(activeSec) }] : []),
     ];
   }
   if (distanceM) return runTotals(session, words);
   if (!strengthSets.length) return [];
+  const reps = totalReps(strengthSets);
   return [
     { label: t('report.sets'), value: format.number(strengthSets.length) },
     volumeKg
-      ? { label: t('report.volume'), value: format.number(volumeKg), unit: 'kg' }
-      : { label: t('report.reps'), value: format.number(sum(strengthSets.map(({ reps }) => reps))) },
+      ? {
+          label: t('report.volume'),
+          value: format.amount('weight', volumeKg, 0),
+          unit: format.unit('weight').symbol,
+        }
+      : reps
+        ? { label: t('report.reps'), value: format.number(reps) }
+        : { label: t('report.hold'), value: clockText(sum(strengthSets.map(({ holdSec = 0 }) => holdSec))) },
   ];
 }
 
 function loadOrigin(session: Session, { t, format }: Words): string {
-  const coverage = pulseCoverage(session);
-  const minutes = format.typed(Math.round((10 * durationMs(session)) / MINUTE_MS) / 10);
-  if (session.rpe === null && session.trimp === null) return '';
-  const origin =
-    session.loadSource === 'trimp'
-      ? t('report.loadFromTrimp')
-      : t('report.loadFromEffort', { rpe: session.rpe ?? 0, minutes });
-  const patchy = session.trimp !== null && coverage < FULL_COVERAGE;
-  return patchy
-    ? `${origin} ${t('report.patchyPulse', { share: format.percent(Math.floor(coverage * 100)) })}`
-    : origin;
+  const { load, loadSource, trimp, rpe } = session;
+  if (loadSource === 'trimp') return t('report.loadFromTrimp');
+  if (rpe === null) return t('watchFiles.unrated.report');
+  const measured = trimp ?? 0;
+  const minutes = format.typed(roundTo(effortMinutes(session), 1));
+  return loadSource === 'rpe'
+    ? t('report.loadFromEffort', { rpe, minutes })
+    : t('report.loadFromBoth', {
+        rpe,
+        minutes,
+        trimp: format.number(measured, 1),
+        felt: format.number(load - measured, 1),
+      });
 }
 
 export function summarySection(session: Session, words: Words): ReportSection {
   const { t, format } = words;
-  const ring = intensityRing(session, words);
+  const { type, rpe, avgBpm } = session;
+  const pulseSpeaks = avgBpm !== null && (rpe === null || pulseCoverage(session) > FULL_COVERAGE);
+  const rated = rpe === null ? null : effortRing(rpe, words);
+  const measured = pulseSpeaks ? pulseRing(session, avgBpm, words) : null;
+  // A lift is hard long before it raises the pulse, and its effort is that of its heaviest sets.
+  const ring = type === 'strength' ? null : (measured ?? rated);
+
   const stats: Stat[] = [
+    ...typeTotals(session, words),
     { label: t('report.duration'), value: clockText(durationMs(session) / 1000) },
     { label: t('common.load'), value: format.number(session.load) },
-    ...typeTotals(session, words),
   ];
-  // Otherwise the ring already shows it.
-  if (session.loadSource === 'trimp') {
-    stats.push(
-      session.rpe === null
-        ? { label: t('report.effort'), value: null }
-        : {
-            label: t('report.effort'),
-            value: `${session.rpe}/${LIMITS.rpe.max}`,
-            note: t(effortKey(session.rpe)),
-          },
-      { label: t('report.avgPulse'), value: format.number(session.avgBpm ?? 0), unit: 'bpm' },
-    );
-  }
+  if (!rated || ring !== rated)
+    stats.push({ label: t('report.effort'), value: rated?.value ?? null, note: rated?.title });
+  if (pulseSpeaks) stats.push({ label: t('report.avgPulse'), value: format.number(avgBpm), unit: 'bpm' });
+  else if (type === 'kyorugi' && avgBpm !== null)
+    stats.push({
+      label: t('report.hardTime'),
+      value: clockText(hardSeconds(shownZones(session))),
+      note: t('report.partPulse'),
+    });
+
   return {
     blocks: [
-      ring,
+      ...(ring ? [ring] : []),
       { kind: 'stats', stats },
       ...runNotes(session, words),
       { kind: 'text', small: true, text: loadOrigin(session, words) },

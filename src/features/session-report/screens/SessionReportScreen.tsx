@@ -1,76 +1,75 @@
 import { router, useLocalSearchParams } from 'expo-router';
+import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ExportPdfButton } from '@/features/pdf';
-import { HistoryGate } from '@/features/premium';
 import { useFormat } from '@/i18n';
-import type { ReportSection } from '@/shared/presentation/report.types';
+import { byExercise, topSet } from '@/shared/domain/strength';
+import { setText } from '@/shared/presentation/setText';
 import { Button } from '@/shared/ui/Button';
-import { Columns } from '@/shared/ui/layout';
+import { Section } from '@/shared/ui/layout';
 import { LoadedRecord } from '@/shared/ui/Loaded';
-import { RecordActions } from '@/shared/ui/RecordActions';
-import { ReportCard } from '@/shared/ui/report/ReportCard';
-import { Screen } from '@/shared/ui/Screen';
+import { openExercise } from '@/shared/ui/openExercise';
+import { Row } from '@/shared/ui/Row';
+import { ClassRow } from '@/shared/ui/SessionRow';
 
+import { ReportScreen } from '../components/ReportScreen';
 import { RouteCard } from '../components/RouteCard';
-import { useRemoveSession, useSessionNotes } from '../hooks/mutations';
+import { useClassParts, useReportContexts } from '../hooks/queries';
 import type { SessionContext } from '../presentation/context.types';
 import { describeSession } from '../presentation/describeSession';
-import { useSessionContext } from '../hooks/useSessionContext';
 
-const cards = (sections: ReportSection[]): ReactElement[] =>
-  sections.map((section) => <ReportCard key={section.title ?? ''} section={section} />);
+function ItsClass({ classId }: { classId: string }): ReactElement | null {
+  const { t } = useTranslation();
+  const parts = useClassParts(classId);
+  return parts && parts.length > 1 ? (
+    <Section title={t('report.class.partOf')}>
+      <ClassRow parts={parts} />
+    </Section>
+  ) : null;
+}
 
-function SessionReport({ context, fresh }: { context: SessionContext; fresh: boolean }): ReactElement {
+function SessionReport({ context }: { context: SessionContext }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const report = describeSession(context, { t, format });
-  const { id, notes } = context.session;
-  const saveNotes = useSessionNotes(id);
-  const remove = useRemoveSession(id);
-
+  const { session } = context;
+  const exercises = byExercise(session.strengthSets);
   return (
-    <Screen
-      back
-      eyebrow={fresh ? t('report.saved') : report.eyebrow}
-      title={report.title}
-      subtitle={report.subtitle}
-      footer={fresh && <Button label={t('common.done')} onPress={() => router.dismissTo('/')} />}
+    <ReportScreen
+      report={describeSession(context, { t, format })}
+      sessions={[session]}
+      action={
+        <Button
+          kind="quiet"
+          icon={Pencil}
+          label={t(session.rpe === null ? 'report.rate' : 'common.edit')}
+          onPress={() => router.push(`/edit-session/${session.id}`)}
+        />
+      }
     >
-      <Columns
-        first={cards(report.overview)}
-        second={
-          <>
-            <RouteCard session={context.session} />
-            {cards(report.details)}
-            <ExportPdfButton report={report} notes={notes} />
-            <RecordActions
-              notes={notes}
-              saveNotes={saveNotes}
-              deleteText={{
-                label: t('report.delete.label'),
-                title: t('report.delete.title'),
-                message: t('report.delete.message'),
-              }}
-              remove={remove}
+      {session.classId && <ItsClass classId={session.classId} />}
+      <RouteCard session={session} />
+      {exercises.length > 0 && (
+        <Section title={t('report.exercises')}>
+          {exercises.map(({ name, sets }) => (
+            <Row
+              key={name}
+              title={name}
+              detail={t('report.topSet', { set: setText(topSet(sets), t, format) })}
+              onPress={() => openExercise(name)}
             />
-          </>
-        }
-      />
-    </Screen>
+          ))}
+        </Section>
+      )}
+    </ReportScreen>
   );
 }
 
 export function SessionReportScreen(): ReactElement {
-  const { id, fresh } = useLocalSearchParams<{ id: string; fresh?: string }>();
+  const { id } = useLocalSearchParams<{ id: string }>();
   return (
-    <LoadedRecord query={useSessionContext(id)}>
-      {(context) => {
-        const report = <SessionReport context={context} fresh={Boolean(fresh)} />;
-        // A session that was just logged shows its report, however long ago it took place.
-        return fresh ? report : <HistoryGate day={context.session.day}>{report}</HistoryGate>;
-      }}
+    <LoadedRecord query={useReportContexts('session', id)}>
+      {([context]) => <SessionReport context={context} />}
     </LoadedRecord>
   );
 }

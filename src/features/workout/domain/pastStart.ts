@@ -1,10 +1,10 @@
-import { datedAt, instantAt, isDayKey, MINUTE_MS, type DayKey } from '@/shared/domain/day';
+import { datedAt, dayOf, instantAt, MINUTE_MS, type DayKey } from '@/shared/domain/day';
 
 export type StartProblem = 'notTime' | 'skippedTime' | 'future' | 'endsInFuture';
 
 /** A session may be logged in its last minute, by a clock that shows no seconds. */
 const GRACE_MS = MINUTE_MS;
-const EARLIEST_DAY = '1971';
+const NOON_MIN = 12 * 60;
 
 const plain = (text: string): string => text.normalize('NFKC').trim().toLowerCase();
 
@@ -17,22 +17,19 @@ export function parseTime(text: string): { hour: number; minute: number } | null
   return { hour: half ? (hour % 12) + (half === 'p' ? 12 : 0) : hour, minute };
 }
 
-/** Year first, with any separator or none. Other orders mean different days in different countries. */
-export function parseDay(text: string): DayKey | null {
-  const match =
-    /^(\d{4})(\d\d)(\d\d)$/.exec(plain(text)) ?? /^(\d{4})\D+(\d\d?)\D+(\d\d?)\D?$/.exec(plain(text));
-  const day = match && [match[1], match[2].padStart(2, '0'), match[3].padStart(2, '0')].join('-');
-  return day && day >= EARLIEST_DAY && isDayKey(day) ? day : null;
-}
+/** Whether a session would still be going on. */
+export const endsInFuture = (start: number, durationMs: number, now: number): boolean =>
+  start + durationMs > now + GRACE_MS;
 
-/** When a past session began, on the device's clock. With no time typed, it has just ended. */
+/** When a past session began, on the device's clock. With no time typed, it stands at noon or has just ended. */
 export function pastStart(
   day: DayKey,
   timeText: string,
-  minutes: number,
+  durationMs: number,
   now: number,
 ): number | StartProblem {
-  if (!timeText.trim()) return now - minutes * MINUTE_MS;
+  if (!timeText.trim())
+    return day < dayOf(now) ? instantAt(day, NOON_MIN) : Math.max(instantAt(day), now - durationMs);
   const time = parseTime(timeText);
   if (!time) return 'notTime';
 
@@ -40,5 +37,5 @@ export function pastStart(
   const start = instantAt(day, onClock);
   if ((start - Date.parse(day)) / MINUTE_MS + datedAt(start).utcOffsetMin !== onClock) return 'skippedTime';
   if (start > now) return 'future';
-  return start + minutes * MINUTE_MS > now + GRACE_MS ? 'endsInFuture' : start;
+  return endsInFuture(start, durationMs, now) ? 'endsInFuture' : start;
 }

@@ -1,21 +1,32 @@
+import { countedPart } from '@/shared/domain/countedPart';
 import type { Dated } from '@/shared/domain/day';
-import type { HrSample, HrSource, Physiology } from '@/shared/domain/heartRate.types';
-import { runFields, type RunRecording } from '@/shared/domain/runLegs';
-import type { Round, Session, SessionType, StrengthSet } from '@/shared/domain/session.types';
+import type { HrSample, Physiology } from '@/shared/domain/heartRate.types';
+import { workMs } from '@/shared/domain/rounds';
+import { isRun, runFields } from '@/shared/domain/runLegs';
+import type { Session, SessionDetails, SessionType } from '@/shared/domain/session.types';
 import { withFigures } from '@/shared/domain/sessionFigures';
 import { volumeKg } from '@/shared/domain/strength';
 
-import { workMs } from './roundClock';
+type Optional =
+  | Exclude<keyof SessionDetails, 'hrSamples'>
+  | 'hrSource'
+  | 'practice'
+  | 'classId'
+  | 'hasStartTime'
+  | 'enteredOn';
 
 /** What happened in a session, before anything is calculated from it. */
-export interface Recording extends Dated, Partial<RunRecording> {
+export interface Recording extends Dated, Partial<Pick<Session, Optional>> {
   id: string;
   type: SessionType;
   durationMs: number;
-  hrSource?: HrSource;
   hrSamples?: readonly HrSample[];
-  rounds?: Round[];
-  strengthSets?: StrengthSet[];
+}
+
+/** A part of a workout that is over, and waits for its effort. */
+export interface FinishedPart extends Recording {
+  /** The device's clock leapt ahead, and that time was left out. */
+  hasClockLeapt: boolean;
 }
 
 /** What the athlete says about it afterwards. A typed distance replaces the measured one. */
@@ -25,35 +36,46 @@ export interface Debrief {
   typedDistanceM: number | null;
 }
 
-/** Whatever was recorded after `durationMs` is left out. */
 export function sessionOf(recording: Recording, debrief: Debrief, physiology: Physiology): Session {
-  const { id, type, startedAt, day, utcOffsetMin, durationMs, strengthSets = [] } = recording;
-  const { rpe, notes, typedDistanceM } = debrief;
-
-  const hrSamples = (recording.hrSamples ?? []).filter(({ t }) => t <= durationMs);
-  const roundSpans = (recording.rounds ?? [])
-    .filter(({ start }) => start <= durationMs)
-    .map(({ start, end }) => ({ start, end: Math.min(end, durationMs) }));
-  const { movingSec, ...run } = runFields(recording, durationMs, typedDistanceM);
-
-  return withFigures({
-    id,
+  const { id, type, startedAt, day, utcOffsetMin, durationMs } = recording;
+  const recorded = {
     type,
     startedAt,
+    endedAt: startedAt + durationMs,
+    hrSamples: [...(recording.hrSamples ?? [])],
+    route: recording.route ?? [],
+    routeBreaks: recording.routeBreaks ?? [],
+    speedEntries: recording.speedEntries ?? [],
+    roundSpans: recording.roundSpans ?? [],
+    typedRounds: recording.typedRounds ?? null,
+    strengthSets: recording.strengthSets ?? [],
+    practice: recording.practice ?? [],
+  };
+  const counted = countedPart(recorded);
+  const { roundSpans, typedRounds, strengthSets } = counted;
+  const { distanceM, movingSec } = runFields(
+    counted,
+    durationMs,
+    isRun(type) ? debrief.typedDistanceM : null,
+  );
+  const roundSec = workMs(roundSpans) / 1000 + (typedRounds?.count ?? 0) * (typedRounds?.workSec ?? 0);
+
+  return withFigures({
+    ...recorded,
+    id,
     day,
     utcOffsetMin,
-    endedAt: startedAt + durationMs,
-    activeSec: Math.round(movingSec ?? (roundSpans.length ? workMs(roundSpans) : durationMs) / 1000),
-    rounds: roundSpans.length || null,
-    ...run,
+    hasStartTime: recording.hasStartTime ?? true,
+    classId: recording.classId ?? null,
+    enteredOn: recording.enteredOn ?? null,
+    activeSec: Math.round(movingSec ?? (roundSec || durationMs / 1000)),
+    rounds: roundSpans.length + (typedRounds?.count ?? 0) || null,
+    distanceM,
     volumeKg: strengthSets.length ? volumeKg(strengthSets) : null,
-    rpe,
-    notes,
+    rpe: debrief.rpe,
+    notes: debrief.notes,
     hrSource: recording.hrSource ?? 'none',
     healthExported: false,
     physiology,
-    hrSamples,
-    roundSpans,
-    strengthSets,
   });
 }

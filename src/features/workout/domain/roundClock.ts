@@ -1,80 +1,131 @@
-import { sum } from '@/shared/domain/numbers';
+import { roundMs, workMs } from '@/shared/domain/rounds';
 import type { Round } from '@/shared/domain/session.types';
 
-/** Kyorugi's running clock. It holds only instants, in ms of the session, so no tick can be missed. */
+export interface RoundPlan {
+  rounds: number;
+  workSec: number;
+  restSec: number;
+}
+
+/** Kyorugi's clock. It holds only instants, in ms of the session, so no tick can be missed. */
 export interface RoundClock {
+  /** Null is the plain running clock. */
+  plan: RoundPlan | null;
   done: Round[];
-  /** The round under way. It stops by itself at `limit`. */
-  open: { start: number; limit: number | null } | null;
+  open: { start: number; pausedMs: number; pausedAt: number | null } | null;
+  /** When the next round starts by itself. */
+  nextAt: number | null;
+  /** How many rounds were done before this pass through the plan. */
+  before: number;
 }
 
 export interface RoundReading {
-  running: boolean;
+  phase: 'ready' | 'work' | 'paused' | 'rest';
   /** The round under way counts. */
   rounds: number;
+  /** The round with which the plan ends. */
+  lastRound: number | null;
   workMs: number;
   /** From the end of the first round on. */
   restMs: number;
   /** Of the round or rest under way. */
   phaseMs: number;
+  /** Null where nothing will end by itself. */
   leftMs: number | null;
 }
 
-export type RoundCue = 'warning' | 'time';
+/** Anything shorter was a slip of the finger, and leaves nothing. */
+export const SLIP_MS = 3000;
 
-export const IDLE_CLOCK: RoundClock = { done: [], open: null };
+export const idleClock = (plan: RoundPlan | null): RoundClock => ({
+  plan,
+  done: [],
+  open: null,
+  nextAt: null,
+  before: 0,
+});
 
-const WARNING_MS = 10_000;
-/** A cue later than this would mislead, so it is left out. */
-const LATE_MS = 1500;
+const roundAt = ({ start, pausedMs, pausedAt }: NonNullable<RoundClock['open']>, t: number): Round => ({
+  start,
+  end: pausedAt ?? t,
+  ...(pausedMs > 0 && { pausedMs }),
+});
 
-export const workMs = (rounds: readonly Round[]): number => sum(rounds.map(({ start, end }) => end - start));
+const hasRoundsLeft = ({ plan, done, before }: RoundClock): boolean =>
+  plan !== null && done.length < before + plan.rounds;
 
-const isRunning = ({ open }: RoundClock, t: number): boolean => open !== null && t < (open.limit ?? Infinity);
+function opened(clock: RoundClock, t: number): RoundClock {
+  const before = hasRoundsLeft(clock) ? clock.before : clock.done.length;
+  return { ...clock, before, nextAt: null, open: { start: t, pausedMs: 0, pausedAt: null } };
+}
 
-export function stopClock(clock: RoundClock, t: number): RoundClock {
+function closed(clock: RoundClock, t: number): RoundClock {
   if (!clock.open) return clock;
-  const { start, limit } = clock.open;
-  return { done: [...clock.done, { start, end: Math.max(start, Math.min(t, limit ?? t)) }], open: null };
+  const round = roundAt(clock.open, t);
+  if (roundMs(round) < SLIP_MS) return { ...clock, open: null };
+  const next = { ...clock, done: [...clock.done, round], open: null };
+  return { ...next, nextAt: next.plan && hasRoundsLeft(next) ? t + next.plan.restSec * 1000 : null };
 }
 
-export function toggleClock(clock: RoundClock, t: number, lengthSec: number | null): RoundClock {
-  const stopped = stopClock(clock, t);
-  if (isRunning(clock, t)) return stopped;
-  return { ...stopped, open: { start: t, limit: lengthSec && t + lengthSec * 1000 } };
+/** The clock after every round that started or ended by itself until `t`. */
+function settled(clock: RoundClock, t: number): RoundClock {
+  const { plan, open, nextAt } = clock;
+  if (nextAt !== null && nextAt <= t) return settled(opened(clock, nextAt), t);
+  if (!plan || !open || open.pausedAt !== null) return clock;
+  const end = open.start + open.pausedMs + plan.workSec * 1000;
+  return end <= t ? settled(closed(clock, end), t) : clock;
 }
 
-/** A new length never cuts short work that was already done. */
-export function changeLength(clock: RoundClock, t: number, lengthSec: number | null): RoundClock {
-  if (!clock.open || !isRunning(clock, t)) return clock;
-  const { start } = clock.open;
-  const limit = lengthSec && start + lengthSec * 1000;
-  return { ...clock, open: { start, limit: limit && limit > t ? limit : null } };
-}
+export type ClockAction = (clock: RoundClock, t: number) => RoundClock;
+
+const action =
+  (change: ClockAction): ClockAction =>
+  (clock, t) =>
+    change(settled(clock, t), t);
+
+/** Start and Stop. Stop ends a plain round, and pauses a timed one. */
+export const toggleClock = action((clock, t) => {
+  const { plan, open } = clock;
+  if (!open) return opened(clock, t);
+  if (open.pausedAt !== null)
+    return { ...clock, open: { ...open, pausedMs: open.pausedMs + t - open.pausedAt, pausedAt: null } };
+  return plan ? { ...clock, open: { ...open, pausedAt: t } } : closed(clock, t);
+});
+
+/** Ends a round before its time. The rest follows. */
+export const endRound = action(closed);
+
+/** Ends the round under way, and starts no other. */
+export const stopClock = action((clock, t) => ({ ...closed(clock, t), nextAt: null }));
+
+/** Takes back the round under way, or else the last one, and waits. */
+export const undoRound = action((clock) => {
+  const done = clock.open ? clock.done : clock.done.slice(0, -1);
+  return { ...clock, done, open: null, nextAt: null, before: Math.min(clock.before, done.length) };
+});
+
+/** A new plan applies at once, and never takes away work that was done. */
+export const changePlan = (plan: RoundPlan | null): ClockAction =>
+  action((clock, t) => {
+    const { open, done, nextAt } = clock;
+    const next = { ...clock, plan, before: hasRoundsLeft(clock) ? clock.before : done.length };
+    if (open) return plan && roundMs(roundAt(open, t)) >= plan.workSec * 1000 ? closed(next, t) : next;
+    if (nextAt === null || !plan || !clock.plan || !hasRoundsLeft(next)) return { ...next, nextAt: null };
+    return { ...next, nextAt: Math.max(t, nextAt + (plan.restSec - clock.plan.restSec) * 1000) };
+  });
 
 export function readClock(clock: RoundClock, t: number): RoundReading {
-  const { done } = stopClock(clock, t);
-  const last = done.at(-1);
-  if (!last) return { running: false, rounds: 0, workMs: 0, restMs: 0, phaseMs: 0, leftMs: null };
+  const { plan, done, open, nextAt, before } = settled(clock, t);
+  const rounds = open ? [...done, roundAt(open, t)] : done;
+  const last = rounds.at(-1);
+  const planMs = plan && plan.workSec * 1000;
+  const totals = { rounds: rounds.length, lastRound: plan && before + plan.rounds, workMs: workMs(rounds) };
+  if (!last) return { ...totals, phase: 'ready', restMs: 0, phaseMs: 0, leftMs: planMs };
 
-  const running = isRunning(clock, t);
-  const now = Math.max(t, last.end);
-  const limit = running ? clock.open?.limit : null;
-  const work = workMs(done);
-  return {
-    running,
-    rounds: done.length,
-    workMs: work,
-    restMs: now - done[0].start - work,
-    phaseMs: now - (running ? last.start : last.end),
-    leftMs: limit ? limit - now : null,
-  };
-}
-
-/** The cue that fell due between two ticks, unless the second came too late for it. */
-export function cueBetween({ open }: RoundClock, from: number, to: number): RoundCue | null {
-  if (!open?.limit) return null;
-  const isDue = (at: number): boolean => at > from && at <= to && to - at <= LATE_MS;
-  if (isDue(open.limit)) return 'time';
-  return open.limit - open.start >= 2 * WARNING_MS && isDue(open.limit - WARNING_MS) ? 'warning' : null;
+  const spannedMs = rounds.reduce((total, { start, end }) => total + end - start, 0);
+  const restMs = (open ? last.end : t) - rounds[0].start - spannedMs;
+  if (!open) return { ...totals, phase: 'rest', restMs, phaseMs: t - last.end, leftMs: nextAt && nextAt - t };
+  const phaseMs = roundMs(last);
+  const phase = open.pausedAt === null ? 'work' : 'paused';
+  return { ...totals, phase, restMs, phaseMs, leftMs: planMs && planMs - phaseMs };
 }

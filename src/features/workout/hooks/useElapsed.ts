@@ -1,6 +1,4 @@
-import { useStore } from 'zustand';
-
-import { useNow } from '@/shared/hooks/useNow';
+import { useEffect, useState } from 'react';
 
 import type { Workout } from '../store/workout.store';
 
@@ -8,7 +6,16 @@ import type { Workout } from '../store/workout.store';
 const TICK_MS = 250;
 
 /** The session's time in ms. Call it in the smallest component that shows it. */
-export function useElapsed(workout: Workout): number {
-  const now = useNow(TICK_MS);
-  return useStore(workout.store, () => workout.elapsedMs(now));
+export function useElapsed({ store, elapsedMs }: Workout): number {
+  const [elapsed, setElapsed] = useState(elapsedMs);
+  useEffect(() => {
+    const tick = (): void => setElapsed(elapsedMs());
+    const timer = setInterval(tick, TICK_MS);
+    const unsubscribe = store.subscribe(tick);
+    return () => {
+      clearInterval(timer);
+      unsubscribe();
+    };
+  }, [store, elapsedMs]);
+  return elapsed;
 }

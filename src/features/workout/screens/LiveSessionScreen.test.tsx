@@ -1,13 +1,13 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { Text } from 'react-native';
+import { BackHandler, Text } from 'react-native';
 
 import { repository } from '@/infrastructure/database';
-import { speak } from '@/native/cues';
+import { ringBell } from '@/native/bell';
 import { aProfile } from '@/test/records';
 import { renderScreens } from '@/test/renderScreen';
 
-import { isWorkoutLive, LiveSessionScreen, startWorkout } from '..';
+import { isWorkoutLive, LiveSessionScreen, startWorkout, useWorkoutDraft } from '..';
 import { closeWorkout } from '../services/liveWorkout';
 
 jest.mock('@/native/cues', () => ({ speak: jest.fn(), buzz: jest.fn(), useStayAwake: jest.fn() }));
@@ -17,9 +17,30 @@ const tick = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
 /** The wall clock moves and no timer fires, as while the screen is locked. */
 const lock = (seconds) => jest.setSystemTime(Date.now() + seconds * 1000);
 
+const SCREENS = { live: LiveSessionScreen, 'session/[id]': () => <Text>Report</Text> };
+
+function Launch() {
+  useWorkoutDraft();
+  return null;
+}
+
+/** As Android does it: an open modal takes the key, and otherwise the listeners do, newest first. */
+function hardwareBack() {
+  const listeners = new Set();
+  jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_, listener) => {
+    listeners.add(listener);
+    return { remove: () => listeners.delete(listener) };
+  });
+  return () => {
+    const modal = screen.container.queryAll(({ type }) => type === 'Modal').at(-1);
+    return act(() =>
+      modal ? modal.props.onRequestClose() : [...listeners].reverse().some((listener) => listener()),
+    );
+  };
+}
+
 async function start(type) {
-  const screens = { live: LiveSessionScreen, 'session/[id]': () => <Text>Report</Text> };
-  await renderScreens(screens, { profile: aProfile() });
+  await renderScreens(SCREENS, { profile: aProfile() });
   await act(() => startWorkout(type, 'none'));
   await tick(0);
 }
@@ -31,9 +52,9 @@ beforeEach(async () => {
 });
 
 it('keeps the session after a failed write, and a retry saves it once', async () => {
-  const save = jest.spyOn(repository.sessions, 'save').mockRejectedValueOnce(new Error('disk full'));
+  const save = jest.spyOn(repository.sessions, 'saveDrafted').mockRejectedValueOnce(new Error('disk full'));
   await start('kibon');
-  lock(3600);
+  lock(360);
   await press('Finish');
   await press(/^6 /, 'radio');
   await fireEvent.changeText(screen.getByLabelText('Notes'), ' Sharp today ');
@@ -41,17 +62,17 @@ it('keeps the session after a failed write, and a retry saves it once', async ()
   expect(await screen.findByText(/^Could not save/)).toBeTruthy();
   expect([isWorkoutLive(), await repository.sessions.list()]).toEqual([true, []]);
 
-  lock(600);
+  lock(60);
   await press('Save session');
   expect(await screen.findByText('Report')).toBeTruthy();
   expect([isWorkoutLive(), save.mock.calls.length]).toEqual([false, 2]);
   expect(await repository.sessions.list()).toMatchObject([
-    { activeSec: 3600, load: 36, notes: 'Sharp today' },
+    { activeSec: 360, load: 3.6, notes: 'Sharp today' },
   ]);
 });
 
 it('writes one session when Finish and Save are tapped twice', async () => {
-  const save = jest.spyOn(repository.sessions, 'save');
+  const save = jest.spyOn(repository.sessions, 'saveDrafted');
   await start('poomsae');
   await press('Finish');
   await press('Finish');
@@ -64,7 +85,7 @@ it('writes one session when Finish and Save are tapped twice', async () => {
   expect(await repository.sessions.list()).toMatchObject([{ rpe: 0 }]);
 });
 
-it('asks before a gesture or the hardware key discards, and starts no second session', async () => {
+it('asks before a gesture discards, and starts no second session', async () => {
   await start('strength');
   expect(await startWorkout('kyorugi', 'watch')).toBe(false);
   await act(() => router.back());
@@ -79,19 +100,69 @@ it('asks before a gesture or the hardware key discards, and starts no second ses
   ]);
 });
 
-it('field case 12: calls a round on time, and stays silent about one that ended during a lock', async () => {
-  await start('kyorugi');
-  await press('2:00', 'radio');
-  await press('Start round 1');
-  lock(300);
-  await tick(250);
-  expect(screen.getByLabelText('Time: 5:00')).toBeTruthy();
-  expect(speak).not.toHaveBeenCalled();
+it('asks on the hardware Back key, in the session and in its effort sheet, and takes Back again as Keep', async () => {
+  const back = hardwareBack();
+  await start('kibon');
+  const isAsking = () => screen.queryByText('Discard session?') !== null;
+  await back();
+  expect(isAsking()).toBe(true);
+  await back();
+  expect([isAsking(), isWorkoutLive()]).toEqual([false, true]);
 
-  await press('Start round 2');
-  for (const seconds of [110, 10]) {
-    lock(seconds);
-    await tick(250);
-  }
-  expect(speak.mock.calls.map(([text]) => text)).toEqual(['Ten seconds', 'Time']);
+  await press('Finish');
+  await back();
+  await press('Discard');
+  await tick(0);
+  expect([isWorkoutLive(), await repository.drafts.get('session')]).toEqual([false, null]);
+});
+
+it('keeps a draft from Finish on, and reopens its effort sheet at the next launch', async () => {
+  await start('kibon');
+  lock(300);
+  await press('Finish');
+  await press('Resume training');
+  await tick(0);
+  expect(await repository.drafts.get('session')).toBeNull();
+  lock(300);
+  await press('Finish');
+  await tick(0);
+  closeWorkout();
+  await screen.unmount();
+
+  await renderScreens({ ...SCREENS, index: Launch }, { profile: aProfile() });
+  await fireEvent.press(await screen.findByRole('radio', { name: /^5 / }));
+  await tick(0);
+  await press('Save session');
+  expect(await screen.findByText('Report')).toBeTruthy();
+  expect([await repository.sessions.list(), await repository.drafts.get('session')]).toMatchObject([
+    [{ activeSec: 600, load: 5 }],
+    null,
+  ]);
+});
+
+it('rings on time with no screen drawn, and stays silent about what passed without a tick', async () => {
+  await start('kyorugi');
+  await press('Start round 1');
+  lock(150);
+  await tick(250);
+  expect(screen.getByLabelText('Time: 2:30')).toBeTruthy();
+  await screen.unmount();
+  ringBell.mockClear();
+  await tick(400_000);
+  expect(ringBell.mock.calls.join()).toBe('start,warning,end,start,warning,end');
+});
+
+it('rings when the rest after a set is over', async () => {
+  await start('strength');
+  await press('Add exercise');
+  await press('Plank', 'radio');
+  await fireEvent.changeText(screen.getByLabelText('Hold'), '45');
+  await press('Add');
+  await screen.findByLabelText('Rest left: 1:30');
+  await screen.unmount();
+  ringBell.mockClear();
+  await tick(89_000);
+  expect(ringBell).not.toHaveBeenCalled();
+  await tick(1500);
+  expect(ringBell).toHaveBeenCalledTimes(1);
 });

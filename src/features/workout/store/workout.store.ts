@@ -1,10 +1,18 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { LiveRun } from '@/features/run';
-import type { SessionType, StrengthSet } from '@/shared/domain/session.types';
+import type { Dated } from '@/shared/domain/day';
+import type { HrSample, HrSource } from '@/shared/domain/heartRate.types';
+import type { Practice, SessionType, StrengthSet } from '@/shared/domain/session.types';
 
 import type { Recording } from '../domain/recording';
-import { changeLength, IDLE_CLOCK, stopClock, toggleClock, type RoundClock } from '../domain/roundClock';
+import {
+  idleClock,
+  stopClock,
+  type ClockAction,
+  type RoundClock,
+  type RoundPlan,
+} from '../domain/roundClock';
 
 /** Times are ms from the start of the session. */
 export interface WorkoutState {
@@ -12,72 +20,91 @@ export interface WorkoutState {
   finishedMs: number | null;
   clock: RoundClock;
   strengthSets: StrengthSet[];
+  /** When the rest after a set ends. */
+  restUntil: number | null;
+  practice: Practice[];
 }
 
-/** One session from Start until it is saved or discarded. It lives only in memory. */
-export interface Workout {
-  type: SessionType;
-  store: StoreApi<WorkoutState>;
+/** What listens to the athlete during one session. */
+export interface Sensors {
+  hrSource: HrSource;
+  /** The recorder goes on filling it. */
+  hrSamples: readonly HrSample[];
   /** Null unless the session is a run. */
   run: LiveRun | null;
-  /** The session's time at an instant of the wall clock. It stands still once finished. */
-  elapsedMs(now: number): number;
-  toggleRound(lengthSec: number | null): void;
-  setRoundLength(lengthSec: number | null): void;
+  stop(): void;
+}
+
+export interface Opening extends Dated {
+  id: string;
+  type: SessionType;
+  plan: RoundPlan | null;
+}
+
+/** One session, or one part of a class, while it lives only in memory. */
+export interface Workout extends Pick<Opening, 'id' | 'type'> {
+  store: StoreApi<WorkoutState>;
+  sensors: Sensors;
+  /** It stands still once finished. */
+  elapsedMs(): number;
+  changeClock(action: ClockAction): void;
   setSets(sets: StrengthSet[]): void;
+  /** Null ends the rest. */
+  startRest(seconds: number | null): void;
+  setPractice(practice: Practice[]): void;
   finish(): void;
   /** Takes back a Finish that was tapped by mistake. */
   resume(): void;
   recording(): Recording;
 }
 
-/** What is known at Start. `hrSamples` is the array that the heart-rate recorder goes on filling. */
-type Opening = Omit<Recording, 'durationMs'>;
-
-/** `readNow` is the wall clock, because a phone's monotonic one stops while it sleeps. */
 export function createWorkout(
-  opening: Opening,
-  readNow: () => number,
-  openRun?: (elapsedMs: () => number) => LiveRun,
+  { plan, ...opening }: Opening,
+  readMs: () => number,
+  openSensors: (elapsedMs: () => number) => Sensors,
 ): Workout {
   const store = createStore<WorkoutState>(() => ({
     finishedMs: null,
-    clock: IDLE_CLOCK,
+    clock: idleClock(plan),
     strengthSets: [],
+    restUntil: null,
+    practice: [],
   }));
-
-  let latestMs = 0;
-  // A device clock that is set back must not put events out of order.
-  const elapsedMs = (now: number): number =>
-    store.getState().finishedMs ?? Math.max(latestMs, now - opening.startedAt);
-
-  const run = openRun?.(() => elapsedMs(readNow())) ?? null;
+  const elapsedMs = (): number => store.getState().finishedMs ?? readMs();
+  const sensors = openSensors(readMs);
 
   function whileRunning(change: (state: WorkoutState, t: number) => Partial<WorkoutState>): void {
-    if (store.getState().finishedMs !== null) return;
-    latestMs = elapsedMs(readNow());
-    store.setState((state) => change(state, latestMs));
+    if (store.getState().finishedMs === null) store.setState((state) => change(state, readMs()));
   }
 
   return {
+    id: opening.id,
     type: opening.type,
     store,
-    run,
+    sensors,
     elapsedMs,
-    toggleRound: (lengthSec) => whileRunning(({ clock }, t) => ({ clock: toggleClock(clock, t, lengthSec) })),
-    setRoundLength: (lengthSec) =>
-      whileRunning(({ clock }, t) => ({ clock: changeLength(clock, t, lengthSec) })),
+    changeClock: (action) => whileRunning(({ clock }, t) => ({ clock: action(clock, t) })),
     setSets: (strengthSets) => whileRunning(() => ({ strengthSets })),
-    finish: () => whileRunning(({ clock }, t) => ({ finishedMs: t, clock: stopClock(clock, t) })),
+    startRest: (seconds) => whileRunning((_, t) => ({ restUntil: seconds && t + seconds * 1000 })),
+    setPractice: (practice) => whileRunning(() => ({ practice })),
+    finish() {
+      // A run holds its last fixes back until it stops.
+      sensors.run?.setActive(false);
+      whileRunning(({ clock }, t) => ({ finishedMs: t, clock: stopClock(clock, t), restUntil: null }));
+    },
     resume: () => store.setState({ finishedMs: null }),
     recording() {
-      const { clock, strengthSets } = store.getState();
+      const { clock, strengthSets, practice } = store.getState();
+      const durationMs = elapsedMs();
       return {
         ...opening,
-        durationMs: elapsedMs(readNow()),
-        ...run?.recording(),
-        rounds: clock.done,
+        durationMs,
+        hrSource: sensors.hrSource,
+        hrSamples: sensors.hrSamples.filter(({ t }) => t <= durationMs),
+        ...sensors.run?.recording(),
+        roundSpans: clock.done,
         strengthSets,
+        practice,
       };
     },
   };

@@ -14,8 +14,6 @@ export default {
   setNumber: 'Set {{number}}',
   loadFromTrimp: 'The load is the TRIMP from your heart rate.',
   loadFromEffort: 'The load comes from your effort: RPE {{rpe}} × {{minutes}} min ÷ 10.',
-  patchyPulse:
-    'Heart rate covered only {{share}} of the session, so the greater of TRIMP and the effort load counts.',
   heartRate: 'Heart rate',
   avgPulse: 'Average pulse',
   peakPulse: 'Peak pulse',
@@ -38,8 +36,6 @@ export default {
   insight: {
     first:
       'Your first session of this type, with a load of {{load}}. It is the mark that the next ones are read against.',
-    noComparison:
-      'A load of {{load}}. Your earlier sessions of this type were measured another way, so they do not compare.',
     againstLast: 'A load of {{load}}, against {{last}} last time.',
     usual: 'A load of {{load}} is right around your usual {{usual}} for this workout.',
     heavier: 'A big one: a load of {{load}} is {{change}} above your usual {{usual}} for this workout.',
@@ -49,14 +45,13 @@ export default {
     feltEasier:
       'It felt easier than your pulse shows: RPE {{rpe}}, where {{bpm}} bpm usually goes with about {{expected}}.',
     hardTime: 'You spent {{time}} in zones 4 and 5. That is {{share}} of the time with a pulse.',
-    weekSoFar: 'Your load over seven days is {{week}}, and this session is {{share}} of it.',
     weekUp: 'Your load over seven days is {{week}}, up {{change}} on the {{previous}} of the week before.',
     weekDown:
       'Your load over seven days is {{week}}, down {{change}} on the {{previous}} of the week before.',
     weekSteady: 'A steady week: a load of {{week}} over seven days, after {{previous}} the week before.',
     longRests: 'Work to rest was {{ratio}} to 1: rounds of {{work}}, rests of {{rest}}. A match is 2 to 1.',
     matchRests:
-      'Work to rest was {{ratio}} to 1: rounds of {{work}}, rests of {{rest}}. That prepares you for a match’s 2 to 1.',
+      'Work to rest was {{ratio}} to 1: rounds of {{work}}, rests of {{rest}}. That is in line with a match’s 2 to 1.',
     recoveryHeld:
       'Your pulse fell {{drop}} bpm in the first {{seconds}} s between rounds, and that held to the end.',
     recoveryFaded:
@@ -67,30 +62,49 @@ export default {
     longestRun: 'Your longest run of this type: {{distance}}, past {{previous}}.',
     fastestRun: 'Your fastest run of this length or more: {{pace}}, from {{previous}}.',
     mostRounds: 'Your most rounds in a session: {{rounds}}, past {{previous}}.',
-    mostVolume: 'Your biggest lifting session: {{kg}} kg, past {{previous}} kg.',
-    heaviestLift: 'A new best in {{exercise}}: {{kg}} kg, up from {{previous}} kg.',
+    mostVolume: 'Your biggest lifting session: {{volume}}, past {{previous}}.',
+    harderThanRated:
+      'Your pulse shows more than an RPE of {{rpe}}: {{time}} in zones 4 and 5 make this a hard session.',
+    shortRests:
+      'Rounds of {{work}}, rests of {{rest}}: at {{ratio}} to 1, the rests were far shorter than a match’s 2 to 1.',
+    bestSet: 'A new best in {{exercise}}: {{set}}, past {{previous}}.',
+    neglected: 'Not ticked for a while: {{items}}.',
   },
   step: {
-    restUnwell: 'You marked yourself ill or injured. Rest until that has passed.',
-    mainSessionOnly: 'Your resting heart rate has stayed high. Do only the main session and skip extra load.',
-    restDay: 'Your form is down to {{tsb}}. Take the day off, or just stretch.',
-    lightTired: 'Your form is {{tsb}}. Keep it to light technical work.',
-    lightAfterHard: 'After an RPE of {{rpe}}, keep it to light technical work.',
-    testNext: 'Your 3×45 test is due. Sleep well, and take it if Today agrees.',
-    roomToTrain: 'Your form is {{tsb}}, so there is room for a hard session if you wake up recovered.',
-    trainAsPlanned:
-      'An RPE of {{rpe}} leaves something in the tank. Train as planned, and check in when you wake.',
     sleepAndFuel: 'Come in well slept and well fed, and see whether the same pulse feels easier.',
     holdWeek: 'Hold the week at about {{week}} before you add more.',
     shortenRests: 'To train at match rhythm, cut the rests to {{rest}}.',
     breatheInRests: 'Stay upright and breathe out long between rounds. End the session when recovery slows.',
-    goByFeel: 'Train as planned, and go by how you feel.',
     startSlower: 'Set out at {{pace}} and hold it.',
-    repeatLift: 'Repeat {{kg}} kg in {{exercise}} with clean form before you add more.',
+    repeatLift: 'Repeat {{set}} in {{exercise}} with clean form before you go further.',
   },
   delete: {
     label: 'Delete session',
     title: 'Delete this session?',
-    message: 'Your load and recovery are worked out again without it. This cannot be undone.',
+    message: 'Your load and recovery are worked out again without it. You have a few seconds to undo it.',
+    done: 'Deleted',
+  },
+  rate: 'Rate',
+  hardTitle: '{{time}} in Z4–5',
+  hardShare: 'The share of the session, rests included, that was at fighting intensity.',
+  hardTime: 'Time in Z4–5',
+  partPulse: 'While there was a pulse',
+  loadFromBoth:
+    'The load is a TRIMP of {{trimp}}, plus {{felt}} for the time without a pulse: RPE {{rpe}} × {{minutes}} min ÷ 10.',
+  hold: 'Hold',
+  setsKey: '+ is added to your body weight, and − is assistance. Volume leaves out the body itself.',
+  untimedRounds: 'Off the clock: {{rounds}} more.',
+  practised: 'Practised',
+  technique: 'Technique',
+  repeats: 'Repeats',
+  exercises: 'History and bests',
+  topSet: 'Top set: {{set}}',
+  class: {
+    eyebrow: 'Class report',
+    saved: 'Class saved',
+    part: 'Part',
+    parts: 'Open or edit a part',
+    partOf: 'Part of a class',
+    delete: { label: 'Delete class', title: 'Delete every part of this class?' },
   },
 } as const;

@@ -17,8 +17,6 @@ export default {
   setNumber: 'Serie {{number}}',
   loadFromTrimp: 'La carga es el TRIMP calculado con tu pulso.',
   loadFromEffort: 'La carga sale de tu esfuerzo: RPE {{rpe}} × {{minutes}} min ÷ 10.',
-  patchyPulse:
-    'Solo hubo pulso en el {{share}} de la sesión, así que cuenta el mayor entre el TRIMP y la carga por esfuerzo.',
   heartRate: 'Frecuencia cardíaca',
   avgPulse: 'Pulso medio',
   peakPulse: 'Pulso pico',
@@ -42,8 +40,6 @@ export default {
   insight: {
     first:
       'Tu primera sesión de este tipo, con una carga de {{load}}. Será la marca con la que se comparen las siguientes.',
-    noComparison:
-      'Una carga de {{load}}. Tus sesiones anteriores de este tipo se midieron de otra forma y no son comparables.',
     againstLast: 'Una carga de {{load}}, frente a {{last}} la última vez.',
     usual: 'Una carga de {{load}} está en tu nivel habitual de {{usual}} para este entrenamiento.',
     heavier: 'Sesión fuerte: una carga de {{load}} supera en un {{change}} tu nivel habitual de {{usual}}.',
@@ -54,7 +50,6 @@ export default {
     feltEasier:
       'Te costó menos de lo que indica tu pulso: RPE {{rpe}}, cuando {{bpm}} bpm suelen ir con un {{expected}}.',
     hardTime: 'Pasaste {{time}} en las zonas 4 y 5, el {{share}} del tiempo con pulso.',
-    weekSoFar: 'Tu carga de siete días es de {{week}}, y esta sesión supone el {{share}}.',
     weekUp:
       'Tu carga de siete días es de {{week}}, un {{change}} más que los {{previous}} de la semana anterior.',
     weekDown:
@@ -63,7 +58,7 @@ export default {
     longRests:
       'Trabajo y descanso de {{ratio}} a 1: asaltos de {{work}} y pausas de {{rest}}. En combate es de 2 a 1.',
     matchRests:
-      'Trabajo y descanso de {{ratio}} a 1: asaltos de {{work}} y pausas de {{rest}}. Así te preparas para el 2 a 1 del combate.',
+      'Trabajo y descanso de {{ratio}} a 1: asaltos de {{work}} y pausas de {{rest}}. En línea con el 2 a 1 del combate.',
     recoveryHeld:
       'Tu pulso bajó {{drop}} bpm en los primeros {{seconds}} s entre asaltos, y así hasta el final.',
     recoveryFaded:
@@ -74,31 +69,49 @@ export default {
     longestRun: 'Tu carrera más larga de este tipo: {{distance}}, por encima de {{previous}}.',
     fastestRun: 'Tu carrera más rápida de esta distancia o más: {{pace}}, antes {{previous}}.',
     mostRounds: 'Tu récord de asaltos en una sesión: {{rounds}}, antes {{previous}}.',
-    mostVolume: 'Tu sesión de fuerza con más volumen: {{kg}} kg, antes {{previous}} kg.',
-    heaviestLift: 'Nueva marca en {{exercise}}: {{kg}} kg, antes {{previous}} kg.',
+    mostVolume: 'Tu sesión de fuerza con más volumen: {{volume}}, antes {{previous}}.',
+    harderThanRated:
+      'Tu pulso indica más que un RPE de {{rpe}}: {{time}} en las zonas 4 y 5 la convierten en una sesión dura.',
+    shortRests:
+      'Asaltos de {{work}} y pausas de {{rest}}: con {{ratio}} a 1, las pausas fueron mucho más cortas que en el 2 a 1 del combate.',
+    bestSet: 'Nueva marca en {{exercise}}: {{set}}, antes {{previous}}.',
+    neglected: 'Hace tiempo que no marcas: {{items}}.',
   },
   step: {
-    restUnwell: 'Indicaste enfermedad o lesión. Descansa hasta que se te pase.',
-    mainSessionOnly: 'Tu pulso en reposo sigue alto. Haz solo la sesión principal y evita la carga extra.',
-    restDay: 'Tu forma ha bajado a {{tsb}}. Tómate el día libre o limítate a estirar.',
-    lightTired: 'Tu forma está en {{tsb}}. Haz solo técnica suave.',
-    lightAfterHard: 'Tras un RPE de {{rpe}}, haz solo técnica suave.',
-    testNext: 'Te toca el test 3×45. Duerme bien y hazlo si Hoy lo recomienda.',
-    roomToTrain:
-      'Tu forma está en {{tsb}}: hay margen para una sesión dura si amaneces con buena recuperación.',
-    trainAsPlanned:
-      'Un RPE de {{rpe}} te deja reservas. Entrena según lo previsto y haz tu registro al despertar.',
     sleepAndFuel: 'Llega habiendo dormido y comido bien, y comprueba si el mismo pulso te cuesta menos.',
     holdWeek: 'Mantén la semana en torno a {{week}} antes de subir más.',
     shortenRests: 'Para entrenar a ritmo de combate, acorta las pausas a {{rest}}.',
     breatheInRests: 'Quédate de pie y espira largo entre asaltos. Termina cuando la recuperación se frene.',
-    goByFeel: 'Entrena según lo previsto y guíate por tus sensaciones.',
     startSlower: 'Sal a {{pace}} y mantén ese ritmo.',
-    repeatLift: 'Repite {{kg}} kg en {{exercise}} con buena técnica antes de subir.',
+    repeatLift: 'Repite {{set}} en {{exercise}} con buena técnica antes de subir.',
   },
   delete: {
     label: 'Eliminar sesión',
     title: '¿Eliminar esta sesión?',
-    message: 'Tu carga y tu recuperación se recalculan sin ella. No se puede deshacer.',
+    message: 'Tu carga y tu recuperación se recalculan sin ella. Tendrás unos segundos para deshacerlo.',
+    done: 'Eliminada',
+  },
+  rate: 'Valorar',
+  hardTitle: '{{time}} en Z4–5',
+  hardShare: 'La parte de la sesión, pausas incluidas, a intensidad de combate.',
+  hardTime: 'Tiempo en Z4–5',
+  partPulse: 'Mientras hubo pulso',
+  loadFromBoth:
+    'La carga es un TRIMP de {{trimp}}, más {{felt}} por el tiempo sin pulso: RPE {{rpe}} × {{minutes}} min ÷ 10.',
+  hold: 'Aguante',
+  setsKey: '+ se suma a tu propio peso y − es ayuda. El volumen no cuenta el cuerpo.',
+  untimedRounds: 'Sin cronometrar: {{rounds}} más.',
+  practised: 'Practicado',
+  technique: 'Técnica',
+  repeats: 'Veces',
+  exercises: 'Historial y marcas',
+  topSet: 'Mejor serie: {{set}}',
+  class: {
+    eyebrow: 'Informe de la clase',
+    saved: 'Clase guardada',
+    part: 'Parte',
+    parts: 'Abre o edita una parte',
+    partOf: 'Parte de una clase',
+    delete: { label: 'Eliminar clase', title: '¿Eliminar todas las partes de esta clase?' },
   },
 } satisfies Translation<typeof en>;

@@ -17,8 +17,6 @@ export default {
   setNumber: 'Série {{number}}',
   loadFromTrimp: 'La charge est le TRIMP tiré de ta fréquence cardiaque.',
   loadFromEffort: 'La charge vient de ton effort : RPE {{rpe}} × {{minutes}} min ÷ 10.',
-  patchyPulse:
-    'La FC ne couvre que {{share}} de la séance : on retient le plus élevé du TRIMP et de la charge d’effort.',
   heartRate: 'Fréquence cardiaque',
   avgPulse: 'FC moyenne',
   peakPulse: 'Pic de FC',
@@ -42,8 +40,6 @@ export default {
   insight: {
     first:
       'Ta première séance de ce type, avec une charge de {{load}}. Elle servira de repère aux suivantes.',
-    noComparison:
-      'Une charge de {{load}}. Tes séances précédentes de ce type étaient mesurées autrement et ne sont pas comparables.',
     againstLast: 'Une charge de {{load}}, contre {{last}} la dernière fois.',
     usual: 'Une charge de {{load}}, proche de tes {{usual}} habituels pour cet entraînement.',
     heavier: 'Grosse séance : une charge de {{load}}, soit {{change}} de plus que tes {{usual}} habituels.',
@@ -53,7 +49,6 @@ export default {
     feltEasier:
       'Le ressenti est plus facile que ne le montre ta FC : RPE {{rpe}}, alors que {{bpm}} bpm donnent d’habitude environ {{expected}}.',
     hardTime: 'Tu as passé {{time}} en zones 4 et 5, soit {{share}} du temps mesuré.',
-    weekSoFar: 'Ta charge sur sept jours est de {{week}}, dont {{share}} pour cette séance.',
     weekUp:
       'Ta charge sur sept jours est de {{week}}, soit {{change}} de plus que les {{previous}} de la semaine précédente.',
     weekDown:
@@ -63,7 +58,7 @@ export default {
     longRests:
       'Rapport travail-repos de {{ratio}} pour 1 : rounds de {{work}}, repos de {{rest}}. En combat, c’est 2 pour 1.',
     matchRests:
-      'Rapport travail-repos de {{ratio}} pour 1 : rounds de {{work}}, repos de {{rest}}. De quoi te préparer au 2 pour 1 du combat.',
+      'Rapport travail-repos de {{ratio}} pour 1 : rounds de {{work}}, repos de {{rest}}. C’est dans l’esprit du 2 pour 1 du combat.',
     recoveryHeld: 'Ta FC a baissé de {{drop}} bpm en {{seconds}} s entre les rounds, et ce jusqu’à la fin.',
     recoveryFaded:
       'La récupération a ralenti : en {{seconds}} s de repos, ta FC baissait de {{early}} bpm au début et de {{late}} à la fin.',
@@ -74,31 +69,50 @@ export default {
     longestRun: 'Ta plus longue course de ce type : {{distance}}, contre {{previous}}.',
     fastestRun: 'Ta course la plus rapide sur cette distance ou plus : {{pace}}, contre {{previous}}.',
     mostRounds: 'Ton record de rounds en une séance : {{rounds}}, contre {{previous}}.',
-    mostVolume: 'Ton plus gros volume en musculation : {{kg}} kg, contre {{previous}} kg.',
-    heaviestLift: 'Nouveau record ({{exercise}}) : {{kg}} kg, contre {{previous}} kg.',
+    mostVolume: 'Ton plus gros volume en musculation : {{volume}}, contre {{previous}}.',
+    harderThanRated:
+      'Ta FC montre plus qu’un RPE de {{rpe}} : {{time}} en zones 4 et 5, c’est une séance dure.',
+    shortRests:
+      'Rounds de {{work}}, repos de {{rest}} : à {{ratio}} pour 1, les repos étaient bien plus courts que le 2 pour 1 du combat.',
+    bestSet: 'Nouveau record ({{exercise}}) : {{set}}, contre {{previous}}.',
+    neglected: 'Pas coché depuis un moment : {{items}}.',
   },
   step: {
-    restUnwell: 'Tu as signalé une maladie ou une blessure. Repose-toi jusqu’à ce que ça passe.',
-    mainSessionOnly: 'Ta FC de repos reste élevée. Fais seulement la séance principale, sans charge en plus.',
-    restDay: 'Ta forme est tombée à {{tsb}}. Prends un jour de repos, ou étire-toi seulement.',
-    lightTired: 'Ta forme est à {{tsb}}. Reste sur de la technique légère.',
-    lightAfterHard: 'Après un RPE de {{rpe}}, reste sur de la technique légère.',
-    testNext: 'Ton test 3×45 est à faire. Dors bien, et passe-le si Aujourd’hui le conseille.',
-    roomToTrain: 'Ta forme est à {{tsb}} : une séance dure est possible si tu as bien récupéré au réveil.',
-    trainAsPlanned:
-      'Un RPE de {{rpe}} te laisse de la marge. Entraîne-toi comme prévu, et fais ton bilan au réveil.',
     sleepAndFuel: 'Arrive après avoir bien dormi et bien mangé, et vois si la même FC te paraît plus facile.',
     holdWeek: 'Garde la semaine autour de {{week}} avant d’en ajouter.',
     shortenRests: 'Pour travailler au rythme du combat, ramène les repos à {{rest}}.',
     breatheInRests:
       'Reste debout et expire longuement entre les rounds. Arrête quand la récupération ralentit.',
-    goByFeel: 'Entraîne-toi comme prévu, selon tes sensations.',
     startSlower: 'Pars à {{pace}} et tiens cette allure.',
-    repeatLift: 'Refais {{kg}} kg ({{exercise}}) proprement avant de charger davantage.',
+    repeatLift: 'Refais {{set}} ({{exercise}}) proprement avant d’aller plus loin.',
   },
   delete: {
     label: 'Supprimer la séance',
     title: 'Supprimer cette séance ?',
-    message: 'Ta charge et ta récupération sont recalculées sans elle. C’est définitif.',
+    message: 'Ta charge et ta récupération sont recalculées. Tu auras quelques secondes pour annuler.',
+    done: 'Suppression faite',
+  },
+  rate: 'Noter',
+  hardTitle: '{{time}} en Z4–5',
+  hardShare: 'La part de la séance, repos compris, passée à l’intensité du combat.',
+  hardTime: 'Temps en Z4–5',
+  partPulse: 'Quand la FC était mesurée',
+  loadFromBoth:
+    'La charge est un TRIMP de {{trimp}}, plus {{felt}} pour le temps sans FC : RPE {{rpe}} × {{minutes}} min ÷ 10.',
+  hold: 'Maintien',
+  setsKey: '+ s’ajoute au poids du corps, et − est une assistance. Le volume ne compte pas le corps.',
+  untimedRounds: 'Hors chrono : {{rounds}} de plus.',
+  practised: 'Travaillé',
+  technique: 'Technique',
+  repeats: 'Fois',
+  exercises: 'Historique et records',
+  topSet: 'Meilleure série : {{set}}',
+  class: {
+    eyebrow: 'Bilan du cours',
+    saved: 'Cours enregistré',
+    part: 'Partie',
+    parts: 'Ouvrir ou modifier une partie',
+    partOf: 'Partie d’un cours',
+    delete: { label: 'Supprimer le cours', title: 'Supprimer toutes les parties de ce cours ?' },
   },
 } satisfies Translation<typeof en>;

@@ -7,11 +7,13 @@ import {
   BREAK_CAUSES,
   LOAD_SOURCES,
   SESSION_TYPES,
+  type Practice,
   type Round,
   type RouteBreak,
   type Session,
   type SpeedEntry,
   type StrengthSet,
+  type TypedRounds,
 } from '@/shared/domain/session.types';
 
 import {
@@ -21,6 +23,7 @@ import {
   bulky,
   count,
   dated,
+  day,
   figure,
   flag,
   id,
@@ -29,6 +32,7 @@ import {
   listOf,
   object,
   oneOf,
+  optional,
   orNull,
   text,
   textThat,
@@ -61,7 +65,16 @@ export const unpackSession = (packed: PackedSession): Session => ({
 const strengthSet = object<StrengthSet>({
   exercise: text(TEXT_LIMITS.exercise),
   reps: within(LIMITS.reps),
-  kg: within(LIMITS.liftKg),
+  kg: within({ min: -LIMITS.liftKg.max, max: LIMITS.liftKg.max }),
+  holdSec: optional(within(LIMITS.holdSec)),
+  bodyweight: optional(flag),
+});
+
+const practice = object<Practice>({ item: text(TEXT_LIMITS.exercise, 1), repeats: within(LIMITS.repeats) });
+
+const typedRounds = object<TypedRounds>({
+  count: within(LIMITS.rounds),
+  workSec: orNull(within(LIMITS.roundSec)),
 });
 
 /** Wider than the forms' limits, since a recording that was left running has to be saved before it is corrected. */
@@ -76,6 +89,10 @@ export const SESSIONS: Shelf<PackedSession> = {
     ...dated,
     type: oneOf(SESSION_TYPES),
     endedAt: instant,
+    hasStartTime: added(flag, true),
+    classId: added(orNull(id), null),
+    enteredOn: added(orNull(day), null),
+    practice: added(listOf(practice), []),
     activeSec: amount,
     rounds: orNull(count),
     distanceM: orNull(within({ min: 0, max: FURTHEST_M })),
@@ -95,7 +112,10 @@ export const SESSIONS: Shelf<PackedSession> = {
     loadSource: oneOf(LOAD_SOURCES),
     healthExported: flag,
     physiology,
-    roundSpans: bulky(listOf(object<Round>({ start: anyNumber, end: anyNumber }))),
+    roundSpans: bulky(
+      listOf(object<Round>({ start: anyNumber, end: anyNumber, pausedMs: optional(amount) })),
+    ),
+    typedRounds: added(bulky(orNull(typedRounds)), null),
     routeBreaks: added(
       bulky(listOf(object<RouteBreak>({ start: amount, end: amount, cause: oneOf(BREAK_CAUSES) }))),
       [],

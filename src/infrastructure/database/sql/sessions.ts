@@ -1,29 +1,42 @@
 import type { DayKey } from '@/shared/domain/day';
-import type { Session, SessionSummary, SessionType, StrengthSet } from '@/shared/domain/session.types';
+import type { Session, SessionSummary, SessionType } from '@/shared/domain/session.types';
 
+import type { Announce } from '../changes';
 import { packSession, unpackSession } from '../records/session';
 import type { Database } from './database';
 import { amend, remove, save, selectByKey, selectNewest, type ListQuery } from './rows';
+import { sessionLookupsIn } from './sessionLookups';
 import type { Sql } from './sql.types';
 
 /** The day of the session as it is stored, if it is. */
 const storedDay = async (sql: Sql, id: string): Promise<DayKey[]> =>
   (await sql.query<{ day: DayKey }>('SELECT day FROM sessions WHERE id = ?', [id])).map(({ day }) => day);
 
-const saveAll = (database: Database, sessions: readonly Session[]): Promise<void> =>
-  database.write(async (sql, changed) => {
-    const days = sessions.map(({ day }) => day);
-    for (const { id } of sessions) days.push(...(await storedDay(sql, id)));
-    changed(['sessions', 'loads', 'exports'], ...days);
-    await save(sql, 'sessions', sessions.map(packSession));
-  });
+async function saveAll(sql: Sql, changed: Announce, sessions: readonly Session[]): Promise<void> {
+  const days = sessions.map(({ day }) => day);
+  for (const { id } of sessions) days.push(...(await storedDay(sql, id)));
+  changed(['sessions', 'loads', 'exports'], ...days);
+  await save(sql, 'sessions', sessions.map(packSession));
+}
+
+interface SessionQuery extends ListQuery {
+  type?: SessionType;
+  classId?: string;
+  ids?: readonly string[];
+  /** Keeps those that took place, or were entered, on this day or later. */
+  touchedSince?: DayKey;
+  /** Keeps those with neither an effort nor a pulse, which have no load yet. */
+  unrated?: true;
+}
 
 export const sessionsIn = (database: Database) => ({
-  /** `unrated` keeps those with neither an effort nor a pulse, which have no load yet. */
-  list: (query: ListQuery & { type?: SessionType; unrated?: true } = {}): Promise<SessionSummary[]> =>
+  list: (query: SessionQuery = {}): Promise<SessionSummary[]> =>
     database.read((sql) =>
       selectNewest(sql, 'sessions', query, {
         'type = ?': query.type,
+        'classId = ?': query.classId,
+        'id IN (SELECT value FROM json_each(?))': query.ids && JSON.stringify(query.ids),
+        'max(day, coalesce(enteredOn, day)) >= ?': query.touchedSince,
         'coalesce(rpe, trimp) IS ?': query.unrated && null,
       }),
     ),
@@ -35,10 +48,20 @@ export const sessionsIn = (database: Database) => ({
     }),
 
   /** Also queues the session for the health store, unless it is marked as exported. */
-  save: (session: Session): Promise<void> => saveAll(database, [session]),
+  save: (session: Session): Promise<void> =>
+    database.write((sql, changed) => saveAll(sql, changed, [session])),
 
   /** All or none. */
-  saveMany: (sessions: readonly Session[]): Promise<void> => saveAll(database, sessions),
+  saveMany: (sessions: readonly Session[]): Promise<void> =>
+    database.write((sql, changed) => saveAll(sql, changed, sessions)),
+
+  /** Saves the parts of a finished workout in place of its draft. */
+  saveDrafted: (sessions: readonly Session[]): Promise<void> =>
+    database.write(async (sql, changed) => {
+      await saveAll(sql, changed, sessions);
+      await sql.query("DELETE FROM drafts WHERE kind = 'session'");
+      changed(['drafts']);
+    }),
 
   setNotes: (id: string, notes: string | null): Promise<void> =>
     database.write(async (sql, changed) => {
@@ -46,22 +69,11 @@ export const sessionsIn = (database: Database) => ({
       changed(['sessions']);
     }),
 
-  remove: (id: string): Promise<void> =>
+  remove: (...ids: string[]): Promise<void> =>
     database.write(async (sql, changed) => {
-      changed(['sessions', 'loads', 'exports'], ...(await storedDay(sql, id)));
-      await remove(sql, 'sessions', [id]);
+      for (const id of ids) changed(['sessions', 'loads', 'exports'], ...(await storedDay(sql, id)));
+      await remove(sql, 'sessions', ids);
     }),
 
-  /** The sets of strength sessions, one list a session. */
-  strengthSets: (query: ListQuery = {}): Promise<{ sessionId: string; sets: StrengthSet[] }[]> =>
-    database.read(async (sql) => {
-      const rows = await selectNewest<Pick<Session, 'id' | 'strengthSets'>>(
-        sql,
-        'sessions',
-        query,
-        { 'type = ?': 'strength' },
-        'id, strengthSets FROM sessions JOIN sessionDetails USING (id)',
-      );
-      return rows.map(({ id, strengthSets }) => ({ sessionId: id, sets: strengthSets }));
-    }),
+  ...sessionLookupsIn(database),
 });

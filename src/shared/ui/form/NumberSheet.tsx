@@ -12,7 +12,7 @@ import { FormSheet } from './FormSheet';
 interface Props {
   title: string;
   label: string;
-  unit: string;
+  unit?: string;
   limit: NumberLimit;
   initial: number | null;
   onSubmit(value: number): void;

@@ -4,9 +4,10 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '@/i18n';
 import type { NumberLimit } from '@/shared/domain/limits';
-import { numberProblem, parseDecimal, thousandsReading } from '@/shared/domain/typedNumber';
+import { numberProblem, parseDecimal, parseSeconds, thousandsReading } from '@/shared/domain/typedNumber';
 import { cleanText } from '@/shared/domain/typedText';
 import { limitIn, type Quantity } from '@/shared/domain/units';
+import { clockText } from '@/shared/presentation/clockText';
 
 import { Choices, type ChoicesProps } from '../Choices';
 import { Field, TextField, type TextFieldProps } from './TextField';
@@ -29,8 +30,8 @@ export function FormInput<Form extends FieldValues>({
   ...props
 }: InputProps<Form> & { check(text: string, form: Form): string | undefined }): ReactElement {
   const { t } = useTranslation();
-  const validate = (text: string, form: Form): string | undefined => {
-    if (text.trim()) return check(text, form);
+  const validate = (text: string | undefined, form: Form): string | undefined => {
+    if (text?.trim()) return check(text, form);
     return props.optional ? undefined : t('common.field.required', { field: props.label });
   };
   const {
@@ -41,7 +42,7 @@ export function FormInput<Form extends FieldValues>({
     <TextField
       {...props}
       ref={ref}
-      value={value}
+      value={value ?? ''}
       onChangeText={onChange}
       onBlur={onBlur}
       error={error?.message}
@@ -99,6 +100,26 @@ export function FormMeasure<Form extends FieldValues>({
 }: NumberProps<Form> & { quantity: Quantity }): ReactElement {
   const unit = useFormat().unit(quantity);
   return <FormNumber {...props} unit={unit.symbol} limit={limitIn(limit, unit)} />;
+}
+
+/** A short time, in seconds or as minutes and seconds. Read it with `parseSeconds`. */
+export function FormSeconds<Form extends FieldValues>({
+  limit,
+  check,
+  ...props
+}: NumberProps<Form>): ReactElement {
+  const { t } = useTranslation();
+  const checkText = (text: string, form: Form): string | undefined => {
+    const seconds = parseSeconds(text);
+    if (seconds === null) return t('common.field.notSeconds', { field: props.label });
+    if (!numberProblem(seconds, limit)) return check?.(seconds, form);
+    return t('common.field.outOfRange', {
+      field: props.label,
+      min: clockText(limit.min),
+      max: clockText(limit.max),
+    });
+  };
+  return <FormInput inputMode="decimal" hint={t('common.field.secondsHint')} {...props} check={checkText} />;
 }
 
 export function FormChoice<Form extends FieldValues>({

@@ -1,4 +1,5 @@
 import type en from '@/i18n/locales/en/report';
+import type { SessionType, StrengthSet } from '@/shared/domain/session.types';
 import type { Tone } from '@/theme/palette';
 
 import type { SessionContext } from '../context.types';
@@ -9,12 +10,15 @@ export type Figure =
   | string
   | { percent: number }
   | { decimal: number }
-  | { typed: number }
   | { duration: number }
+  /** Seconds, shown as on a clock. */
+  | { clock: number }
+  | { weight: number }
+  | { set: StrengthSet }
+  | { overdue: { item: string; days: number }[] }
   /** Seconds a kilometre. */
   | { pace: number }
-  | { distance: number }
-  | { signed: number };
+  | { distance: number };
 
 export interface NextStep {
   key: keyof typeof en.step;
@@ -29,6 +33,8 @@ export interface Insight {
   weight: number;
   /** What to do about it. */
   step?: NextStep;
+  /** Names the part of a class that it is about. */
+  about?: SessionType;
 }
 
 export type Rule = (context: SessionContext) => Insight | null;

@@ -27,19 +27,19 @@ export const paceFade: Rule = ({ session }): Insight | null => {
   return { key: 'paceFaded', figures, tone: 'fair', weight: 72, step };
 };
 
-export const longestRun: Rule = ({ session, earlier }): Insight | null => {
-  const distances = earlier.flatMap(({ distanceM }) => distanceM || []);
+export const longestRun: Rule = ({ session, bests }): Insight | null => {
+  const distances = bests.flatMap(({ distanceM }) => distanceM || []);
   const [metres, previous] = [session.distanceM ?? 0, Math.max(...distances)];
   if (distances.length < FEWEST_FOR_BEST || metres <= CLEARLY * previous) return null;
   const figures = { distance: { distance: metres }, previous: { distance: previous } };
   return { key: 'longestRun', figures, tone: 'good', weight: 85 };
 };
 
-export const fastestRun: Rule = ({ session, earlier }): Insight | null => {
+export const fastestRun: Rule = ({ session, bests }): Insight | null => {
   const metres = session.distanceM ?? 0;
   const paceOf = ({ activeSec, distanceM }: SessionSummary): number =>
     Math.round((activeSec * KM) / (distanceM ?? 0));
-  const asLong = earlier.filter(({ distanceM }) => (distanceM ?? 0) >= 0.9 * metres);
+  const asLong = bests.filter(({ distanceM }) => (distanceM ?? 0) >= 0.9 * metres);
   if (metres < KM || asLong.length < FEWEST_FOR_BEST) return null;
   const { legs, isCorrected } = runLegs(session);
   if (totalOf(legs, 'lost').seconds && !isCorrected) return null;

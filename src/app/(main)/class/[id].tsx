@@ -1,0 +1,1 @@
+export { ClassReportScreen as default } from '@/features/session-report';

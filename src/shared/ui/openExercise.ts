@@ -1,0 +1,3 @@
+import { router } from 'expo-router';
+
+export const openExercise = (name: string): void => router.push({ pathname: '/exercise', params: { name } });
