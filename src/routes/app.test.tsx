@@ -76,6 +76,7 @@ test('every screen opens without an error, from onboarding on, empty and then fu
       '/check-in',
       '/recovery',
       '/log-past',
+      `/edit-session/${session.id}`,
       '/watch-files',
       '/athlete-form',
       '/test-run',

@@ -40,8 +40,17 @@ describe('the repository', () => {
     });
     await repository.sessions.save(session);
     expect(await repository.sessions.get(session.id)).toEqual(session);
-    const { physiology, hrSamples, route, routeBreaks, roundSpans, speedEntries, strengthSets, ...summary } =
-      session;
+    const {
+      physiology,
+      hrSamples,
+      route,
+      routeBreaks,
+      roundSpans,
+      typedRounds,
+      speedEntries,
+      strengthSets,
+      ...summary
+    } = session;
     expect(await repository.sessions.list()).toEqual([summary]);
     expect(await repository.sessions.get('unknown')).toBeNull();
   });
@@ -60,7 +69,7 @@ describe('the repository', () => {
     expect(await list({ to: '2026-03-02' })).toBe('ba');
     expect(await list({ until: middle.startedAt, limit: 1 })).toBe('b');
     expect(await list({ type: 'kibon' })).toBe('ca');
-    expect(await repository.sessions.strengthSets()).toEqual([{ sessionId: 'b', sets }]);
+    expect(await repository.sessions.strengthSets()).toEqual([{ sessionId: 'b', day: middle.day, sets }]);
   });
 
   it('saves once when Finish is tapped twice during a health sync, and keeps the sync', async () => {

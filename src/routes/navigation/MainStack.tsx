@@ -6,6 +6,7 @@ import { useReopenedTest } from '@/features/kick-test';
 import { useBillingSync } from '@/features/premium';
 import { useWatchLink } from '@/features/watch';
 import { useWidgetSync } from '@/features/widget';
+import { useWorkoutDraft } from '@/features/workout';
 
 /** A screen opened by a link or a reload still has the tabs under it. */
 export const mainStackSettings = { anchor: '(tabs)' };
@@ -16,6 +17,7 @@ function BackgroundWork(): null {
   useWidgetSync();
   useWatchLink();
   useReopenedTest();
+  useWorkoutDraft();
   return null;
 }
 
