@@ -30,7 +30,7 @@ export async function exportPdf(page: Page, label = 'Export PDF'): Promise<Print
   await paper.route(url, (route) => route.fulfill({ contentType: 'text/html', body }));
   await paper.goto(url);
   await paper.evaluate(() => document.fonts.ready);
-  await expect(paper.locator('h1')).toBeVisible();
+  await expect(paper.locator('h1').first()).toBeVisible();
   const result = {
     text: await paper.locator('body').innerText(),
     pdf: await paper.pdf({ preferCSSPageSize: true }),
