@@ -35,6 +35,7 @@ export function createCamera(legM: number, options: Partial<CameraOptions> = {})
     focal,
     position,
     towardCamera,
+    lens: { pitchDeg: tiltDeg, rollDeg, fovDeg: fieldOfViewDeg },
     /** Column, row and depth in metres. */
     project(point: Vector): Vector {
       const offset = minus(point, position);

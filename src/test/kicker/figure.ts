@@ -89,6 +89,13 @@ function facePoints(centre: Vector, forward: Vector): Vector[] {
 
 const interleaved = ([left, right]: Vector[][]) => left.flatMap((point, i) => [point, right[i]]);
 
+/** BlazePose's 33 landmarks, from the head's centre and heading and each side's arm and leg. */
+export const bodyLandmarks = (head: Vector, forward: Vector, arms: Vector[][], legs: Vector[][]) => [
+  ...facePoints(head, forward),
+  ...interleaved(arms),
+  ...interleaved(legs),
+];
+
 /** BlazePose's 33 landmarks in the world, for a body whose hip joints stand `legM` above the floor. */
 export function landmarksOf(posture: Posture, legM: number): Vector[] {
   const forward = heading(posture.twist);
@@ -100,10 +107,8 @@ export function landmarksOf(posture: Posture, legM: number): Vector[] {
   const arms = SIDES.map((side) =>
     armPoints(step(chest, [right, side * 0.19]), forward, heading(posture.twist + side * 90)),
   );
-  const face = facePoints(step(chest, [UP, BONE.neck]), heading(posture.twist / 4));
+  const body = bodyLandmarks(step(chest, [UP, BONE.neck]), heading(posture.twist / 4), arms, legs);
 
   const sole: Vector = [0, Math.min(legs[0][2][1], legs[1][2][1]) - BONE.ankle, 0];
-  return [...face, ...interleaved(arms), ...interleaved(legs)].map((point) =>
-    step(posture.place, [minus(point, sole), legM]),
-  );
+  return body.map((point) => step(posture.place, [minus(point, sole), legM]));
 }

@@ -15,6 +15,14 @@ export const stance = (): Posture => ({
   place: [0, 0, 0],
 });
 
+/** Both legs start alike, so their kicks are equally fast. */
+export const squareStance = (): Posture => ({
+  ...stance(),
+  left: { ...STANCE },
+  right: { ...STANCE },
+  twist: 0,
+});
+
 const bump = (phase: number) => (Math.abs(phase) < 1 ? Math.cos((Math.PI * phase) / 2) ** 2 : 0);
 
 function reach(angles: LegAngles, target: Partial<LegAngles>, share: number) {

@@ -9,6 +9,8 @@ export function createRandom(seed: number) {
     chance: (probability: number) => next() < probability,
     /** Evenly within ± `spread`. */
     within: (spread: number) => (2 * next() - 1) * spread,
+    between: (min: number, max: number) => min + next() * (max - min),
+    pick: <Item>(items: readonly Item[]) => items[Math.floor(next() * items.length)],
     normal: (deviation: number) =>
       deviation * Math.sqrt(-2 * Math.log(next())) * Math.cos(2 * Math.PI * next()),
   };

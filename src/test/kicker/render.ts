@@ -11,14 +11,14 @@ const MAT_RADIUS_M = 6;
 /** Toward the lamp: from above, to the left, and on the camera's side. */
 const LIGHT = unit([-0.35, -0.55, 0.75]);
 
-function emptyHall(camera: Camera): Uint8Array {
+function emptyHall(camera: Camera, wall: Colour): Uint8Array {
   const { width, height, position } = camera;
   const pixels = new Uint8Array(width * height * 3);
   for (let i = 0; i < width * height; i++) {
     const ray = camera.rayThrough(i % width, Math.floor(i / width));
     const floor = step(position, [ray, -position[1] / ray[1]]);
     const onMat = ray[1] < 0 && dot(floor, floor) < MAT_RADIUS_M ** 2;
-    pixels.set(onMat ? MATS[(Math.floor(floor[0]) + Math.floor(floor[2])) & 1] : WALL, i * 3);
+    pixels.set(onMat ? MATS[(Math.floor(floor[0]) + Math.floor(floor[2])) & 1] : wall, i * 3);
   }
   return pixels;
 }
@@ -28,6 +28,7 @@ function paint(
   camera: Camera,
   pixels: Uint8Array,
   depths: Float32Array,
+  ambient: number,
 ) {
   const [[x0, y0, z0], [x1, y1, z1]] = [from, to].map(camera.project);
   const [r0, r1] = [(radii[0] * camera.focal) / z0, (radii[1] * camera.focal) / z1];
@@ -48,21 +49,24 @@ function paint(
       const at = y * camera.width + x;
       if (depth >= depths[at]) continue;
       depths[at] = depth;
-      const light = 0.5 + 0.5 * Math.max(0, nx * LIGHT[0] + ny * LIGHT[1] + nz * LIGHT[2]);
+      const light = ambient + (1 - ambient) * Math.max(0, nx * LIGHT[0] + ny * LIGHT[1] + nz * LIGHT[2]);
       for (let channel = 0; channel < 3; channel++) pixels[at * 3 + channel] = colour[channel] * light;
     }
   }
 }
 
-/** Returns a function that draws capsules in the hall, as RGB bytes in a buffer that it reuses. */
-export function createRenderer(camera: Camera) {
-  const hall = emptyHall(camera);
+/**
+ * Returns a function that draws capsules in the hall, as RGB bytes in a buffer that it reuses.
+ * `ambient` is the share of the light that casts no shade.
+ */
+export function createRenderer(camera: Camera, wall = WALL, ambient = 0.5) {
+  const hall = emptyHall(camera, wall);
   const pixels = new Uint8Array(hall.length);
   const depths = new Float32Array(camera.width * camera.height);
   return (capsules: Capsule[]) => {
     pixels.set(hall);
     depths.fill(Infinity);
-    for (const capsule of capsules) paint(capsule, camera, pixels, depths);
+    for (const capsule of capsules) paint(capsule, camera, pixels, depths, ambient);
     return pixels;
   };
 }

@@ -67,7 +67,7 @@ function movesOf(scriptStep: ScriptStep, start: number, random: Random): TimedMo
 }
 
 /** Lays the script out in time. */
-export function perform(script: ScriptStep[], towardCamera: Vector, random: Random) {
+export function perform(script: ScriptStep[], towardCamera: Vector, random: Random, restingPosture = stance) {
   let durationMs = 0;
   const steps = script.map((scriptStep) => {
     const start = durationMs;
@@ -78,7 +78,7 @@ export function perform(script: ScriptStep[], towardCamera: Vector, random: Rand
   const moves = steps.flatMap((timed) => timed.moves);
 
   function postureAt(t: number): Posture {
-    const posture = stance();
+    const posture = restingPosture();
     for (const { start, end, travelM } of steps) {
       if (t > start)
         posture.place = step(posture.place, [

@@ -20,7 +20,13 @@ export const NAVY: Colour = [48, 62, 110];
 const [NOSE, LEFT_EYE, RIGHT_EYE, LEFT_INDEX] = [0, 2, 5, 19];
 
 /** A person in a dobok around BlazePose's landmarks. The model needs the face and the shading to see one. */
-export function personOf(points: Vector[], legM: number, jacket: Colour, trousers: Colour): Capsule[] {
+export function personOf(
+  points: Vector[],
+  legM: number,
+  jacket: Colour,
+  trousers: Colour,
+  { looseness = 1, beltAt = 0.2 } = {},
+): Capsule[] {
   const limb = (from: Vector, to: Vector, start: number, end: number, colour: Colour): Capsule => ({
     from,
     to,
@@ -41,14 +47,14 @@ export function personOf(points: Vector[], legM: number, jacket: Colour, trouser
     const cuff = mix(at(LEFT.knee), at(LEFT.ankle), 0.82);
     return [
       limb(flank(0.1), flank(0.88), 0.105, 0.115, jacket),
-      limb(flank(0.2), flank(0.22), 0.111, 0.111, BELT),
+      limb(flank(beltAt), flank(beltAt + 0.02), 0.111, 0.111, BELT),
       limb(chest, at(LEFT.shoulder), 0.06, 0.06, jacket),
       limb(at(LEFT.shoulder), at(LEFT.elbow), 0.06, 0.05, jacket),
       limb(at(LEFT.elbow), mix(at(LEFT.elbow), at(LEFT.wrist), 0.75), 0.05, 0.042, jacket),
       limb(at(LEFT.elbow), at(LEFT.wrist), 0.035, 0.028, SKIN),
       limb(at(LEFT.wrist), at(LEFT_INDEX), 0.03, 0.042, SKIN),
-      limb(at(LEFT.hip), at(LEFT.knee), 0.098, 0.07, trousers),
-      limb(at(LEFT.knee), cuff, 0.07, 0.052, trousers),
+      limb(at(LEFT.hip), at(LEFT.knee), 0.098, 0.07 * looseness ** 0.6, trousers),
+      limb(at(LEFT.knee), cuff, 0.07 * looseness ** 0.6, 0.052 * looseness, trousers),
       limb(cuff, at(LEFT.ankle), 0.04, 0.035, SKIN),
       limb(at(LEFT.ankle), at(LEFT.toe), 0.037, 0.02, SKIN),
       limb(at(LEFT.heel), at(LEFT.toe), 0.028, 0.022, SKIN),
