@@ -18,7 +18,7 @@ async function main() {
   const counter = createKickCounter(options.body);
   let bodyFound = false;
   for await (const frame of await framesOf(options.file)) {
-    counter.push(frame);
+    counter.push({ ...frame, lens: options.lens });
     bodyFound ||= frame.points !== null;
   }
   if (!bodyFound) console.error(`kicks: nobody was found in ${options.file}.`);

@@ -6,6 +6,10 @@ const DOUBT_TEXT: Record<Doubt, string> = {
   fewFrames: 'too few frames',
   badAngle: 'bad camera angle',
   lostFoot: 'foot lost from view',
+  fewKicks: 'too few kicks',
+  peopleBehind: 'people or a mirror behind',
+  poorLight: 'poor light',
+  tiltedCamera: 'camera tilted by an unknown angle',
 };
 
 const countedOf = (kicks: Kick[]) => kicks.filter((kick) => !kick.tooLow);

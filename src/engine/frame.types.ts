@@ -12,6 +12,22 @@ export interface Lens {
   fovDeg: number | null;
 }
 
+/** How the room's uprights run in the picture. At `x` pixels right of the middle, one leans by `slope + convergence * x`. */
+export interface Plumb {
+  /** Pixels to the right for each pixel down. */
+  slope: number;
+  convergence: number;
+}
+
+/** What the tracker last saw of the athlete's surroundings. */
+export interface Room {
+  /** Null when the room shows too few uprights. */
+  plumb: Plumb | null;
+  dark: boolean;
+  /** Someone, or a reflection, is farther away and near the athlete in the picture. */
+  peopleBehind: boolean;
+}
+
 /** The athlete in one camera frame. The picture is upright and never mirrored, whatever the preview shows. */
 export interface PoseFrame {
   /** Capture time in ms. From a live camera it is on the `performance.now()` clock of the app's main thread. */
@@ -25,4 +41,6 @@ export interface PoseFrame {
   points: Float32Array | null;
   /** A webcam and a video file have none. */
   lens?: Lens;
+  /** A trace has none. */
+  room?: Room;
 }

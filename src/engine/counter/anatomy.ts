@@ -1,3 +1,4 @@
+import { clamp } from '@/shared/domain/numbers';
 import type { Body } from '@/shared/domain/person.types';
 
 export type KickerBody = Pick<Body, 'heightCm' | 'weightKg' | 'legLengthCm'>;
@@ -19,6 +20,10 @@ export const STANDING = {
 
 export const legLengthM = (body: KickerBody): number =>
   (body.legLengthCm ?? LEG_OF_STATURE * body.heightCm) / 100;
+
+/** The athlete's stature above the hips, for each leg length, against the usual proportion. A slip in either is capped. */
+export const upperBodyOf = (body: KickerBody): number =>
+  clamp((body.heightCm / 100 / legLengthM(body) - STANDING.hip) / (STANDING.crown - STANDING.hip), 0.8, 1.25);
 
 /** The leg's kinetic energy at its peak speed, over the time from foot-off to the top. */
 export const kickPowerW = (body: KickerBody, velocityMs: number, riseMs: number): number =>

@@ -1,6 +1,6 @@
 import type { PoseFrame } from '../frame.types';
 import { STANDING } from './anatomy';
-import { isSideOn, placementProblem, statureLegPx } from './placement';
+import { facesCamera, placementProblem, statureLegPx } from './placement';
 import { isLater } from './poseHistory';
 import { newSkeleton, readSkeleton } from './skeleton';
 
@@ -17,10 +17,12 @@ export const FRAMING_PROBLEMS = [
 ] as const;
 export type FramingProblem = (typeof FRAMING_PROBLEMS)[number];
 
+export type FramingHint = 'peopleBehind' | 'addLight' | 'turnSideOn';
+
 export interface Framing {
   problem: FramingProblem | null;
   /** Advice that never holds the test back. */
-  hint: 'turnSideOn' | null;
+  hint: FramingHint | null;
   /** How much of the steady hold is done, from 0 to 1. */
   progress: number;
   ready: boolean;
@@ -51,7 +53,7 @@ function createSettler<Value>(shown: Value) {
 export function createFramingCheck(): { push(frame: PoseFrame): Framing } {
   const skeleton = newSkeleton();
   const settleProblem = createSettler<FramingProblem | null>('noBody');
-  const settleHint = createSettler<Framing['hint']>(null);
+  const settleHint = createSettler<FramingHint | null>(null);
   const usual = { x: 0, y: 0, frameMs: 0 };
   let lastT = -Infinity;
   let lastBodyT = -Infinity;
@@ -77,6 +79,12 @@ export function createFramingCheck(): { push(frame: PoseFrame): Framing } {
     return placementProblem(skeleton, frame) ?? (slow ? 'slowCamera' : steady ? null : 'notSteady');
   }
 
+  function hintOf({ room }: PoseFrame): FramingHint | null {
+    if (room?.peopleBehind) return 'peopleBehind';
+    if (room?.dark) return 'addLight';
+    return facesCamera(skeleton) ? 'turnSideOn' : null;
+  }
+
   return {
     push(frame) {
       const { t } = frame;
@@ -87,7 +95,7 @@ export function createFramingCheck(): { push(frame: PoseFrame): Framing } {
 
       const found = readSkeleton(frame, skeleton);
       const problem = settleProblem(t, found ? problemOf(frame) : 'noBody');
-      const hint = settleHint(t, found && !isSideOn(skeleton) ? 'turnSideOn' : null);
+      const hint = settleHint(t, found ? hintOf(frame) : null);
       heldSince = problem ? Infinity : Math.min(heldSince, t);
       const progress = problem ? 0 : Math.min(1, (t - heldSince) / HOLD_MS);
       framing = { problem, hint, progress, ready: progress === 1 };

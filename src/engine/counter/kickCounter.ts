@@ -1,21 +1,24 @@
 import type { Kick } from '@/shared/domain/kickTest.types';
 
-import type { PoseFrame } from '../frame.types';
+import type { PoseFrame, Room } from '../frame.types';
 import type { KickerBody } from './anatomy';
-import { type MeasuredKick, withFigures } from './figures';
+import { type FilmedKick, withFigures } from './measure/figures';
 import { createFootReader } from './footReading';
 import { createLeveller } from './level';
-import { measureKick } from './measure';
+import { tiltIn } from './measure/sight';
+import { takeOf } from './measure/take';
 import { createPoseHistory, isLater } from './poseHistory';
 import { counts, isLowAttempt, legOf, type Swing } from './swing';
-import { createSwingFinder } from './swingFinder';
+import { SwingFinder } from './swingFinder';
 
 /** Stored with each test. Raise it when a change makes figures incomparable with earlier ones. */
-export const COUNTER_VERSION = 1;
+export const COUNTER_VERSION = 2;
 
 /** How far a kick's frames reach before its foot passes the knee, and after its top. */
 const LEAD_IN_MS = 600;
 const FOLLOW_THROUGH_MS = 150;
+/** A pause this long ends a set, whose kicks are then measured together. A few kicks wait longer for company. */
+const REST = { ms: 5000, fewKicks: 6, afterFewMs: 20_000 };
 
 export interface KickCounter {
   /** The kick or low attempt that this frame revealed, if any. Its figures come with `finish`. */
@@ -40,11 +43,13 @@ export function createKickCounter(body: KickerBody): KickCounter {
   const level = createLeveller();
   const readFoot = createFootReader();
   const news: Kick[] = [];
-  const kicks: MeasuredKick[] = [];
+  const measured: Kick[] = [];
+  const filmed: FilmedKick[] = [];
+  let room: Room | undefined;
   let lastT = -Infinity;
   let lastKickEnd = -Infinity;
 
-  const finder = createSwingFinder({
+  const finder = new SwingFinder({
     onCounted: (swing) => news.push(unmeasured(swing)),
     onEnded(swing) {
       const kick = unmeasured(swing);
@@ -55,23 +60,33 @@ export function createKickCounter(body: KickerBody): KickCounter {
         kick.t + FOLLOW_THROUGH_MS,
       );
       lastKickEnd = swing.end;
-      kicks.push({ kick, measurement: measureKick(poses, kick.t, kick.leg) });
+      filmed.push({ kick, take: takeOf(poses, kick.t, kick.leg) });
     },
   });
+
+  const measureSet = () => measured.push(...withFigures(filmed.splice(0), body, room));
 
   return {
     push(frame) {
       if (!isLater(frame.t, lastT)) return null;
       lastT = frame.t;
-      const pose = history.add(frame);
-      if (pose) level(pose);
+      room = frame.room;
+      const tilt = tiltIn(frame);
+      const pose = history.add(frame, tilt);
+      if (pose) level(pose, tilt?.roll);
       finder.push(frame.t, pose && readFoot(frame.t, pose));
+      if (
+        filmed.length &&
+        frame.t - lastKickEnd > (filmed.length < REST.fewKicks ? REST.afterFewMs : REST.ms)
+      )
+        measureSet();
       return news.shift() ?? null;
     },
 
     finish() {
       finder.flush();
-      return withFigures(kicks, body);
+      measureSet();
+      return [...measured];
     },
   };
 }

@@ -9,7 +9,7 @@ const MEMORY_FRAMES = 600;
 /** Standing means feet within this many leg lengths of each other, and shoulders this far from them. */
 const UPRIGHT_STANCE = { feetWithin: 0.6, shouldersBeyond: 1.35 };
 
-/** Returns a function that turns each pose upright, in place, taking a standing athlete as the plumb line. */
+/** Returns a function that turns each pose upright, in place. Without the camera's roll, the athlete is the plumb line. */
 export function createLeveller() {
   let lean = 0;
   let frames = 0;
@@ -32,9 +32,13 @@ export function createLeveller() {
     joint.y = turn.y - x * turn.sin + y * turn.cos;
   }
 
-  return (pose: Pose) => {
+  function leanOfPicture(pose: Pose) {
     learn(pose);
-    const tilt = lean * clamp((Math.abs(lean) - LEAN.stance) / (LEAN.tilt - LEAN.stance), 0, 1);
+    return lean * clamp((Math.abs(lean) - LEAN.stance) / (LEAN.tilt - LEAN.stance), 0, 1);
+  }
+
+  return (pose: Pose, roll: number | undefined) => {
+    const tilt = roll === undefined ? leanOfPicture(pose) : -roll;
     if (!tilt) return;
     turn.cos = Math.cos(tilt);
     turn.sin = Math.sin(tilt);

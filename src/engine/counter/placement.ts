@@ -1,5 +1,5 @@
 import { STANDING } from './anatomy';
-import { legPixels, SEEN, type Side, type Skeleton } from './skeleton';
+import { distance, legPixels, SEEN, type Side, type Skeleton } from './skeleton';
 
 type PlacementProblem = 'noBody' | 'feetCut' | 'headCut' | 'tooNear' | 'tooFar' | 'offCentre' | 'noRoom';
 
@@ -16,8 +16,10 @@ const OFF_CENTRE = 0.22;
 const REACH = { across: 1.1, toward: 0.7 };
 /** In profile the nose is this far ahead of the ears, in leg lengths. */
 const NOSE_AHEAD = 0.11;
-/** Under the first share of a full profile the athlete faces the camera, and over the second they are side-on. */
-const PROFILE = { facing: 0.3, sideOn: 0.55 };
+/** Under this share of a full profile the nose shows no direction. */
+const NO_PROFILE = 0.3;
+/** The model blurs a profile, but draws the ears this far apart, in leg lengths, only on a face seen from the front. */
+const EARS_APART = 0.125;
 
 export const statureLegPx = ({ left, right }: Skeleton): number =>
   Math.max(legPixels(left), legPixels(right));
@@ -27,13 +29,15 @@ const gaze = (skeleton: Skeleton) =>
   (skeleton.nose.x - (skeleton.left.ear.x + skeleton.right.ear.x) / 2) /
   (NOSE_AHEAD * statureLegPx(skeleton));
 
-export const isSideOn = (skeleton: Skeleton): boolean => Math.abs(gaze(skeleton)) > PROFILE.sideOn;
+export const facesCamera = (skeleton: Skeleton): boolean =>
+  distance(skeleton.left.ear, skeleton.right.ear) > EARS_APART * statureLegPx(skeleton) &&
+  Math.abs(gaze(skeleton)) < 1.5 * NO_PROFILE;
 
 const soleY = ({ ankle, heel, toe }: Side) => Math.max(ankle.y, heel.y, toe.y);
 
 function hasRoom(skeleton: Skeleton, hipX: number, width: number) {
   const legPx = statureLegPx(skeleton);
-  if (Math.abs(gaze(skeleton)) < PROFILE.facing) return Math.min(hipX, width - hipX) >= REACH.toward * legPx;
+  if (Math.abs(gaze(skeleton)) < NO_PROFILE) return Math.min(hipX, width - hipX) >= REACH.toward * legPx;
   return (gaze(skeleton) > 0 ? width - hipX : hipX) >= REACH.across * legPx;
 }
 

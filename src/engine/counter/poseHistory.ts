@@ -1,10 +1,15 @@
 import type { PoseFrame } from '../frame.types';
+import { focalLength, type Tilt } from './measure/sight';
 import { newSkeleton, readSkeleton, type Skeleton } from './skeleton';
 
 export interface Pose extends Skeleton {
   t: number;
   width: number;
   height: number;
+  /** In pixels. */
+  focal: number;
+  /** In radians. Null when the camera's tilt is not known. */
+  pitch: number | null;
 }
 
 /** Over four seconds at 60 frames a second: more than the slowest kick. */
@@ -20,12 +25,21 @@ export function createPoseHistory() {
 
   return {
     /** Null when the frame holds no body. */
-    add(frame: PoseFrame): Pose | null {
-      const pose = (ring[count % CAPACITY] ??= { ...newSkeleton(), t: 0, width: 0, height: 0 });
+    add(frame: PoseFrame, tilt: Tilt | null): Pose | null {
+      const pose = (ring[count % CAPACITY] ??= {
+        ...newSkeleton(),
+        t: 0,
+        width: 0,
+        height: 0,
+        focal: 0,
+        pitch: null,
+      });
       if (!readSkeleton(frame, pose)) return null;
       pose.t = frame.t;
       pose.width = frame.width;
       pose.height = frame.height;
+      pose.focal = focalLength(frame, frame.lens);
+      pose.pitch = tilt && tilt.pitch;
       count++;
       return pose;
     },

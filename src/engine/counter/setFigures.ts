@@ -4,6 +4,12 @@ import { mean } from '@/shared/domain/numbers';
 
 type SetFigures = Pick<TestSet, 'avgVelocityMs' | 'avgPowerW' | 'impactHeightCm' | 'doubt'>;
 
+/**
+ * The least change between two tests' means that is unlikely to be the camera's: a share for velocity and power, and
+ * centimetres for height. The same kicks filmed in two rooms differ by less nine times in ten.
+ */
+export const RESOLVED_CHANGE = { avgVelocityMs: 0.1, avgPowerW: 0.2, impactHeightCm: 6 };
+
 /** Means over the counted kicks. A mean of under half of them would describe the camera's luck, so it is withheld. */
 export function setFigures(kicks: readonly Kick[]): SetFigures {
   const counted = kicks.filter((kick) => !kick.tooLow);

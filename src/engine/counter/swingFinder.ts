@@ -1,7 +1,10 @@
+import type { Leg } from '@/shared/domain/kickTest.types';
+
 import { STANDING } from './anatomy';
-import type { FootReading } from './footReading';
 import { vertex } from './curves';
-import { continues, counts, GLIMPSED_MS, joined, LONGEST_DROPOUT_MS, type Swing } from './swing';
+import type { FootReading } from './footReading';
+import { GLIMPSED_MS, type Pause, type Swing } from './swing';
+import { SwingMender, type SwingListener } from './swingMender';
 
 /** In leg lengths a second. No foot rises or falls faster: such a step is the model's. */
 const FASTEST_CLIMB = 17;
@@ -15,128 +18,127 @@ const LONGEST_BLINK_MS = 140;
 const SCISSOR_HEIGHT = 0.8;
 /** How far the standing foot may hop or jump and still have its floor remembered. */
 const HIGHEST_HOP = 0.3;
-
 /** Under this visibility, a foot that seems to be down may as well be lost. */
 const SURE = 0.5;
 
-interface SwingListener {
-  /** Once for each kick that counts, as soon as it is past its top. */
-  onCounted(swing: Swing): void;
-  /** Once for each swing of any height, when nothing more can be added to it. */
-  onEnded(swing: Swing): void;
+/** The higher foot in a frame that showed it, and the step that brought it there. Heights are in leg lengths. */
+interface Sighting {
+  t: number;
+  leg: Leg;
+  foot: number;
+  knee: number;
+  /** The floor's row in the picture. */
+  floorY: number;
+  footBefore: number;
+  stepMs: number;
 }
 
-/** Cuts the stream of readings into swings, and mends those that a fault of the model split. */
-export function createSwingFinder({ onCounted, onEnded }: SwingListener) {
-  let current: Swing | null = null;
-  /** The swing before, kept while `current` may yet turn out to continue it. */
-  let earlier: Swing | null = null;
-  let announcedUntil = -Infinity;
-  const pause = { downMs: 0, broken: false, leapt: false };
-  const last = { t: -Infinity, foot: 0, knee: 0, leg: 'left', footBefore: 0, stepMs: 0 };
-  let lastFrameT = -Infinity;
-  let floorY = 0;
+const NEVER: Sighting = { t: -Infinity, leg: 'left', foot: 0, knee: 0, floorY: 0, footBefore: 0, stepMs: 0 };
+const NO_PAUSE: Pause = { downMs: 0, broken: false, leapt: false };
 
-  function announce(swing: Swing) {
-    if (!counts(swing) || swing.start <= announcedUntil) return;
-    announcedUntil = swing.start;
-    onCounted(swing);
-  }
+const isRaised = (reading: FootReading) => reading.foot > STANDING.knee;
 
-  function endEarlier() {
-    if (earlier) onEnded(earlier);
-    earlier = null;
-  }
-
-  const whole = (swing: Swing) => (earlier && continues(earlier, swing) ? joined(earlier, swing) : swing);
-
-  /** Judges the previous frame as a top, now that the frames on both sides of it are known. */
-  function weighTop(swing: Swing, footAfter: number, stepMs: number) {
-    const reach = (foot: number, ms: number) => foot + (SHARPEST_TOP * ms) / 1000;
-    const plausible = Math.max(reach(last.footBefore, last.stepMs), reach(footAfter, stepMs));
-    const inAir = Math.min(last.footBefore, footAfter) > STANDING.knee / 2;
-    const height = Math.min(plausible, inAir ? vertex(last.footBefore, last.foot, footAfter) : last.foot);
-    if (height <= swing.top) return;
-    swing.top = height;
-    swing.topT = last.t;
-    swing.kneeAtTop = last.knee;
-  }
-
-  function closeCurrent(footAfter = 0, stepMs = 0) {
-    if (!current) return;
-    weighTop(current, footAfter, stepMs);
-    const swing = whole(current);
-    if (swing === current) endEarlier();
-    announce(swing);
-    earlier = swing;
-    current = null;
-    pause.downMs = 0;
-    pause.broken = pause.leapt = false;
-  }
-
-  function rise(t: number, { leg, seen, knee }: FootReading, foot: number) {
-    current ??= {
-      start: t,
-      end: t,
-      frames: 0,
-      topT: t,
-      top: 0,
-      kneeAtTop: knee,
-      leftVotes: 0,
-      votes: 0,
-      before: { ...pause },
-    };
-    current.end = t;
-    current.frames++;
-    current.leftVotes += (leg === 'left' ? 1 : -1) * seen ** 2;
-    current.votes += seen ** 2;
-    const falling =
-      current.top - foot > PAST_TOP.drop || (t - current.topT > PAST_TOP.ms && foot <= current.top);
-    if (falling && current.start > announcedUntil) announce(whole(current));
-  }
-
-  function follow(t: number, reading: FootReading) {
-    const stepMs = t - last.t;
-    const raised = reading.foot > STANDING.knee;
-    floorY = current ? Math.max(floorY, reading.supportY) : reading.supportY;
-    const foot =
-      reading.foot + (raised ? Math.min(HIGHEST_HOP, (floorY - reading.supportY) / reading.legPx) : 0);
-    const leapt = Math.abs(foot - last.foot) > (FASTEST_CLIMB * stepMs) / 1000;
-    const scissored = reading.leg !== last.leg && Math.max(foot, last.foot) < SCISSOR_HEIGHT;
-
-    if (!raised || scissored) closeCurrent(foot, stepMs);
-    else if (current) weighTop(current, foot, stepMs);
-
-    // Legs that merge straight out of the air are the model's collapse. After a seen descent they only overlap.
-    const collapsed = reading.state === 'merged' && (pause.broken || pause.downMs === 0);
-    pause.broken ||= leapt || collapsed || reading.seen < SURE;
-    pause.leapt = leapt;
-    if (raised) rise(t, reading, foot);
-    else if (!collapsed) pause.downMs += reading.seen * Math.min(t - lastFrameT, GLIMPSED_MS);
-
-    last.footBefore = last.foot;
-    last.stepMs = Math.min(stepMs, LONGEST_BLINK_MS);
-    last.t = t;
-    last.foot = foot;
-    last.knee = reading.knee;
-    last.leg = reading.leg;
-  }
-
+/** In mid-swing the floor stays where it was, so that a hop adds to the foot's height. */
+function sightingAfter(last: Sighting, t: number, reading: FootReading, inSwing: boolean): Sighting {
+  const floorY = inSwing ? Math.max(last.floorY, reading.supportY) : reading.supportY;
+  const hop = isRaised(reading) ? Math.min(HIGHEST_HOP, (floorY - reading.supportY) / reading.legPx) : 0;
+  const stepMs = Math.min(t - last.t, LONGEST_BLINK_MS);
   return {
-    push(t: number, reading: FootReading | null) {
-      if (t - last.t > LONGEST_BLINK_MS) {
-        closeCurrent();
-        pause.broken = true;
-      }
-      if (reading && reading.state !== 'hidden') follow(t, reading);
-      else pause.broken = true;
-      if (earlier && !current && t - earlier.end > LONGEST_DROPOUT_MS) endEarlier();
-      lastFrameT = t;
-    },
-
-    flush() {
-      closeCurrent();
-      endEarlier();
-    },
+    t,
+    leg: reading.leg,
+    foot: reading.foot + hop,
+    knee: reading.knee,
+    floorY,
+    footBefore: last.foot,
+    stepMs,
   };
+}
+
+/** Judges a sighting as the swing's top, now that the frame after it is known. */
+function withTop(swing: Swing, at: Sighting, footAfter: number, stepMs: number): Swing {
+  const reach = (foot: number, ms: number) => foot + (SHARPEST_TOP * ms) / 1000;
+  const plausible = Math.max(reach(at.footBefore, at.stepMs), reach(footAfter, stepMs));
+  const inAir = Math.min(at.footBefore, footAfter) > STANDING.knee / 2;
+  const top = Math.min(plausible, inAir ? vertex(at.footBefore, at.foot, footAfter) : at.foot);
+  return top > swing.top ? { ...swing, top, topT: at.t, kneeAtTop: at.knee } : swing;
+}
+
+function withFrame(swing: Swing | null, { t, leg, knee }: Sighting, seen: number, before: Pause): Swing {
+  const so = swing ?? {
+    start: t,
+    frames: 0,
+    topT: t,
+    top: 0,
+    kneeAtTop: knee,
+    leftVotes: 0,
+    votes: 0,
+    before,
+  };
+  const leftVotes = so.leftVotes + (leg === 'left' ? 1 : -1) * seen ** 2;
+  return { ...so, end: t, frames: so.frames + 1, leftVotes, votes: so.votes + seen ** 2 };
+}
+
+function withReading(pause: Pause, reading: FootReading, leapt: boolean, frameMs: number): Pause {
+  // Legs that merge straight out of the air are the model's collapse. After a seen descent they only overlap.
+  const collapsed = reading.state === 'merged' && (pause.broken || pause.downMs === 0);
+  const downMs = isRaised(reading) || collapsed ? 0 : reading.seen * Math.min(frameMs, GLIMPSED_MS);
+  return {
+    downMs: pause.downMs + downMs,
+    broken: pause.broken || leapt || collapsed || reading.seen < SURE,
+    leapt,
+  };
+}
+
+const isPastTop = ({ top, topT }: Swing, { t, foot }: Sighting) =>
+  top - foot > PAST_TOP.drop || (t - topT > PAST_TOP.ms && foot <= top);
+
+/** Cuts the stream of readings into swings: runs of frames with a foot above the knee. */
+export class SwingFinder {
+  private readonly mender: SwingMender;
+  private swing: Swing | null = null;
+  private pause = NO_PAUSE;
+  private last = NEVER;
+  private lastFrameT = -Infinity;
+
+  constructor(listener: SwingListener) {
+    this.mender = new SwingMender(listener);
+  }
+
+  push(t: number, reading: FootReading | null): void {
+    const blinked = t - this.last.t > LONGEST_BLINK_MS;
+    const shown = reading && reading.state !== 'hidden';
+    if (blinked) this.close();
+    if (blinked || !shown) this.pause = { ...this.pause, broken: true };
+    if (shown) this.follow(t, reading);
+    if (!this.swing) this.mender.idleAt(t);
+    this.lastFrameT = t;
+  }
+
+  flush(): void {
+    this.close();
+    this.mender.idleAt(Infinity);
+  }
+
+  private follow(t: number, reading: FootReading) {
+    const { last } = this;
+    const now = sightingAfter(last, t, reading, this.swing !== null);
+    const stepMs = t - last.t;
+    const scissored = now.leg !== last.leg && Math.max(now.foot, last.foot) < SCISSOR_HEIGHT;
+    if (!isRaised(reading) || scissored) this.close(now.foot, stepMs);
+    else if (this.swing) this.swing = withTop(this.swing, last, now.foot, stepMs);
+
+    const leapt = Math.abs(now.foot - last.foot) > (FASTEST_CLIMB * stepMs) / 1000;
+    this.pause = withReading(this.pause, reading, leapt, t - this.lastFrameT);
+    this.last = now;
+    if (!isRaised(reading)) return;
+    this.swing = withFrame(this.swing, now, reading.seen, this.pause);
+    if (isPastTop(this.swing, now)) this.mender.pastTop(this.swing);
+  }
+
+  private close(footAfter = 0, stepMs = 0) {
+    if (!this.swing) return;
+    this.mender.add(withTop(this.swing, this.last, footAfter, stepMs));
+    this.swing = null;
+    this.pause = NO_PAUSE;
+  }
 }

@@ -59,13 +59,17 @@ export function offCentre(body: Identity, picture: Picture): number {
   return 6 * (Math.hypot(across, down / 2) + 3 * background);
 }
 
+export function isRemembered(surveyedAt: number, seenAt: number): boolean {
+  'worklet';
+  return surveyedAt - seenAt < BYSTANDER_MEMORY_MS;
+}
+
 export function isBystander(lock: AthleteLock, body: Identity): boolean {
   'worklet';
   const fromAthlete = mismatch(lock.athlete, body);
   if (fromAthlete < DOUBTFUL_MISMATCH) return false;
   for (const { identity, seenAt } of lock.bystanders) {
-    const remembered = lock.surveyedAt - seenAt < BYSTANDER_MEMORY_MS;
-    if (remembered && mismatch(identity, body) < fromAthlete / 2) return true;
+    if (isRemembered(lock.surveyedAt, seenAt) && mismatch(identity, body) < fromAthlete / 2) return true;
   }
   return false;
 }

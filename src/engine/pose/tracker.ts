@@ -14,10 +14,13 @@ import {
 import { createCrop, createSighting, type BodyFinder } from './bodyFinder';
 import { distance, mismatch } from './identity';
 import { setUprightCrop } from './crop';
+import { lookAtRoom } from './room';
 import type { Crop, Picture, PoseDetector, Spot } from './tracking.types';
 
 /** How often to look at who else is there. A set spends nothing on it until the tracked body is in doubt. */
 const SURVEY_MS = { framing: 600, rest: 1000, set: Infinity };
+/** How often to look at the room's light and uprights. */
+const ROOM_MS = { framing: 1200, rest: 3000, set: 3000 };
 /** Doubt must last this long to be looked into, and the looks are this far apart. */
 const DOUBT_MS = 100;
 const RECHECK_MS = 250;
@@ -43,6 +46,7 @@ export function createTracker(finder: BodyFinder): PoseDetector {
   let scans = 0;
   let lookedAt = 0;
   let trustedAt = 0;
+  let roomAt = 0;
 
   function takeTrial() {
     const previous = body;
@@ -126,6 +130,7 @@ export function createTracker(finder: BodyFinder): PoseDetector {
       if (picture.width !== frame.width || picture.height !== frame.height) {
         lock = createLock();
         found = false;
+        frame.room = undefined;
       }
       const elapsedMs = Math.max(0, t - frame.t);
       frame.t = t;
@@ -137,6 +142,10 @@ export function createTracker(finder: BodyFinder): PoseDetector {
       if (tap && phase !== 'set') lockOntoTap(picture, tap);
       else lookAround(picture, phase);
       if (found) learn(lock, body, phase, t, elapsedMs);
+      if (found && (!frame.room || t - roomAt >= ROOM_MS[phase])) {
+        frame.room = lookAtRoom(picture, lock, frame.room);
+        roomAt = t;
+      }
       frame.points = found ? body.points : null;
       return frame;
     },

@@ -1,3 +1,11 @@
-/** Why a figure was withheld instead of printed. */
-export const DOUBTS = ['fewFrames', 'badAngle', 'lostFoot'] as const;
+/** Why a figure was withheld instead of printed. Stored tests hold these names, so none may go. */
+export const DOUBTS = [
+  'fewFrames',
+  'badAngle',
+  'lostFoot',
+  'fewKicks',
+  'peopleBehind',
+  'poorLight',
+  'tiltedCamera',
+] as const;
 export type Doubt = (typeof DOUBTS)[number];

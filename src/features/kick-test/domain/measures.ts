@@ -1,4 +1,5 @@
 /** What can be followed from test to test, and how much of a change in each is a change. */
+import { RESOLVED_CHANGE } from '@/engine';
 import type { KickTestSummary } from '@/shared/domain/kickTest.types';
 import { MAIN_PROTOCOL, type Protocol } from '@/shared/domain/protocol';
 
@@ -8,8 +9,6 @@ import { decrement, overall, USUAL_RECOVERY } from './metrics';
 const CLEAR_CHANGE_PCT = 5;
 /** Nor does one kick, which can fall on either side of the stop signal. */
 const OVER_ONE_KICK = 1.5;
-/** What the camera can resolve: shares of the earlier figure, and centimetres. */
-const RESOLVED = { velocity: 0.08, power: 0.17, heightCm: 5 };
 /** As far as the estimate moves for 30 kicks. */
 const CLEAR_VO2 = 1.5;
 
@@ -47,17 +46,17 @@ const measures = {
   asymmetry: { ...share, of: (test) => test.asymmetryPct },
   velocity: {
     of: ({ sets }) => overall(sets, 'avgVelocityMs'),
-    margin: (from) => from * RESOLVED.velocity,
+    margin: (from) => from * RESOLVED_CHANGE.avgVelocityMs,
     byCounter: true,
   },
   power: {
     of: ({ sets }) => overall(sets, 'avgPowerW'),
-    margin: (from) => from * RESOLVED.power,
+    margin: (from) => from * RESOLVED_CHANGE.avgPowerW,
     byCounter: true,
   },
   height: {
     of: ({ sets }) => overall(sets, 'impactHeightCm'),
-    margin: () => RESOLVED.heightCm,
+    margin: () => RESOLVED_CHANGE.impactHeightCm,
     byCounter: true,
   },
   recovery: {

@@ -10,11 +10,17 @@ export default {
     slowCamera: 'The camera is slow. Add light',
     notSteady: 'Stand still in your stance',
     turnSideOn: 'Turn side-on for the best speed figures',
+    peopleBehind: 'Clear the space behind you',
+    addLight: 'It is dark. Add light',
     holdStill: 'Good. Hold still',
   },
   doubt: {
     fewFrames: 'Too few frames a kick. Add light.',
-    badAngle: 'Kicks went toward the camera. Film side-on.',
+    badAngle: 'The kicks were hard to see from there. Film side-on.',
     lostFoot: 'The foot was hidden too often.',
+    fewKicks: 'Too few kicks to measure.',
+    peopleBehind: 'People or a mirror behind confused the camera. Film against a plain wall.',
+    poorLight: 'Too dark to follow the foot. Add light.',
+    tiltedCamera: 'The camera seems tilted. Stand it level, at hip height.',
   },
 };

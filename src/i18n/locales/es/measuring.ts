@@ -13,11 +13,17 @@ export default {
     slowCamera: 'La cámara va lenta. Pon más luz',
     notSteady: 'Quédate en guardia sin moverte',
     turnSideOn: 'Ponte de perfil para medir mejor',
+    peopleBehind: 'Despeja el espacio detrás de ti',
+    addLight: 'Está oscuro. Pon más luz',
     holdStill: 'Bien. No te muevas',
   },
   doubt: {
     fewFrames: 'Pocas imágenes por patada. Pon más luz.',
-    badAngle: 'Patadas hacia la cámara. Graba de perfil.',
+    badAngle: 'Las patadas se veían mal desde ahí. Graba de perfil.',
     lostFoot: 'El pie quedó oculto demasiadas veces.',
+    fewKicks: 'Muy pocas patadas para medir.',
+    peopleBehind: 'Había gente o un espejo detrás. Graba ante una pared lisa.',
+    poorLight: 'Poca luz para seguir el pie. Pon más luz.',
+    tiltedCamera: 'La cámara parece inclinada. Ponla recta, a la altura de la cadera.',
   },
 } satisfies Translation<typeof en>;

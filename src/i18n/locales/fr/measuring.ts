@@ -13,11 +13,17 @@ export default {
     slowCamera: 'La caméra est lente. Éclaire plus',
     notSteady: 'Reste immobile, en garde',
     turnSideOn: 'Mets-toi de profil pour mieux mesurer',
+    peopleBehind: 'Dégage l’espace derrière toi',
+    addLight: 'Il fait sombre. Éclaire plus',
     holdStill: 'Bien. Ne bouge plus',
   },
   doubt: {
     fewFrames: 'Trop peu d’images par coup. Éclaire plus.',
-    badAngle: 'Coups vers la caméra. Filme de profil.',
+    badAngle: 'Les coups se voyaient mal d’ici. Filme de profil.',
     lostFoot: 'Le pied était trop souvent caché.',
+    fewKicks: 'Trop peu de coups pour mesurer.',
+    peopleBehind: 'Des gens ou un miroir derrière ont gêné la caméra. Filme devant un mur uni.',
+    poorLight: 'Trop sombre pour suivre le pied. Éclaire plus.',
+    tiltedCamera: 'La caméra semble penchée. Pose-la droite, à hauteur de hanche.',
   },
 } satisfies Translation<typeof en>;

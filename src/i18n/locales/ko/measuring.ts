@@ -13,11 +13,17 @@ export default {
     slowCamera: '카메라가 느려요. 더 밝게 하세요',
     notSteady: '겨루기 자세로 멈추세요',
     turnSideOn: '옆으로 서면 속도가 더 정확해요',
+    peopleBehind: '뒤쪽 공간을 비워 주세요',
+    addLight: '어두워요. 더 밝게 하세요',
     holdStill: '좋아요. 그대로 계세요',
   },
   doubt: {
     fewFrames: '프레임이 부족해요. 더 밝게 하세요.',
-    badAngle: '카메라 쪽으로 찼어요. 옆에서 찍으세요.',
+    badAngle: '그 위치에서는 발차기가 잘 안 보여요. 옆에서 찍으세요.',
     lostFoot: '발이 너무 자주 가려졌어요.',
+    fewKicks: '발차기가 너무 적어 측정할 수 없어요.',
+    peopleBehind: '뒤에 있는 사람이나 거울이 방해됐어요. 빈 벽 앞에서 찍으세요.',
+    poorLight: '어두워서 발을 놓쳤어요. 더 밝게 하세요.',
+    tiltedCamera: '카메라가 기울어진 것 같아요. 골반 높이에 똑바로 세우세요.',
   },
 } satisfies Translation<typeof en>;

@@ -13,11 +13,17 @@ export default {
     slowCamera: 'Camera chậm. Hãy thêm ánh sáng',
     notSteady: 'Đứng yên ở thế thủ',
     turnSideOn: 'Đứng nghiêng để đo tốc độ tốt nhất',
+    peopleBehind: 'Dọn trống phía sau bạn',
+    addLight: 'Hơi tối. Hãy thêm ánh sáng',
     holdStill: 'Tốt. Giữ nguyên',
   },
   doubt: {
     fewFrames: 'Quá ít khung hình. Hãy thêm ánh sáng.',
-    badAngle: 'Đá về phía camera. Hãy quay từ bên hông.',
+    badAngle: 'Từ góc đó khó thấy cú đá. Hãy quay từ bên hông.',
     lostFoot: 'Bàn chân bị che quá nhiều.',
+    fewKicks: 'Quá ít cú đá để đo.',
+    peopleBehind: 'Người hoặc gương phía sau làm camera nhầm. Hãy quay trước tường trơn.',
+    poorLight: 'Quá tối để theo bàn chân. Hãy thêm ánh sáng.',
+    tiltedCamera: 'Camera có vẻ bị nghiêng. Hãy đặt thẳng, ngang hông.',
   },
 } satisfies Translation<typeof en>;
