@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useHealthSync } from '@/features/health';
 import { useReopenedTest } from '@/features/kick-test';
 import { useBillingSync } from '@/features/premium';
+import { useLanding } from '@/features/profile';
 import { useWatchLink } from '@/features/watch';
 import { useWidgetSync } from '@/features/widget';
 import { useWorkoutDraft } from '@/features/workout';
@@ -12,6 +13,7 @@ import { useWorkoutDraft } from '@/features/workout';
 export const mainStackSettings = { anchor: '(tabs)' };
 
 function BackgroundWork(): null {
+  useLanding();
   useBillingSync();
   useHealthSync();
   useWidgetSync();

@@ -4,6 +4,9 @@ export type Sex = (typeof SEXES)[number];
 export const LANGUAGES = ['en', 'es', 'ko', 'fr', 'vi'] as const;
 export type Language = (typeof LANGUAGES)[number];
 
+export const APP_ROLES = ['athlete', 'coach', 'both'] as const;
+export type AppRole = (typeof APP_ROLES)[number];
+
 export interface Body {
   sex: Sex;
   birthYear: number;
@@ -20,6 +23,7 @@ export interface Profile extends Body {
   language: Language;
   /** The upper limit of an adult's weight class. */
   weightClassKg?: number | null;
+  role: AppRole;
 }
 
 export interface Athlete extends Body {
@@ -27,6 +31,12 @@ export interface Athlete extends Body {
   alias: string;
   /** Epoch ms, like every instant in the data model. */
   createdAt: number;
+}
+
+/** An athlete as screens and reports name them: no other has this `alias`. */
+export interface ClubAthlete extends Athlete {
+  /** The alias as it is stored. */
+  typedAlias: string;
 }
 
 export const PLANS = ['monthly', 'annual'] as const;

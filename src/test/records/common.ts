@@ -18,6 +18,7 @@ export const aProfile = (given: Partial<Profile> = {}): Profile => ({
   hrRest: 60,
   language: 'en',
   weightClassKg: null,
+  role: 'athlete',
   ...given,
 });
 

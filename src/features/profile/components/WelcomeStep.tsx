@@ -6,13 +6,18 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet } from 'react-native';
 
+import { usePreference } from '@/infrastructure/preferences';
 import { Button } from '@/shared/ui/Button';
+import { Choices } from '@/shared/ui/Choices';
+import { Field } from '@/shared/ui/form/TextField';
 import { VStack } from '@/shared/ui/layout';
 import { Row } from '@/shared/ui/Row';
 import { Screen } from '@/shared/ui/Screen';
 import { radius } from '@/theme/metrics';
 
+import { useRoleChoice } from '../hooks/useRoleChoice';
 import { chooseLanguage } from '../store/language.store';
+import { onboardingRole } from '../store/onboarding.store';
 import { LanguageChoice } from './LanguageChoice';
 
 const PROMISES = [
@@ -23,6 +28,8 @@ const PROMISES = [
 
 export function WelcomeStep({ onNext }: { onNext(): void }): ReactElement {
   const { t } = useTranslation();
+  const role = usePreference(onboardingRole);
+  const roleChoice = useRoleChoice();
   return (
     <Screen
       width="form"
@@ -36,6 +43,9 @@ export function WelcomeStep({ onNext }: { onNext(): void }): ReactElement {
         </>
       }
     >
+      <Field label={roleChoice.label}>
+        <Choices {...roleChoice} value={role} onChange={onboardingRole.set} />
+      </Field>
       <VStack gap="sm">
         {PROMISES.map(({ key, icon }) => (
           <Row

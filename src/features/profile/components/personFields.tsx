@@ -3,6 +3,7 @@ import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '@/i18n';
+import { birthYearLimit, plausibleLegCm } from '@/shared/domain/body';
 import { LIMITS } from '@/shared/domain/limits';
 import { SEXES } from '@/shared/domain/person.types';
 import { numberProblem } from '@/shared/domain/typedNumber';
@@ -10,7 +11,7 @@ import { limitIn } from '@/shared/domain/units';
 import { useToday } from '@/shared/hooks/useNow';
 import { FormChoice, FormMeasure, FormNumber } from '@/shared/ui/form/controls';
 
-import { birthYearLimit, plausibleLegCm, readHeightCm, type PersonForm } from '../domain/personForm';
+import { readHeightCm, type PersonForm } from '../domain/personForm';
 import { HeightField } from './HeightField';
 
 interface Props {

@@ -1,18 +1,21 @@
-import { LIMITS, type NumberLimit } from '@/shared/domain/limits';
 import { roundTo } from '@/shared/domain/numbers';
-import type { Body, Profile, Sex } from '@/shared/domain/person.types';
+import type { AppRole, Body, Profile, Sex } from '@/shared/domain/person.types';
 import { parseDecimal } from '@/shared/domain/typedNumber';
 import { feetAndInches, FOOT_IN, fromUnit, inUnit, unitOf, type UnitSystem } from '@/shared/domain/units';
 
 type NumberField = 'birthYear' | 'weight' | 'height' | 'inches' | 'legLength' | 'hrMax' | 'hrRest';
 
 /** The owner's or an athlete's details, as typed in `units`. An imperial `height` is in feet, beside `inches`. */
-export type PersonForm = Record<NumberField | 'alias', string> & { sex: Sex | ''; units: UnitSystem };
+export type PersonForm = Record<NumberField | 'alias', string> & {
+  sex: Sex | '';
+  role: AppRole;
+  units: UnitSystem;
+};
 
 type Details = Body & Pick<Profile, 'hrMax' | 'hrRest'>;
 
 export function personForm(
-  person: Partial<Details & { alias: string }> = {},
+  person: Partial<Details & { alias: string; role: AppRole }> = {},
   { units, typed }: { units: UnitSystem; typed(value: number): string },
 ): PersonForm {
   const { weightKg, heightCm, legLengthCm } = person;
@@ -26,6 +29,7 @@ export function personForm(
   return {
     units,
     sex: person.sex ?? '',
+    role: person.role ?? 'athlete',
     alias: person.alias ?? '',
     birthYear: text(person.birthYear),
     weight: text(weightKg && inUnit(weightKg, unitOf('weight', units))),
@@ -61,20 +65,4 @@ export const readDetails = (form: PersonForm, was?: Body): Details => ({
   ...readBody(form, was),
   hrMax: parseDecimal(form.hrMax),
   hrRest: parseDecimal(form.hrRest),
-});
-
-const AGE = { min: 3, max: 105 };
-
-export const birthYearLimit = (year: number): NumberLimit => ({
-  ...LIMITS.birthYear,
-  min: year - AGE.max,
-  max: year - AGE.min,
-});
-
-// Every speed and height in the test is scaled by the leg, so a slip here would spoil them all.
-const LEG_SHARE = { min: 0.42, max: 0.62 };
-
-export const plausibleLegCm = (heightCm: number): NumberLimit => ({
-  min: Math.floor(heightCm * LEG_SHARE.min),
-  max: Math.ceil(heightCm * LEG_SHARE.max),
 });

@@ -19,7 +19,7 @@ import { UnitsChoice } from '../components/UnitsChoice';
 import { WelcomeStep } from '../components/WelcomeStep';
 import { personForm, readDetails } from '../domain/personForm';
 import { useSaveProfile } from '../hooks/mutations';
-import { onboardingDraft, onboardingStep, STEPS } from '../store/onboarding.store';
+import { onboardingDraft, onboardingRole, onboardingStep, stepsFor } from '../store/onboarding.store';
 import { chooseUnits } from '../store/units.store';
 
 export function OnboardingScreen(): ReactElement {
@@ -32,7 +32,9 @@ export function OnboardingScreen(): ReactElement {
   const resumedAt = usePreference(onboardingStep);
   // Measures that were typed in other units are asked for again.
   const step = resumedAt !== 'welcome' && draft && draft.units !== format.units ? 'body' : resumedAt;
-  const index = STEPS.indexOf(step);
+  const role = usePreference(onboardingRole);
+  const steps = stepsFor(role);
+  const index = steps.indexOf(step);
   const { control, handleSubmit, subscribe, getValues, reset } = useForm({
     defaultValues: draft?.units === format.units ? draft : personForm({}, format),
   });
@@ -46,8 +48,8 @@ export function OnboardingScreen(): ReactElement {
     [subscribe],
   );
 
-  const next = (): void => onboardingStep.set(STEPS[index + 1]);
-  const back = (): void => onboardingStep.set(STEPS[index - 1]);
+  const next = (): void => onboardingStep.set(steps[index + 1]);
+  const back = (): void => onboardingStep.set(steps[index - 1]);
 
   useFocusEffect(() => {
     if (Platform.OS !== 'android' || index === 0) return undefined;
@@ -61,7 +63,7 @@ export function OnboardingScreen(): ReactElement {
   }
 
   async function finish(): Promise<void> {
-    await write({ id: randomUUID(), language, ...readDetails(getValues()) });
+    await write({ id: randomUUID(), language, role, ...readDetails(getValues()) });
   }
 
   if (step === 'welcome') return <WelcomeStep onNext={next} />;
@@ -85,14 +87,18 @@ export function OnboardingScreen(): ReactElement {
       key={step}
       width="form"
       back={back}
-      eyebrow={t('profile.step', { step: index, steps: STEPS.length - 1 })}
+      eyebrow={role === 'coach' ? undefined : t('profile.step', { step: index, steps: steps.length - 1 })}
       title={t(`profile.${step}.title`)}
-      subtitle={t(`profile.${step}.subtitle`)}
+      subtitle={t(role === 'coach' ? 'profile.role.coachBody' : `profile.${step}.subtitle`)}
       footer={
         step === 'health' ? (
           healthActions
         ) : (
-          <Button label={t('common.continue')} onPress={handleSubmit(next)} />
+          <Button
+            label={t('common.continue')}
+            busy={writing}
+            onPress={handleSubmit(index === steps.length - 1 ? finish : next)}
+          />
         )
       }
     >

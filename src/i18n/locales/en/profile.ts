@@ -23,6 +23,14 @@ export default {
     imperial: 'Imperial (lb, ft, mi)',
     hint: 'For every field, screen and PDF. Spreadsheets stay metric.',
   },
+  role: {
+    title: 'I use the app as',
+    athlete: 'Athlete',
+    coach: 'Coach',
+    both: 'Both',
+    hint: 'For a coach, the app opens on Club.',
+    coachBody: 'For when you try a test yourself. Each athlete gets their own.',
+  },
   step: 'Step {{step}} of {{steps}}',
   welcome: {
     title: 'Train hard on the right days',

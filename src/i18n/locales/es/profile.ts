@@ -27,6 +27,14 @@ export default {
     imperial: 'Imperiales (lb, ft, mi)',
     hint: 'Para todos los campos, pantallas y PDF. Las hojas de cálculo siguen en unidades métricas.',
   },
+  role: {
+    title: 'Uso la app como',
+    athlete: 'Atleta',
+    coach: 'Entrenador',
+    both: 'Ambos',
+    hint: 'Para un entrenador, la app se abre en Club.',
+    coachBody: 'Para cuando hagas tú un test. Cada atleta tendrá los suyos.',
+  },
   step: 'Paso {{step}} de {{steps}}',
   welcome: {
     title: 'Entrena fuerte el día adecuado',

@@ -28,6 +28,14 @@ export default {
     imperial: 'Impériales (lb, ft, mi)',
     hint: 'Pour tous les champs, écrans et PDF. Les tableurs restent en unités métriques.',
   },
+  role: {
+    title: 'J’utilise l’app comme',
+    athlete: 'Athlète',
+    coach: 'Entraîneur',
+    both: 'Les deux',
+    hint: 'Pour un entraîneur, l’app s’ouvre sur Club.',
+    coachBody: 'Pour le jour où tu feras un test toi-même. Chaque athlète aura ses mesures.',
+  },
   step: 'Étape {{step}} sur {{steps}}',
   welcome: {
     title: 'Entraîne-toi dur, au bon moment',

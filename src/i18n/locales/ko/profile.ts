@@ -25,6 +25,14 @@ export default {
     imperial: '야드파운드법 (lb, ft, mi)',
     hint: '모든 입력란, 화면, PDF에 적용돼요. 스프레드시트는 항상 미터법이에요.',
   },
+  role: {
+    title: '사용 목적',
+    athlete: '선수',
+    coach: '코치',
+    both: '둘 다',
+    hint: '코치는 앱이 클럽 화면으로 열려요.',
+    coachBody: '직접 테스트해 볼 때 써요. 선수 정보는 따로 입력해요.',
+  },
   step: '{{steps}}단계 중 {{step}}단계',
   welcome: {
     title: '강한 훈련은 준비된 날에',

@@ -26,6 +26,14 @@ export default {
     imperial: 'Hệ Anh (lb, ft, mi)',
     hint: 'Dùng cho mọi ô nhập, màn hình và PDF. Bảng tính luôn dùng hệ mét.',
   },
+  role: {
+    title: 'Tôi dùng ứng dụng với vai trò',
+    athlete: 'Vận động viên',
+    coach: 'Huấn luyện viên',
+    both: 'Cả hai',
+    hint: 'Với huấn luyện viên, ứng dụng mở ở CLB.',
+    coachBody: 'Dùng khi bạn tự thử kiểm tra. Mỗi vận động viên có số đo riêng.',
+  },
   step: 'Bước {{step}}/{{steps}}',
   welcome: {
     title: 'Tập nặng vào đúng ngày',

@@ -1,5 +1,12 @@
 import { LIMITS, TEXT_LIMITS } from '@/shared/domain/limits';
-import { LANGUAGES, SEXES, type Athlete, type Body, type Profile } from '@/shared/domain/person.types';
+import {
+  APP_ROLES,
+  LANGUAGES,
+  SEXES,
+  type Athlete,
+  type Body,
+  type Profile,
+} from '@/shared/domain/person.types';
 
 import { added, id, instant, oneOf, orNull, text, within, type Fields, type Shelf } from './field';
 
@@ -20,6 +27,7 @@ export const PROFILE: Shelf<Profile> = {
     hrRest: orNull(within(LIMITS.hrRest)),
     language: oneOf(LANGUAGES),
     weightClassKg: added(orNull(within(LIMITS.weightKg)), null),
+    role: added(oneOf(APP_ROLES), 'athlete'),
   },
 };
 
