@@ -94,6 +94,8 @@ export function installReplay({ url, width, height, frameMs, floats }: Options) 
       away = empty;
       for (let frame = played; frame * frameMs < ms; frame++) await showFrame();
       away = false;
+      // After the script, the next athlete stands before the same camera.
+      if ((played + 2) * floats >= keypoints.length) played = 0;
     },
     spoken,
     unplug: () => void track?.dispatchEvent(new Event('ended')),

@@ -1,5 +1,4 @@
+export { AthleteSearch } from './components/AthleteSearch';
 export { WithAthlete } from './components/WithAthlete';
-export { useAthletes } from './hooks/queries';
+export { readAthletes, useAthletes } from './hooks/queries';
 export { AthleteFormScreen } from './screens/AthleteFormScreen';
-export { AthleteScreen } from './screens/AthleteScreen';
-export { ClubScreen } from './screens/ClubScreen';

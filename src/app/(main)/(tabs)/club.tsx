@@ -1,1 +1,1 @@
-export { ClubScreen as default } from '@/features/club';
+export { ClubScreen as default } from '@/features/squad';

@@ -1,1 +1,1 @@
-export { AthleteScreen as default } from '@/features/club';
+export { AthleteScreen as default } from '@/features/squad';

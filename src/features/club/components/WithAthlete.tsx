@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 
 import { PremiumGate } from '@/features/premium';
-import type { Athlete } from '@/shared/domain/person.types';
+import type { ClubAthlete } from '@/shared/domain/person.types';
 import { LoadedRecord } from '@/shared/ui/Loaded';
 
 import { useAthlete } from '../hooks/queries';
@@ -12,7 +12,7 @@ export function WithAthlete({
   children,
 }: {
   id: string;
-  children(athlete: Athlete): ReactNode;
+  children(athlete: ClubAthlete): ReactNode;
 }): ReactElement {
   const athlete = useAthlete(id);
   return (

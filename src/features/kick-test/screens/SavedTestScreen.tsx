@@ -1,5 +1,6 @@
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import Flag from 'lucide-react-native/icons/flag';
+import Share2 from 'lucide-react-native/icons/share-2';
 import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -71,6 +72,12 @@ function SavedResult({
           onPress={chooseAsBaseline}
         />
       )}
+      <Button
+        kind="secondary"
+        icon={Share2}
+        label={t('club.share.action')}
+        onPress={() => router.push(`/share-test/${test.id}`)}
+      />
       <MoveTest test={test} />
       <RecordActions
         notes={test.notes}

@@ -1,4 +1,16 @@
+import roster from './clubRoster';
+import squad from './clubSquad';
+import testFile from './clubTestFile';
+
 export default {
+  ...roster,
+  ...squad,
+  ...testFile,
+  athletes_one: '{{count}} athlete',
+  athletes_other: '{{count}} athletes',
+  search: 'Search by name',
+  nobody: 'Nobody fits this search or filter.',
+  import: 'Import',
   eyebrow: 'Your athletes',
   add: 'Add athlete',
   new: 'New athlete',
@@ -7,8 +19,6 @@ export default {
   aliasHint: 'It is printed on their PDF. For a child, initials are enough.',
   startTest: 'Start test',
   tests: 'Tests',
-  tested_one: '{{count}} test, on {{date}}',
-  tested_other: '{{count}} tests, last on {{date}}',
   untested: 'No test yet',
   firstTest: 'The first well-tracked test becomes this athlete’s baseline.',
   empty: {

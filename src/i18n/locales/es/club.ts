@@ -1,7 +1,18 @@
 import type { Translation } from '../../translation.types';
 import type en from '../en/club';
+import roster from './clubRoster';
+import squad from './clubSquad';
+import testFile from './clubTestFile';
 
 export default {
+  ...roster,
+  ...squad,
+  ...testFile,
+  athletes_one: '{{count}} atleta',
+  athletes_other: '{{count}} atletas',
+  search: 'Buscar por nombre',
+  nobody: 'Nadie coincide con la búsqueda o el filtro.',
+  import: 'Importar',
   eyebrow: 'Tus atletas',
   add: 'Añadir atleta',
   new: 'Nuevo atleta',
@@ -10,8 +21,6 @@ export default {
   aliasHint: 'Aparece en su PDF. Para un menor bastan las iniciales.',
   startTest: 'Empezar el test',
   tests: 'Tests',
-  tested_one: '{{count}} test, el {{date}}',
-  tested_other: '{{count}} tests, el último el {{date}}',
   untested: 'Aún sin tests',
   firstTest: 'El primer test con buen seguimiento será su referencia.',
   empty: {

@@ -1,7 +1,18 @@
 import type { Translation } from '../../translation.types';
 import type en from '../en/club';
+import roster from './clubRoster';
+import squad from './clubSquad';
+import testFile from './clubTestFile';
 
 export default {
+  ...roster,
+  ...squad,
+  ...testFile,
+  athletes_one: '{{count}} athlète',
+  athletes_other: '{{count}} athlètes',
+  search: 'Chercher un nom',
+  nobody: 'Personne ne correspond à la recherche ou au filtre.',
+  import: 'Importer',
   eyebrow: 'Tes athlètes',
   add: 'Ajouter un athlète',
   new: 'Nouvel athlète',
@@ -10,8 +21,6 @@ export default {
   aliasHint: 'Il figure sur son PDF. Pour un enfant, les initiales suffisent.',
   startTest: 'Lancer le test',
   tests: 'Tests',
-  tested_one: '{{count}} test, le {{date}}',
-  tested_other: '{{count}} tests, le dernier le {{date}}',
   untested: 'Pas encore de test',
   firstTest: 'Le premier test bien suivi par la caméra devient sa référence.',
   empty: {

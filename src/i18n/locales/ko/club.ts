@@ -1,7 +1,17 @@
 import type { Translation } from '../../translation.types';
 import type en from '../en/club';
+import roster from './clubRoster';
+import squad from './clubSquad';
+import testFile from './clubTestFile';
 
 export default {
+  ...roster,
+  ...squad,
+  ...testFile,
+  athletes_other: '선수 {{count}}명',
+  search: '이름 검색',
+  nobody: '검색이나 필터에 맞는 선수가 없어요.',
+  import: '가져오기',
   eyebrow: '내 선수',
   add: '선수 추가',
   new: '새 선수',
@@ -10,7 +20,6 @@ export default {
   aliasHint: '선수의 PDF에 표시돼요. 어린이는 이니셜만 써도 돼요.',
   startTest: '테스트 시작',
   tests: '테스트',
-  tested_other: '테스트 {{count}}회, 최근 {{date}}',
   untested: '아직 테스트 없음',
   firstTest: '추적이 잘된 첫 테스트가 이 선수의 기준이 돼요.',
   empty: {

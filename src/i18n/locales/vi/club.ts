@@ -1,7 +1,17 @@
 import type { Translation } from '../../translation.types';
 import type en from '../en/club';
+import roster from './clubRoster';
+import squad from './clubSquad';
+import testFile from './clubTestFile';
 
 export default {
+  ...roster,
+  ...squad,
+  ...testFile,
+  athletes_other: '{{count}} vận động viên',
+  search: 'Tìm theo tên',
+  nobody: 'Không ai khớp với tìm kiếm hoặc bộ lọc.',
+  import: 'Nhập',
   eyebrow: 'Vận động viên của bạn',
   add: 'Thêm vận động viên',
   new: 'Vận động viên mới',
@@ -10,7 +20,6 @@ export default {
   aliasHint: 'Tên này được in trên PDF. Với trẻ em, chỉ cần tên viết tắt.',
   startTest: 'Bắt đầu kiểm tra',
   tests: 'Bài kiểm tra',
-  tested_other: '{{count}} bài, gần nhất {{date}}',
   untested: 'Chưa kiểm tra',
   firstTest: 'Bài đầu tiên được theo dõi tốt sẽ là mốc chuẩn của vận động viên này.',
   empty: {

@@ -1,9 +1,13 @@
 import type { DayKey } from '@/shared/domain/day';
+import type { KickTest, KickTestSummary } from '@/shared/domain/kickTest.types';
 import type { Athlete, Entitlement, Profile } from '@/shared/domain/person.types';
+import type { ProtocolId } from '@/shared/domain/protocol';
 
+import { packTest } from '../records/kickTest';
 import { selectionOf } from './columns';
 import type { Database } from './database';
-import { putSingle, remove, save, select, selectByKey } from './rows';
+import { CAN_BE_BASELINE, PROTOCOL_ID } from './kickTests';
+import { amend, putSingle, remove, save, select, selectByKey } from './rows';
 
 export interface AthleteOverview extends Athlete {
   testCount: number;
@@ -38,6 +42,12 @@ export const entitlementIn = (database: Database) => ({
     }),
 });
 
+/** The ids of each athlete's newest tests of the protocol `?1`. */
+const newestOfEach = (count: number, condition = 'TRUE'): string =>
+  `SELECT newest.id FROM athletes JOIN tests AS newest ON newest.rowid IN (
+     SELECT rowid FROM tests WHERE athleteId = athletes.id AND ${PROTOCOL_ID} = ?1 AND ${condition}
+     ORDER BY startedAt DESC, id DESC LIMIT ${count})`;
+
 export const athletesIn = (database: Database) => ({
   list: (): Promise<AthleteOverview[]> =>
     database.read((sql) =>
@@ -55,6 +65,32 @@ export const athletesIn = (database: Database) => ({
   save: (athlete: Athlete): Promise<void> =>
     database.write(async (sql, changed) => {
       await save(sql, 'athletes', [athlete]);
+      changed(['athletes']);
+    }),
+
+  /** Each athlete's latest test of a protocol, and their latest two that can be compared. */
+  latestTests: (protocol: ProtocolId): Promise<KickTestSummary[]> =>
+    database.read((sql) =>
+      select(
+        sql,
+        'tests',
+        `${selectionOf('tests', 'summary')} WHERE id IN (${newestOfEach(1)} UNION ${newestOfEach(2, CAN_BE_BASELINE)})
+         ORDER BY startedAt DESC, id DESC`,
+        [protocol],
+      ),
+    ),
+
+  /** A roster's athletes and their tests: all of them, or none. */
+  saveRoster: (athletes: readonly Athlete[], tests: readonly KickTest[]): Promise<void> =>
+    database.write(async (sql, changed) => {
+      await save(sql, 'athletes', athletes);
+      await save(sql, 'tests', tests.map(packTest));
+      changed(['athletes', 'tests']);
+    }),
+
+  setWeights: (weights: readonly Pick<Athlete, 'id' | 'weightKg'>[]): Promise<void> =>
+    database.write(async (sql, changed) => {
+      for (const { id, weightKg } of weights) await amend(sql, 'athletes', id, { weightKg });
       changed(['athletes']);
     }),
 

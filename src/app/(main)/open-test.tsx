@@ -1,0 +1,1 @@
+export { OpenTestScreen as default } from '@/features/test-file';

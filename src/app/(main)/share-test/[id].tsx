@@ -1,0 +1,1 @@
+export { ShareTestScreen as default } from '@/features/test-file';

@@ -1,0 +1,1 @@
+export { TestingNightScreen as default } from '@/features/testing-night';

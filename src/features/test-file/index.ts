@@ -1,0 +1,2 @@
+export { OpenTestScreen } from './screens/OpenTestScreen';
+export { ShareTestScreen } from './screens/ShareTestScreen';

@@ -1,0 +1,1 @@
+export { TestingNightScreen } from './screens/TestingNightScreen';

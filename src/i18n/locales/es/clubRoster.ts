@@ -1,0 +1,88 @@
+import type { Translation } from '../../translation.types';
+import type en from '../en/clubRoster';
+
+export default {
+  roster: {
+    title: 'Importar una lista',
+    detail: 'De celdas pegadas, CSV o Excel',
+    intro:
+      'Una fila por atleta: nombre, sexo, año o fecha de nacimiento, peso y altura. Los que ya están en el Club se actualizan.',
+    choose: 'Elegir un archivo CSV o .xlsx',
+    paste: 'O pega las celdas',
+    oldResults:
+      'Para resultados contados a mano, añade una columna Fecha del test y una por serie: Serie 1, Serie 2, Serie 3. Cinco series son un FSKT-mult, y una, un FSKT-10.',
+    preview: 'Vista previa',
+    check: 'Revisa la lista',
+    sheet: 'Hoja',
+    columns: 'Columnas: toca una para cambiarla',
+    column: 'Columna {{number}}',
+    rows: 'Filas',
+    row: 'Fila {{row}}',
+    leg: 'pierna {{length}}',
+    faulty_one: '{{count}} fila con un problema',
+    faulty_other: '{{count}} filas con problemas',
+    import_one: 'Importar {{count}} atleta',
+    import_other: 'Importar {{count}} atletas',
+    done_one: '{{count}} atleta importado',
+    done_other: '{{count}} atletas importados',
+    answerFirst: 'Responde antes a las preguntas de arriba.',
+    status: { new: 'Nuevo', updated: 'Actualizado', unchanged: 'Ya está' },
+    role: {
+      none: 'No se lee',
+      name: 'Nombre',
+      firstName: 'Nombre de pila',
+      lastName: 'Apellido',
+      secondLastName: 'Segundo apellido',
+      sex: 'Sexo',
+      birth: 'Año o fecha de nacimiento',
+      age: 'Edad este año',
+      weight: 'Peso',
+      height: 'Altura',
+      inches: 'Pulgadas de la altura',
+      leg: 'Longitud de pierna',
+      testDay: 'Fecha del test',
+      set1: 'Serie 1',
+      set2: 'Serie 2',
+      set3: 'Serie 3',
+      set4: 'Serie 4',
+      set5: 'Serie 5',
+    },
+    ask: {
+      weightUnit: '¿En qué unidad está un peso de {{sample}}?',
+      letterM: '¿Qué sexo es aquí «{{sample}}»?',
+      birthOrder: '¿En qué orden está la fecha de nacimiento {{sample}}?',
+      testOrder: '¿En qué orden está la fecha del test {{sample}}?',
+      testDay: '¿Qué día se contaron estos resultados?',
+      who: 'En la fila {{row}} está {{alias}}. ¿Quién es?',
+    },
+    answer: { kg: 'Kilos', lb: 'Libras', dmy: 'Día, mes, año', mdy: 'Mes, día, año', ymd: 'Año, mes, día' },
+    problem: {
+      missing: '{{field}}: falta.',
+      unreadable: '{{field}}: no se entiende «{{value}}».',
+      decimalFeet:
+        '{{field}}: «{{value}}» puede ser pies y pulgadas o pies con decimales. Escríbela como 5 ft 9 in.',
+      outOfRange: '{{field}}: «{{value}}» está fuera de rango.',
+      tooLong: 'El nombre tiene más de {{max}} caracteres.',
+      garbled: 'El nombre perdió letras al guardar el archivo. Guárdalo como .xlsx o CSV UTF-8.',
+      shifted: '«{{value}}» queda tras el último encabezado: quizá una coma partió una celda.',
+      repeated: 'Repite la fila {{value}}. Si es otra persona, añade algo al nombre.',
+      implausible: '{{field}}: «{{value}}» no cuadra con la altura. Mide de la cadera al suelo.',
+      future: '{{field}}: «{{value}}» es una fecha futura.',
+      sets: 'Un resultado necesita una, tres o cinco series, desde la Serie 1.',
+    },
+    loses: {
+      row: 'La fila se omite.',
+      value: 'El atleta entra sin ese dato.',
+      result: 'El atleta entra sin este resultado.',
+    },
+    refused: {
+      tooLarge:
+        'El archivo supera los {{megabytes}} MB o contiene mucho más que una lista. Copia los atletas a una hoja nueva.',
+      tooManyRows: 'Hay más de {{rows}} filas. Divide la lista.',
+      empty: 'No contiene filas de atletas.',
+      otherFormat:
+        'No es un archivo CSV ni .xlsx, o tiene contraseña. Guárdalo en uno de esos formatos o pega las celdas.',
+      damaged: 'El archivo está dañado o incompleto. Vuelve a guardarlo o pega las celdas.',
+    },
+  },
+} satisfies Translation<typeof en>;

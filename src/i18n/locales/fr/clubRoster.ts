@@ -1,0 +1,95 @@
+import type { Translation } from '../../translation.types';
+import type en from '../en/clubRoster';
+
+export default {
+  roster: {
+    title: 'Importer une liste',
+    detail: 'Cellules collées, CSV ou Excel',
+    intro:
+      'Une ligne par athlète : nom, sexe, année ou date de naissance, poids et taille. Ceux qui sont déjà dans le Club sont mis à jour.',
+    choose: 'Choisir un fichier CSV ou .xlsx',
+    paste: 'Ou colle les cellules',
+    oldResults:
+      'Pour des résultats comptés à la main, ajoute une colonne Date du test et une par série : Série 1, Série 2, Série 3. Cinq séries font un FSKT-mult, une seule un FSKT-10.',
+    preview: 'Aperçu',
+    check: 'Vérifie la liste',
+    sheet: 'Feuille',
+    columns: 'Colonnes : touche pour changer',
+    column: 'Colonne {{number}}',
+    rows: 'Lignes',
+    row: 'Ligne {{row}}',
+    leg: 'jambe {{length}}',
+    faulty_one: '{{count}} ligne à revoir',
+    faulty_other: '{{count}} lignes à revoir',
+    import_one: 'Importer {{count}} athlète',
+    import_other: 'Importer {{count}} athlètes',
+    done_one: '{{count}} athlète importé',
+    done_other: '{{count}} athlètes importés',
+    answerFirst: 'Réponds d’abord aux questions ci-dessus.',
+    status: { new: 'Nouveau', updated: 'Mis à jour', unchanged: 'Déjà là' },
+    role: {
+      none: 'Ignorée',
+      name: 'Nom',
+      firstName: 'Prénom',
+      lastName: 'Nom de famille',
+      secondLastName: 'Second nom de famille',
+      sex: 'Sexe',
+      birth: 'Année ou date de naissance',
+      age: 'Âge cette année',
+      weight: 'Poids',
+      height: 'Taille',
+      inches: 'Pouces de la taille',
+      leg: 'Longueur de jambe',
+      testDay: 'Date du test',
+      set1: 'Série 1',
+      set2: 'Série 2',
+      set3: 'Série 3',
+      set4: 'Série 4',
+      set5: 'Série 5',
+    },
+    ask: {
+      weightUnit: 'Dans quelle unité est un poids de {{sample}} ?',
+      letterM: 'Quel sexe désigne « {{sample}} » ici ?',
+      birthOrder: 'Dans quel ordre est la date de naissance {{sample}} ?',
+      testOrder: 'Dans quel ordre est la date du test {{sample}} ?',
+      testDay: 'Quel jour ces résultats ont-ils été comptés ?',
+      who: 'La ligne {{row}} indique {{alias}}. Qui est-ce ?',
+    },
+    answer: {
+      kg: 'Kilos',
+      lb: 'Livres',
+      dmy: 'Jour, mois, année',
+      mdy: 'Mois, jour, année',
+      ymd: 'Année, mois, jour',
+    },
+    problem: {
+      missing: '{{field}} : valeur manquante.',
+      unreadable: '{{field}} : « {{value}} » est illisible.',
+      decimalFeet:
+        '{{field}} : « {{value}} » peut être en pieds et pouces ou en pieds décimaux. Écris-la comme 5 ft 9 in.',
+      outOfRange: '{{field}} : « {{value}} » est hors limites.',
+      tooLong: 'Le nom dépasse {{max}} caractères.',
+      garbled:
+        'Le nom a perdu des lettres à l’enregistrement. Enregistre le fichier en .xlsx ou en CSV UTF-8.',
+      shifted: '« {{value}} » dépasse le dernier en-tête : une virgule a peut-être coupé une cellule.',
+      repeated: 'Elle répète la ligne {{value}}. Si c’est quelqu’un d’autre, complète le nom.',
+      implausible: '{{field}} : « {{value}} » ne va pas avec la taille. Mesure de la hanche au sol.',
+      future: '{{field}} : « {{value}} » est dans le futur.',
+      sets: 'Un résultat demande une, trois ou cinq séries, à partir de la Série 1.',
+    },
+    loses: {
+      row: 'La ligne est écartée.',
+      value: 'L’athlète est importé sans cette valeur.',
+      result: 'L’athlète est importé sans ce résultat.',
+    },
+    refused: {
+      tooLarge:
+        'Le fichier dépasse {{megabytes}} Mo, ou contient bien plus qu’une liste. Copie les athlètes dans un nouveau classeur.',
+      tooManyRows: 'Il y a plus de {{rows}} lignes. Scinde la liste.',
+      empty: 'Il n’y a aucune ligne d’athlète.',
+      otherFormat:
+        'Ce n’est pas un fichier CSV ou .xlsx, ou il a un mot de passe. Enregistre-le dans un de ces formats, ou colle les cellules.',
+      damaged: 'Le fichier est abîmé ou incomplet. Enregistre-le à nouveau, ou colle les cellules.',
+    },
+  },
+} satisfies Translation<typeof en>;

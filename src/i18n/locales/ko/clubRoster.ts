@@ -1,0 +1,85 @@
+import type { Translation } from '../../translation.types';
+import type en from '../en/clubRoster';
+
+export default {
+  roster: {
+    title: '명단 가져오기',
+    detail: '붙여 넣은 셀, CSV, 엑셀 파일',
+    intro:
+      '선수마다 한 줄씩 이름, 성별, 출생 연도나 생년월일, 몸무게, 키를 적어 주세요. 이미 클럽에 있는 선수는 정보가 갱신돼요.',
+    choose: 'CSV 또는 .xlsx 파일 선택',
+    paste: '또는 셀 붙여 넣기',
+    oldResults:
+      '직접 센 기록은 측정일 열과 세트별 열(1세트, 2세트, 3세트)을 추가하세요. 5세트는 FSKT-mult, 1세트는 FSKT-10으로 읽어요.',
+    preview: '미리 보기',
+    check: '명단 확인',
+    sheet: '시트',
+    columns: '열: 눌러서 바꾸기',
+    column: '{{number}}열',
+    rows: '행',
+    row: '{{row}}행',
+    leg: '다리 {{length}}',
+    faulty_other: '문제 있는 행 {{count}}개',
+    import_other: '{{count}}명 가져오기',
+    done_other: '{{count}}명을 가져왔어요',
+    answerFirst: '위의 질문에 먼저 답해 주세요.',
+    status: { new: '신규', updated: '갱신', unchanged: '등록됨' },
+    role: {
+      none: '읽지 않음',
+      name: '이름',
+      firstName: '이름(성 제외)',
+      lastName: '성',
+      secondLastName: '두 번째 성',
+      sex: '성별',
+      birth: '출생 연도 또는 생년월일',
+      age: '올해 나이',
+      weight: '몸무게',
+      height: '키',
+      inches: '키의 인치',
+      leg: '다리 길이',
+      testDay: '측정일',
+      set1: '1세트',
+      set2: '2세트',
+      set3: '3세트',
+      set4: '4세트',
+      set5: '5세트',
+    },
+    ask: {
+      weightUnit: '몸무게 {{sample}}의 단위는 무엇인가요?',
+      letterM: '여기서 “{{sample}}” 표시는 어느 성별인가요?',
+      birthOrder: '생년월일 {{sample}}의 순서는 무엇인가요?',
+      testOrder: '측정일 {{sample}}의 순서는 무엇인가요?',
+      testDay: '이 기록은 언제 측정했나요?',
+      who: '{{row}}행의 {{alias}} 선수는 누구인가요?',
+    },
+    answer: { kg: '킬로그램', lb: '파운드', dmy: '일, 월, 년', mdy: '월, 일, 년', ymd: '년, 월, 일' },
+    problem: {
+      missing: '{{field}}: 값이 없어요.',
+      unreadable: '{{field}}: “{{value}}” 값을 읽을 수 없어요.',
+      decimalFeet:
+        '{{field}}: “{{value}}” 값이 피트와 인치인지 소수 피트인지 알 수 없어요. 5 ft 9 in처럼 적어 주세요.',
+      outOfRange: '{{field}}: “{{value}}” 값이 범위를 벗어나요.',
+      tooLong: '이름이 {{max}}자를 넘어요.',
+      garbled: '파일을 저장할 때 이름의 글자가 깨졌어요. .xlsx나 CSV UTF-8로 저장해 주세요.',
+      shifted: '“{{value}}” 값이 마지막 열 뒤에 있어요. 쉼표 때문에 셀이 나뉜 것 같아요.',
+      repeated: '{{value}}행과 겹쳐요. 다른 사람이면 이름에 표시를 더해 주세요.',
+      implausible: '{{field}}: “{{value}}” 값이 키와 맞지 않아요. 고관절에서 바닥까지 재 주세요.',
+      future: '{{field}}: “{{value}}” 날짜는 미래예요.',
+      sets: '기록에는 1세트부터 차례로 1개, 3개 또는 5개의 세트가 필요해요.',
+    },
+    loses: {
+      row: '이 행은 가져오지 않아요.',
+      value: '이 값 없이 선수를 가져와요.',
+      result: '이 기록 없이 선수를 가져와요.',
+    },
+    refused: {
+      tooLarge:
+        '파일이 {{megabytes}}MB를 넘거나 명단이라기엔 내용이 너무 많아요. 선수만 새 파일에 복사해 주세요.',
+      tooManyRows: '{{rows}}행이 넘어요. 명단을 나눠 주세요.',
+      empty: '선수가 적힌 행이 없어요.',
+      otherFormat:
+        'CSV나 .xlsx 파일이 아니거나 암호가 걸려 있어요. 그 형식으로 저장하거나 셀을 붙여 넣어 주세요.',
+      damaged: '파일이 손상됐거나 잘렸어요. 다시 저장하거나 셀을 붙여 넣어 주세요.',
+    },
+  },
+} satisfies Translation<typeof en>;

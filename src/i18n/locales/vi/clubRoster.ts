@@ -1,0 +1,91 @@
+import type { Translation } from '../../translation.types';
+import type en from '../en/clubRoster';
+
+export default {
+  roster: {
+    title: 'Nhập danh sách',
+    detail: 'Từ ô đã dán, CSV hoặc Excel',
+    intro:
+      'Mỗi người một dòng: tên, giới tính, năm hoặc ngày sinh, cân nặng và chiều cao. Ai đã có trong CLB sẽ được cập nhật.',
+    choose: 'Chọn tệp CSV hoặc .xlsx',
+    paste: 'Hoặc dán các ô',
+    oldResults:
+      'Với kết quả đếm tay, thêm cột Ngày kiểm tra và mỗi hiệp một cột: Hiệp 1, Hiệp 2, Hiệp 3. Năm hiệp là FSKT-mult, một hiệp là FSKT-10.',
+    preview: 'Xem trước',
+    check: 'Kiểm tra danh sách',
+    sheet: 'Trang tính',
+    columns: 'Các cột: chạm để đổi',
+    column: 'Cột {{number}}',
+    rows: 'Các dòng',
+    row: 'Dòng {{row}}',
+    leg: 'chân {{length}}',
+    faulty_other: '{{count}} dòng có lỗi',
+    import_other: 'Nhập {{count}} vận động viên',
+    done_other: 'Đã nhập {{count}} vận động viên',
+    answerFirst: 'Hãy trả lời các câu hỏi ở trên trước.',
+    status: { new: 'Mới', updated: 'Cập nhật', unchanged: 'Đã có' },
+    role: {
+      none: 'Bỏ qua',
+      name: 'Họ tên',
+      firstName: 'Tên',
+      lastName: 'Họ',
+      secondLastName: 'Họ thứ hai',
+      sex: 'Giới tính',
+      birth: 'Năm hoặc ngày sinh',
+      age: 'Tuổi năm nay',
+      weight: 'Cân nặng',
+      height: 'Chiều cao',
+      inches: 'Số inch của chiều cao',
+      leg: 'Chiều dài chân',
+      testDay: 'Ngày kiểm tra',
+      set1: 'Hiệp 1',
+      set2: 'Hiệp 2',
+      set3: 'Hiệp 3',
+      set4: 'Hiệp 4',
+      set5: 'Hiệp 5',
+    },
+    ask: {
+      weightUnit: 'Cân nặng {{sample}} tính theo đơn vị nào?',
+      letterM: '“{{sample}}” ở đây là giới tính nào?',
+      birthOrder: 'Ngày sinh {{sample}} viết theo thứ tự nào?',
+      testOrder: 'Ngày kiểm tra {{sample}} viết theo thứ tự nào?',
+      testDay: 'Các kết quả này được đếm vào ngày nào?',
+      who: 'Dòng {{row}} ghi {{alias}}. Đó là ai?',
+    },
+    answer: {
+      kg: 'Kilôgam',
+      lb: 'Pound',
+      dmy: 'Ngày, tháng, năm',
+      mdy: 'Tháng, ngày, năm',
+      ymd: 'Năm, tháng, ngày',
+    },
+    problem: {
+      missing: '{{field}}: còn thiếu.',
+      unreadable: '{{field}}: không đọc được “{{value}}”.',
+      decimalFeet:
+        '{{field}}: “{{value}}” có thể là feet và inch hoặc feet thập phân. Hãy viết như 5 ft 9 in.',
+      outOfRange: '{{field}}: “{{value}}” nằm ngoài giới hạn.',
+      tooLong: 'Tên dài hơn {{max}} ký tự.',
+      garbled: 'Tên bị mất chữ khi lưu tệp. Hãy lưu dạng .xlsx hoặc CSV UTF-8.',
+      shifted: '“{{value}}” nằm sau cột cuối, có thể dấu phẩy đã tách một ô.',
+      repeated: 'Trùng với dòng {{value}}. Nếu là người khác, hãy thêm ký hiệu vào tên.',
+      implausible: '{{field}}: “{{value}}” không hợp với chiều cao. Hãy đo từ khớp hông đến sàn.',
+      future: '{{field}}: “{{value}}” là ngày trong tương lai.',
+      sets: 'Một kết quả cần một, ba hoặc năm hiệp, bắt đầu từ Hiệp 1.',
+    },
+    loses: {
+      row: 'Dòng này bị bỏ qua.',
+      value: 'Vận động viên được nhập mà không có số này.',
+      result: 'Vận động viên được nhập mà không có kết quả này.',
+    },
+    refused: {
+      tooLarge:
+        'Tệp lớn hơn {{megabytes}} MB hoặc chứa quá nhiều so với một danh sách. Hãy chép các vận động viên sang tệp mới.',
+      tooManyRows: 'Có hơn {{rows}} dòng. Hãy chia nhỏ danh sách.',
+      empty: 'Không có dòng vận động viên nào.',
+      otherFormat:
+        'Đây không phải tệp CSV hay .xlsx, hoặc tệp có mật khẩu. Hãy lưu lại theo dạng đó hoặc dán các ô.',
+      damaged: 'Tệp bị hỏng hoặc thiếu. Hãy lưu lại hoặc dán các ô.',
+    },
+  },
+} satisfies Translation<typeof en>;
