@@ -1,4 +1,4 @@
-import { DAY_MS, MINUTE_MS } from '@/shared/domain/day';
+import { MINUTE_MS } from '@/shared/domain/day';
 import { SAMPLE_HOLD_MS } from '@/shared/domain/heartRate';
 import { LIMITS } from '@/shared/domain/limits';
 import { sum } from '@/shared/domain/numbers';
@@ -66,7 +66,7 @@ export function checkActivity(stated: StatedActivity, now: number): Activity {
   // A start in local time marked as UTC lies hours from the readings, which come from the satellites.
   const startedAt =
     claimedAt <= firstAt + SLACK_MS && firstAt - claimedAt < 30 * MINUTE_MS ? claimedAt : firstAt;
-  if (!(startedAt >= EARLIEST && startedAt <= now + DAY_MS)) throw new FileError('noDate');
+  if (!(startedAt >= EARLIEST && startedAt <= now + 10 * MINUTE_MS)) throw new FileError('noDate');
 
   const readMs = (dated.at(-1)?.at ?? startedAt) - startedAt;
   const durationMs = Math.round(

@@ -1,4 +1,3 @@
-import { datedAt } from '@/shared/domain/day';
 import { courseOf } from '@/shared/domain/gps/runTracker';
 import { heldPulses } from '@/shared/domain/heartRate';
 import type { HrSample, Physiology } from '@/shared/domain/heartRate.types';
@@ -8,8 +7,7 @@ import type { Session, SessionType } from '@/shared/domain/session.types';
 import { withFigures } from '@/shared/domain/sessionFigures';
 
 import type { Activity } from './activity.types';
-
-type Timed = Pick<Session, 'startedAt' | 'endedAt'>;
+import { whenOf } from './sameTraining';
 
 /** Less new pulse than this is the edge of what is there already. */
 const LEAST_GAIN_MS = 30_000;
@@ -17,24 +15,13 @@ const LEAST_GAIN_MS = 30_000;
 /** The same file always gives the same id, also on another device. */
 export const idOf = ({ startedAt }: Activity): string => `file-${Math.floor(startedAt / 1000)}`;
 
-export const spanOf = ({ startedAt, durationMs }: Activity): Timed => ({
-  startedAt,
-  endedAt: startedAt + durationMs,
-});
-
-/** Whether two records are of the same training: they share half of the shorter one. */
-export function overlaps(a: Timed, b: Timed): boolean {
-  const sharedMs = Math.min(a.endedAt, b.endedAt) - Math.max(a.startedAt, b.startedAt);
-  return sharedMs > 0 && 2 * sharedMs >= Math.min(a.endedAt - a.startedAt, b.endedAt - b.startedAt);
-}
-
 export function newSession(
   activity: Activity,
   type: SessionType,
   rpe: number | null,
   physiology: Physiology,
 ): Session {
-  const { startedAt, durationMs, pauses, hrSamples } = activity;
+  const { durationMs, pauses, hrSamples } = activity;
   const recorded =
     type === 'run_outdoor' && activity.fixes.length
       ? courseOf(activity.fixes, durationMs, pauses)
@@ -43,8 +30,7 @@ export function newSession(
   return withFigures({
     id: idOf(activity),
     type,
-    ...datedAt(startedAt, activity.utcOffsetMin ?? undefined),
-    endedAt: startedAt + durationMs,
+    ...whenOf(activity),
     activeSec: Math.round(movingSec ?? activity.timerMs / 1000),
     ...run,
     rounds: null,

@@ -1,4 +1,5 @@
 import { repository } from '@/infrastructure/database';
+import { dayOf, DAY_MS } from '@/shared/domain/day';
 import { aPhysiology, aSession, steadyHeartRate } from '@/test/records';
 import { paced } from '@/test/track';
 import { FIT_SPORTS, fitFile, gpxText, pickedFile, tcxText } from '@/test/watchFiles';
@@ -8,7 +9,6 @@ import { writeGpx } from '../domain/writeGpx';
 import { importFiles, scanFiles } from './importFiles';
 
 const startedAt = Date.parse('2026-03-09T15:30:00Z');
-const DAY_MS = 86_400_000;
 const fixes = paced([600, 3]);
 const run = { startedAt, points: fixes.map((fix) => ({ ...fix, bpm: 150 })), distanceM: 1810 };
 const aClass = (minutes, at = startedAt) =>
@@ -109,6 +109,35 @@ it('adds its pulse to each logged session that it covers, once, and keeps a stra
   ]);
   expect((await bringIn([aClass(25)])).effects).toEqual(['known']);
   expect(await stored()).toEqual(after);
+});
+
+it('knows a class that was logged without a time by its day, kind and length, and gives it the file’s time', async () => {
+  const noon = startedAt - 3.5 * 3_600_000;
+  const part = (type, fromMin) =>
+    aSession({
+      type,
+      startedAt: noon + fromMin * 60_000,
+      activeSec: 600,
+      hasStartTime: false,
+      classId: 'class',
+    });
+  const parts = [part('kibon', 0), part('kyorugi', 10)].map((session) => ({
+    ...session,
+    day: dayOf(startedAt),
+  }));
+  await repository.sessions.saveMany(parts);
+  const others = [fitFile({ ...run, startedAt: noon }), aClass(60, startedAt - 2 * 3_600_000)];
+  expect((await bringIn(others, () => [])).effects).toEqual(['new', 'new']);
+
+  expect(await bringIn([aClass(22), aClass(22, startedAt + 1_500_000)])).toEqual({
+    sessions: 0,
+    pulses: 2,
+    effects: ['new', 'pulse'],
+  });
+  expect(await stored()).toMatchObject([
+    { type: 'kyorugi', startedAt: startedAt + 600_000, hasStartTime: true, avgBpm: 150 },
+    { type: 'kibon', startedAt, hasStartTime: true, avgBpm: 150 },
+  ]);
 });
 
 it('takes a run that only touches a logged session as a session of its own', async () => {

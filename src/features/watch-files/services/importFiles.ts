@@ -1,14 +1,15 @@
 // Files are read twice, once to show what they hold and once to store it, so that only one is in memory at a time.
 import { repository } from '@/infrastructure/database';
 import { logError } from '@/infrastructure/errorLog';
-import { datedAt, shiftDay } from '@/shared/domain/day';
+import { shiftDay } from '@/shared/domain/day';
 import type { Physiology } from '@/shared/domain/heartRate.types';
 import type { Session } from '@/shared/domain/session.types';
 
 import type { Activity } from '../domain/activity.types';
 import { isWanted, type Found, type Scan } from '../domain/found';
 import { readFiles, type Source } from '../domain/readFiles';
-import { idOf, newSession, overlaps, spanOf, withPulse } from '../domain/toSession';
+import { overlaps, sameTraining, whenOf } from '../domain/sameTraining';
+import { idOf, newSession, withPulse } from '../domain/toSession';
 
 /** Gets the share that is done, 0 to 1. It may throw to stop the work. */
 type OnProgress = (done: number) => void;
@@ -24,29 +25,44 @@ const BATCH_SAMPLES = 100_000;
 /** Lets the screen draw, and take a tap. */
 const breathe = (): Promise<void> => new Promise((resolve) => setTimeout(resolve));
 
-/** Null if the log has no session of this training. Otherwise those that gain from its pulse, with that pulse. */
-async function gainers(activity: Activity): Promise<Session[] | null> {
-  const { day } = datedAt(activity.startedAt);
-  // Two days, because a session keeps the day of the place where it was.
-  const near = await repository.sessions.list({ from: shiftDay(day, -2), to: shiftDay(day, 2) });
+/**
+ * Null if the log has no session of this training. Otherwise those that gain from its pulse, with that pulse.
+ * `taken` gathers the sessions that were matched, so that one without a time of its own is not given to two files.
+ */
+async function gainers(activity: Activity, taken: Set<string>): Promise<Session[] | null> {
   // An earlier import may have been given another date or length since.
   const earlier = await repository.sessions.get(idOf(activity));
   if (earlier?.hrSamples.length) return [];
-  const same = near.filter((session) => overlaps(session, spanOf(activity)));
+  const { day } = whenOf(activity);
+  // Two days, because a session keeps the day of the place where it was.
+  const near = await repository.sessions.list({ from: shiftDay(day, -2), to: shiftDay(day, 2) });
+  const same = sameTraining(
+    activity,
+    near.filter(({ id, hasStartTime }) => hasStartTime || !taken.has(id)),
+  );
   if (!same.length) return earlier && [];
-  const sessions = await Promise.all(same.map(({ id }) => repository.sessions.get(id)));
-  return sessions.flatMap((session) => (session && withPulse(session, activity)) ?? []);
+
+  const gained: Session[] = [];
+  for (const placed of same) {
+    taken.add(placed.id);
+    const session = await repository.sessions.get(placed.id);
+    const richer = session && withPulse({ ...session, ...placed, hasStartTime: true }, activity);
+    if (richer) gained.push(richer);
+  }
+  return gained;
 }
 
 /** Says what importing would do, and stores nothing. */
 export async function scanFiles(sources: readonly Source[], onProgress: OnProgress): Promise<Scan> {
   const { found, faults }: Scan = { found: [], faults: [] };
+  const taken = new Set<string>();
 
   async function effectOf(activity: Activity): Promise<Found['effect']> {
-    const logged = await gainers(activity);
-    if (logged) return logged.length ? 'pulse' : 'known';
     // The same activity may have been picked twice, or in two formats.
-    const twin = found.find((other) => other.effect === 'new' && overlaps(other, spanOf(activity)));
+    const when = whenOf(activity);
+    const twin = found.find((other) => overlaps(other, when));
+    const logged = await gainers(activity, taken);
+    if (logged) return logged.length ? 'pulse' : 'known';
     if (!twin) return 'new';
     return !twin.hasPulse && activity.hrSamples.length ? 'pulse' : 'known';
   }
@@ -57,11 +73,17 @@ export async function scanFiles(sources: readonly Source[], onProgress: OnProgre
       faults.push({ name, fault: result.fault });
     } else {
       const { activity } = result;
-      const { startedAt, utcOffsetMin, type, sport, distanceM, timerMs, hrSamples } = activity;
+      const { type, sport, distanceM, timerMs, hrSamples } = activity;
       const effect = await effectOf(activity);
       const shown = { type, sport, distanceM, timerMs, hasPulse: hrSamples.length > 0 };
-      const when = { ...spanOf(activity), ...datedAt(startedAt, utcOffsetMin ?? undefined) };
-      found.push({ place, effect, ...shown, ...when, rpe: null, isUnanswered: effect === 'new' && !type });
+      found.push({
+        place,
+        effect,
+        ...shown,
+        ...whenOf(activity),
+        rpe: null,
+        isUnanswered: effect === 'new' && !type,
+      });
     }
     onProgress(done);
     await breathe();
@@ -79,6 +101,7 @@ export async function importFiles(
 ): Promise<Imported> {
   const wanted = new Map(found.filter(isWanted).map((each) => [each.place, each]));
   const imported = { sessions: 0, pulses: 0 };
+  const taken = new Set<string>();
   let batch: Session[] = [];
   let samples = 0;
 
@@ -89,7 +112,7 @@ export async function importFiles(
 
   async function take(activity: Activity, { effect, type, rpe }: Found): Promise<void> {
     if (effect === 'pulse') await store();
-    const logged = await gainers(activity);
+    const logged = await gainers(activity, taken);
     const sessions =
       logged ?? (type && effect === 'new' ? [newSession(activity, type, rpe, physiology)] : []);
     imported[logged ? 'pulses' : 'sessions'] += sessions.length;
