@@ -1,6 +1,8 @@
 import { getLocales } from 'expo-localization';
 
+import { readAthletes } from '@/features/club';
 import { readinessOn } from '@/features/readiness';
+import { i18n } from '@/i18n';
 import { repository } from '@/infrastructure/database';
 import { files } from '@/infrastructure/files';
 import { dayOf } from '@/shared/domain/day';
@@ -9,7 +11,7 @@ import { toCsv } from '@/shared/presentation/csv';
 import { DAY_COLUMNS, SESSION_COLUMNS, testColumns, type NamedTest } from '../presentation/csvColumns';
 
 async function everyonesTests(): Promise<NamedTest[]> {
-  const subjects = [{ id: null, alias: null }, ...(await repository.athletes.list())];
+  const subjects = [{ id: null, alias: null }, ...(await readAthletes(i18n.language))];
   const lists = await Promise.all(
     subjects.map(async ({ id, alias }) =>
       (await repository.tests.list(id)).map((test) => ({ ...test, alias })),
