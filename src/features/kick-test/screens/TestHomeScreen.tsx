@@ -6,6 +6,7 @@ import { MAIN_PROTOCOL } from '@/shared/domain/protocol';
 import { Button } from '@/shared/ui/Button';
 import { Columns } from '@/shared/ui/layout';
 import { Screen } from '@/shared/ui/Screen';
+import { Staged } from '@/shared/ui/Staged';
 
 import { CameraFaultNotice } from '../components/CameraFaultNotice';
 import { OtherTests } from '../components/home/OtherTests';
@@ -38,10 +39,10 @@ export function TestHomeScreen(): ReactElement {
           </>
         }
         second={
-          <>
+          <Staged>
             <OtherTests />
             <PlacementGuide />
-          </>
+          </Staged>
         }
       />
     </Screen>

@@ -7,6 +7,7 @@ import { PROTOCOL_IDS, type ProtocolId } from '@/shared/domain/protocol';
 import { Choices } from '@/shared/ui/Choices';
 import { Section } from '@/shared/ui/layout';
 import { ReportCard } from '@/shared/ui/report/ReportCard';
+import { Staged } from '@/shared/ui/Staged';
 
 import type { Metric } from '../../domain/measures';
 import { useTestFiles } from '../../hooks/queries';
@@ -54,11 +55,13 @@ export function TestProgress({ athlete }: { athlete?: Athlete }): ReactElement |
           onChange={(chosen) => setMetric(chosen)}
         />
       )}
-      <ReportCard
-        section={{ blocks: [{ kind: 'text', small: true, text: title }, ...seriesBlocks(series, words)] }}
-      />
-      {all.some(({ best }) => best) && <ReportCard section={bestsSection(all, words)} />}
-      <ExportPdfButton report={() => progressReport(file, words, athlete?.alias)} />
+      <Staged>
+        <ReportCard
+          section={{ blocks: [{ kind: 'text', small: true, text: title }, ...seriesBlocks(series, words)] }}
+        />
+        {all.some(({ best }) => best) && <ReportCard section={bestsSection(all, words)} />}
+        <ExportPdfButton report={() => progressReport(file, words, athlete?.alias)} />
+      </Staged>
     </Section>
   );
 }
