@@ -19,6 +19,9 @@ const MONTHS = [
   'dec|dic',
 ].map((starts) => new RegExp(`(^|[^a-z])(${starts})`));
 
+/** Headings in Spanish, French and Vietnamese. */
+const DAY_FIRST = /nac|fecha|naiss|^nee?\b|sinh|ngay/;
+
 /** A spreadsheet counts its days from 1899-12-30. */
 const SERIAL_OF_1970 = 25_569;
 
@@ -74,7 +77,9 @@ function readerOf<Value>(
   const fitting = readings.filter(({ fits }) => fits === most);
   // Of the five languages, only Korean puts a two-digit year first, and it always does.
   const usual = fitting.filter(({ order }) => (order === 'ymd') === korean);
-  const customary = usual.length > 0 && (korean || cells.some((cell) => cell.includes('/')));
+  const customary =
+    usual.length > 0 &&
+    (korean || DAY_FIRST.test(folded(heading)) || cells.some((cell) => cell.includes('/')));
   const [first, ...others] = customary ? usual : fitting;
   const sample = cells.find((_, at) => others.some(({ all }) => all[at] !== first.all[at]));
   const options = [first, ...others].map(({ order }) => order);

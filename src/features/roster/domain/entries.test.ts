@@ -47,6 +47,8 @@ describe('columns', () => {
       '| Name | Sex | Age | Weight | Height |\n|---|---|---|---|---|',
       '| Ana | f | 19 | ５８.５ | 172 |',
     ],
+    ['Ana', 'alias,sex,birthYear,weightKg,heightCm', 'Ana,female,2008,58.5,172'],
+    ['Zoé', 'Nom;Sexe;Née le;Poids;Taille', 'Zoé;F;02.11.08;58,5;172'],
     ['Ana', '', '7\tAna\tF\t14/03/2008\t172\t58,5'],
   ])('finds %s under "%s"', (alias, head, row) => {
     expect(people(head, row)).toEqual([{ alias, sex: 'female', ...BODY }]);

@@ -4,9 +4,9 @@ import { folded } from '@/shared/domain/names';
 import { SET_ROLES, type Role } from './roster.types';
 
 export const wordsOf = (text: string): string =>
-  folded(text)
+  folded(text.replace(/([a-z]{2})(?=[A-Z][a-z])/g, '$1 '))
     .replace(/(\d+)/g, ' $1 ')
-    .replace(/[^a-z0-9가-힣]+/g, ' ')
+    .replace(/[^a-z0-9가-힣男女]+/g, ' ')
     .trim();
 
 const list = (words: string): string[] => words.split(/,\s+/);

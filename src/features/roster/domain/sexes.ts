@@ -4,9 +4,9 @@ import { wordsOf } from './headings';
 import type { Ask, Cells } from './roster.types';
 
 const MALE =
-  /^(male|man|men|boys?|b|mr|masc|masculin[oe]?|hombres?|h|varon|v|chico|nino|hommes?|garcon|monsieur|남|남자|남성|nam|trai)$/;
+  /^(male|man|men|boys?|b|mr|masc|masculin[oe]?|hombres?|h|varon|v|chico|nino|hommes?|garcon|monsieur|남|남자|남성|男|nam|trai)$/;
 const FEMALE =
-  /^(female|woman|women|girls?|w|f|ms|mrs|miss|fem|femenin[oa]|feminine?|mujer(es)?|chica|nina|femmes?|fille|madame|mme|mlle|여|여자|여성|녀|nu|gai)$/;
+  /^(female|woman|women|girls?|w|f|ms|mrs|miss|fem|femenin[oa]|feminine?|mujer(es)?|chica|nina|femmes?|fille|madame|mme|mlle|여|여자|여성|녀|女|nu|gai)$/;
 
 const knownSex = (word: string): Sex | null =>
   MALE.test(word) ? 'male' : FEMALE.test(word) ? 'female' : null;

@@ -57,7 +57,7 @@ const DELIMITERS = ['\t', ';', ',', '|'];
 /** Pasted cells or a CSV file. Papa's own guess at the delimiter is misled by titles and by decimal commas. */
 export function sheetOfText(given: string): Sheet {
   if (given.length > ROSTER_LIMITS.bytes) throw new RosterRefusal('tooLarge');
-  const text = given.replace(/\r\n?/g, '\n');
+  const text = given.trimEnd().replace(/\r\n?/g, '\n');
   const [{ delimiter }] = DELIMITERS.map((each) => {
     const rows = split(text.slice(0, 50_000), each, TITLE_ROWS);
     const parted = rows.filter(({ cells }) => cells.length > 1).length;

@@ -52,7 +52,12 @@ export function squadColumns(protocol: ProtocolId, words: Wording, today?: DayKe
   return [
     plain('total', t('kickTest.figure.kicks'), ({ test }) => test && format.number(test.totalKicks)),
     {
-      ...plain('change', t('club.squad.change'), ({ change }) => change && changeText(change, words)),
+      ...plain(
+        'change',
+        t('club.squad.change'),
+        ({ change }) =>
+          change && (change.verdict === 'same' ? t('club.squad.steady') : changeText(change, words)),
+      ),
       color: ({ change }) => (change ? CHANGE_COLORS[change.verdict] : undefined),
     },
     ...(fade ? [measured('fade', fade)] : []),

@@ -22,6 +22,12 @@ import { QueueSheet, type Night } from './QueueSheet';
 
 type Props = Night & { athlete: ClubAthlete };
 
+/** The test that a redo replaces. One that was since moved to someone else is no longer this athlete's. */
+function replacedId({ rows, queue, athlete }: Omit<Props, 'onQueue'>): string | undefined {
+  const id = queue.taken[athlete.id];
+  return rows.some(({ test }) => test?.id === id && test?.athleteId === athlete.id) ? id : undefined;
+}
+
 /** Between two tests: the last result, who follows, and the ways out of turn. */
 function Between({ rows, queue, onQueue, athlete }: Props): ReactElement {
   const words = useWording();
@@ -59,7 +65,7 @@ function Between({ rows, queue, onQueue, athlete }: Props): ReactElement {
           }
         />
       )}
-      {queue.taken[athlete.id] && <Notice message={t('club.night.replaces')} />}
+      {replacedId({ rows, queue, athlete }) && <Notice message={t('club.night.replaces')} />}
       <HStack>
         <Button
           kind="secondary"
@@ -96,7 +102,7 @@ export function NightRun({ protocol, ...night }: Props & { protocol: ProtocolId 
   const guard = useLeaveGuard(unsaved !== null);
 
   async function save(result: KickTest): Promise<void> {
-    const test = { ...result, id: queue.taken[athlete.id] ?? result.id };
+    const test = { ...result, id: replacedId(night) ?? result.id };
     const stored = await write(test);
     setUnsaved(stored ? null : test);
     if (stored) onQueue(finish(queue, athlete.id, test.id));

@@ -2,6 +2,7 @@ export default {
   squad: {
     athlete: 'Athlete',
     change: 'Change',
+    steady: 'Steady',
     tested: 'Tested',
     daysAgo_one: '{{count}} day ago',
     daysAgo_other: '{{count}} days ago',
@@ -16,7 +17,7 @@ export default {
     median: 'Median kicks',
     gained: 'Clearly up',
     lost: 'Clearly down',
-    note: 'Each athlete’s latest test. The change is in total kicks, against their last well-tracked test before it. A dash was not measured.',
+    note: 'Each athlete’s latest test. The change is in total kicks, against their last well-tracked test before it. Steady means no clear change. A dash was not measured.',
   },
   export: {
     action: 'Export',

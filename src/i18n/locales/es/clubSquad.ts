@@ -5,6 +5,7 @@ export default {
   squad: {
     athlete: 'Atleta',
     change: 'Cambio',
+    steady: 'Estable',
     tested: 'Test',
     daysAgo_one: 'hace {{count}} día',
     daysAgo_other: 'hace {{count}} días',
@@ -19,7 +20,7 @@ export default {
     median: 'Mediana de patadas',
     gained: 'Mejoran claramente',
     lost: 'Bajan claramente',
-    note: 'El último test de cada atleta. El cambio es en patadas totales, frente a su anterior test con buen seguimiento. Un guion indica que no se midió.',
+    note: 'El último test de cada atleta. El cambio es en patadas totales, frente a su anterior test con buen seguimiento. Estable es sin cambio claro. Un guion indica que no se midió.',
   },
   export: {
     action: 'Exportar',

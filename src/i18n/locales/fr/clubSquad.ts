@@ -5,6 +5,7 @@ export default {
   squad: {
     athlete: 'Athlète',
     change: 'Évolution',
+    steady: 'Stable',
     tested: 'Testé',
     daysAgo_one: 'il y a {{count}} jour',
     daysAgo_other: 'il y a {{count}} jours',
@@ -19,7 +20,7 @@ export default {
     median: 'Médiane des coups',
     gained: 'En nette hausse',
     lost: 'En nette baisse',
-    note: 'Le dernier test de chaque athlète. L’évolution porte sur le total des coups, par rapport à son précédent test bien suivi. Un tiret signifie non mesuré.',
+    note: 'Le dernier test de chaque athlète. L’évolution porte sur le total des coups, par rapport à son précédent test bien suivi. Stable veut dire sans changement net. Un tiret signifie non mesuré.',
   },
   export: {
     action: 'Exporter',

@@ -5,6 +5,7 @@ export default {
   squad: {
     athlete: '선수',
     change: '변화',
+    steady: '유지',
     tested: '측정일',
     daysAgo_other: '{{count}}일 전',
     view: '필터와 정렬',
@@ -18,7 +19,7 @@ export default {
     median: '발차기 중앙값',
     gained: '뚜렷한 향상',
     lost: '뚜렷한 하락',
-    note: '선수별 최근 테스트예요. 변화는 추적이 잘된 직전 테스트와 총 발차기 수를 비교한 값이에요. 줄표는 측정되지 않은 값이에요.',
+    note: '선수별 최근 테스트예요. 변화는 추적이 잘된 직전 테스트와 총 발차기 수를 비교한 값이에요. 유지는 뚜렷한 변화가 없다는 뜻이고, 줄표는 측정되지 않은 값이에요.',
   },
   export: {
     action: '내보내기',

@@ -5,6 +5,7 @@ export default {
   squad: {
     athlete: 'Vận động viên',
     change: 'Thay đổi',
+    steady: 'Ổn định',
     tested: 'Ngày đo',
     daysAgo_other: '{{count}} ngày trước',
     view: 'Lọc và sắp xếp',
@@ -18,7 +19,7 @@ export default {
     median: 'Trung vị số cú đá',
     gained: 'Tăng rõ rệt',
     lost: 'Giảm rõ rệt',
-    note: 'Bài kiểm tra mới nhất của từng người. Thay đổi tính theo tổng số cú đá, so với bài được theo dõi tốt trước đó. Dấu gạch là không đo được.',
+    note: 'Bài kiểm tra mới nhất của từng người. Thay đổi tính theo tổng số cú đá, so với bài được theo dõi tốt trước đó. Ổn định là chưa thay đổi rõ. Dấu gạch là không đo được.',
   },
   export: {
     action: 'Xuất',
