@@ -37,7 +37,11 @@ for (const build of [
 // Classic scripts of their own, so that they can load LiteRT's threads and none of it is in the app's bundle.
 const camera = 'src/features/kick-test/native/browser';
 buildSync({
-  entryPoints: { worker: `${camera}/pose.worker.ts`, lane: `${camera}/lane.worker.ts` },
+  entryPoints: {
+    worker: `${camera}/pose.worker.ts`,
+    lane: `${camera}/lane.worker.ts`,
+    video: 'src/features/video-test/native/video.worker.ts',
+  },
   outdir: web,
   bundle: true,
   minify: true,

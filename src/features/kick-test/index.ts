@@ -1,3 +1,5 @@
+export { Skeleton, type SkeletonHandle } from './components/camera/Skeleton';
+export { spotInPicture } from './components/camera/spotInPicture';
 export { OtherTests } from './components/home/OtherTests';
 export { TestProgress } from './components/progress/TestProgress';
 export { UnsavedResult } from './components/result/UnsavedResult';

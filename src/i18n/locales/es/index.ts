@@ -15,6 +15,7 @@ import report from './report';
 import run from './run';
 import settings from './settings';
 import watchFiles from './watchFiles';
+import videoTest from './videoTest';
 import workout from './workout';
 
 export default {
@@ -27,6 +28,7 @@ export default {
   protocol,
   kickTest,
   measuring,
+  videoTest,
   workout,
   run,
   watchFiles,

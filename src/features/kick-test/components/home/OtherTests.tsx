@@ -1,9 +1,11 @@
 import { router } from 'expo-router';
+import Film from 'lucide-react-native/icons/film';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Repeat from 'lucide-react-native/icons/repeat';
 import Timer from 'lucide-react-native/icons/timer';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 
 import { Section } from '@/shared/ui/layout';
 import { Row } from '@/shared/ui/Row';
@@ -28,6 +30,14 @@ export function OtherTests({ athleteId }: { athleteId?: string }): ReactElement 
           onPress={() => router.push({ pathname: '/test-run', params: { ...params, protocol } })}
         />
       ))}
+      {Platform.OS === 'web' && (
+        <Row
+          icon={Film}
+          title={t('videoTest.entry')}
+          detail={t('videoTest.about')}
+          onPress={() => router.push({ pathname: '/test-video', params })}
+        />
+      )}
       <Row
         icon={Pencil}
         title={t('kickTest.hand.title')}

@@ -1,0 +1,1 @@
+export { VideoTestScreen as default } from '@/features/video-test';

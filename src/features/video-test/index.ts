@@ -1,0 +1,1 @@
+export { VideoTestScreen } from './screens/VideoTestScreen';
