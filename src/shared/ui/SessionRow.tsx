@@ -41,7 +41,7 @@ export function SessionRow({ session, dated }: { session: SessionSummary; dated?
       detail={joined([
         dated ? format.day(day) : startText(session, format),
         format.duration(totalSeconds([session])),
-        rpe === null ? trimp === null && t('watchFiles.unrated.short') : `RPE ${rpe}`,
+        rpe === null ? trimp === null && t('watchFiles.unrated.short') : `RPE\u00a0${rpe}`,
       ])}
       trailing={<Load sessions={[session]} />}
       chevron={false}

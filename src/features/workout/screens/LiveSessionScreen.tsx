@@ -16,6 +16,7 @@ import { EffortSheet } from '../components/effort/EffortSheet';
 import { LivePanel } from '../components/live/LivePanel';
 import { NextPartSheet } from '../components/live/NextPartSheet';
 import { Elapsed, Pulse } from '../components/live/vitals';
+import { RestLeft } from '../components/strength/RestTimer';
 import type { FinishedPart } from '../domain/recording';
 import { reopenDraft, unsavedWorkout, type Unsaved } from '../services/liveWorkout';
 import type { Training } from '../store/training.store';
@@ -44,21 +45,24 @@ function LiveSession({ training }: { training: Training }): ReactElement {
         title={t(`common.sessionType.${type}`)}
         action={!clockLeads && <Elapsed workout={workout} />}
         footer={
-          <HStack style={styles.actions}>
-            <Button
-              kind="secondary"
-              label={t('workout.class.next')}
-              onPress={() => setChoosing(true)}
-              style={styles.half}
-            />
-            <Button
-              kind={type === 'kyorugi' || type === 'strength' ? 'secondary' : 'primary'}
-              icon={Flag}
-              label={t('workout.finish')}
-              onPress={finish}
-              style={styles.half}
-            />
-          </HStack>
+          <>
+            {type === 'strength' && <RestLeft workout={workout} />}
+            <HStack style={styles.actions}>
+              <Button
+                kind="secondary"
+                label={t('workout.class.next')}
+                onPress={() => setChoosing(true)}
+                style={styles.half}
+              />
+              <Button
+                kind={type === 'kyorugi' || type === 'strength' ? 'secondary' : 'primary'}
+                icon={Flag}
+                label={t('workout.finish')}
+                onPress={finish}
+                style={styles.half}
+              />
+            </HStack>
+          </>
         }
       >
         {clockLeads && <Elapsed workout={workout} alone />}

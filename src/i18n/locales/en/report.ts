@@ -31,7 +31,7 @@ export default {
   roundsKey: 'Peak is in bpm. Drop is how your pulse moved in the first {{seconds}} s of rest.',
   insights: 'What stands out',
   nextSteps: 'Next steps',
-  nextDay: 'The next day',
+  nextDay: 'Coming up',
   nextTime: 'Next time',
   insight: {
     first:

@@ -97,7 +97,7 @@ export default {
     otherSet: 'A different set of {{name}}',
     restTimer: 'Rest after each set',
     restLeft: 'Rest left',
-    noRest: 'No timer',
+    noRest: 'Off',
   },
   past: {
     title: 'Log a past session',

@@ -35,7 +35,7 @@ export default {
     'El pico está en bpm. La bajada es el cambio del pulso en los primeros {{seconds}} s de descanso.',
   insights: 'Lo más destacado',
   nextSteps: 'Próximos pasos',
-  nextDay: 'Al día siguiente',
+  nextDay: 'Lo que viene',
   nextTime: 'La próxima vez',
   insight: {
     first:

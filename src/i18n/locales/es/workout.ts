@@ -103,7 +103,7 @@ export default {
     otherSet: 'Otra serie distinta de {{name}}',
     restTimer: 'Descanso tras cada serie',
     restLeft: 'Descanso restante',
-    noRest: 'Sin aviso',
+    noRest: 'No',
   },
   past: {
     title: 'Anotar una sesión pasada',

@@ -35,7 +35,7 @@ export default {
     'Le pic est en bpm. La baisse est l’évolution de la FC sur les {{seconds}} premières secondes de repos.',
   insights: 'À retenir',
   nextSteps: 'La suite',
-  nextDay: 'Le lendemain',
+  nextDay: 'À venir',
   nextTime: 'La prochaine fois',
   insight: {
     first:

@@ -103,7 +103,7 @@ export default {
     otherSet: 'Une autre série : {{name}}',
     restTimer: 'Repos après chaque série',
     restLeft: 'Repos restant',
-    noRest: 'Sans minuteur',
+    noRest: 'Non',
   },
   past: {
     title: 'Noter une séance passée',

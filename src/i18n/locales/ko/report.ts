@@ -34,7 +34,7 @@ export default {
   roundsKey: '최고의 단위는 bpm이에요. 하강은 휴식 첫 {{seconds}}초 동안의 심박수 변화예요.',
   insights: '눈여겨볼 점',
   nextSteps: '다음 단계',
-  nextDay: '다음 날',
+  nextDay: '앞으로',
   nextTime: '다음 훈련',
   insight: {
     first: '이 종류의 첫 훈련이에요. 부하 {{load}}, 앞으로 이 기록과 비교해요.',

@@ -102,7 +102,7 @@ export default {
     otherSet: '{{name}} 다른 세트 추가',
     restTimer: '세트 후 휴식',
     restLeft: '남은 휴식',
-    noRest: '타이머 없음',
+    noRest: '끔',
   },
   past: {
     title: '지난 훈련 기록하기',

@@ -34,7 +34,7 @@ export default {
   roundsKey: 'Đỉnh tính bằng bpm. Giảm là mức thay đổi nhịp tim trong {{seconds}} giây nghỉ đầu tiên.',
   insights: 'Điểm đáng chú ý',
   nextSteps: 'Bước tiếp theo',
-  nextDay: 'Ngày hôm sau',
+  nextDay: 'Sắp tới',
   nextTime: 'Lần tới',
   insight: {
     first: 'Buổi đầu tiên của loại này, với tải {{load}}. Các buổi sau sẽ được so với mốc này.',

@@ -101,7 +101,7 @@ export default {
     otherSet: 'Thêm hiệp khác của {{name}}',
     restTimer: 'Nghỉ sau mỗi hiệp',
     restLeft: 'Còn nghỉ',
-    noRest: 'Không hẹn',
+    noRest: 'Tắt',
   },
   past: {
     title: 'Ghi buổi tập đã qua',

@@ -8,7 +8,6 @@ import { bestSet, biggestSession, neglectedPractice } from './sportRules';
 const SESSION_RULES = [
   againstUsual,
   feltAgainstMeasured,
-  hardTime,
   workToRest,
   recoveryBetweenRounds,
   paceFade,
@@ -32,8 +31,9 @@ function weightiest(insights: Insight[], context: SessionContext): Insight[] {
 
 /** The few things about a session that matter most. */
 export const coachSession = (context: SessionContext): Insight[] =>
-  weightiest(aboutSession(context), context);
+  weightiest([...aboutSession(context), hardTime(context) ?? []].flat(), context);
 
+/** A class has its time in zones 4 and 5 among its totals. */
 export const coachClass = (parts: SessionContext[]): Insight[] =>
   weightiest(
     parts.flatMap((part) => aboutSession(part).map((insight) => ({ ...insight, about: part.session.type }))),

@@ -13,7 +13,7 @@ const SIMILAR_BPM = 5;
 const WEEK = { changePct: 15, spikePct: 50, leastLoad: 50 };
 const HARD_SHARE = 0.25;
 
-const changePct = (value: number, from: number): number => (100 * (value - from)) / from;
+const changePct = (value: number, from: number): number => Math.round((100 * (value - from)) / from);
 
 function usualOf(sessions: SessionSummary[], key: 'load' | 'rpe'): number | null {
   return sessions.length < USUAL.atLeast

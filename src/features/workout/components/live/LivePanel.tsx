@@ -9,7 +9,7 @@ import { setRest } from '../../store/timers.store';
 import type { Workout } from '../../store/workout.store';
 import { PracticeList } from '../practice/PracticeList';
 import { RoundsPanel } from '../rounds/RoundsPanel';
-import { RestTimer } from '../strength/RestTimer';
+import { RestLength } from '../strength/RestTimer';
 import { SetsEditor } from '../strength/SetsEditor';
 
 /** What a live session's type adds to the time and the pulse. */
@@ -24,7 +24,6 @@ export function LivePanel({ workout }: { workout: Workout }): ReactElement {
   if (type === 'kyorugi') return <RoundsPanel workout={workout} />;
   return (
     <>
-      {sets.length > 0 && <RestTimer workout={workout} />}
       <SetsEditor
         live
         sets={sets}
@@ -34,6 +33,7 @@ export function LivePanel({ workout }: { workout: Workout }): ReactElement {
           if (changed.length > sets.length) workout.startRest(setRest.get() || null);
         }}
       />
+      {sets.length > 0 && <RestLength workout={workout} />}
     </>
   );
 }

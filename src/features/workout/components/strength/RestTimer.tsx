@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
 import { usePreference } from '@/infrastructure/preferences';
-import { clockText, NO_VALUE } from '@/shared/presentation/clockText';
+import { clockText } from '@/shared/presentation/clockText';
 import { Choices } from '@/shared/ui/Choices';
-import { Card } from '@/shared/ui/layout';
+import { Field } from '@/shared/ui/form/TextField';
 import { Readout } from '@/shared/ui/Readout';
 
 import { useElapsed } from '../../hooks/useElapsed';
@@ -14,16 +15,18 @@ import type { Workout } from '../../store/workout.store';
 
 const LENGTHS_SEC = [0, 60, 90, 120, 180];
 
-function RestLeft({ workout }: { workout: Workout }): ReactElement {
+/** It stands above the buttons, so that it stays in view however long the list of sets is. */
+export function RestLeft({ workout }: { workout: Workout }): ReactElement | null {
   const { t } = useTranslation();
   const restUntil = useStore(workout.store, (state) => state.restUntil);
   const leftMs = (restUntil ?? 0) - useElapsed(workout);
-  const value = restUntil === null ? NO_VALUE : clockText(Math.ceil(Math.max(0, leftMs) / 1000));
-  return <Readout label={t('workout.strength.restLeft')} value={value} />;
+  if (restUntil === null) return null;
+  const value = clockText(Math.ceil(Math.max(0, leftMs) / 1000));
+  return <Readout label={t('workout.strength.restLeft')} value={value} size="small" style={styles.left} />;
 }
 
-/** Counts down from each set to a bell. Choosing a length starts it afresh. */
-export function RestTimer({ workout }: { workout: Workout }): ReactElement {
+/** How long it is from each set to the bell. Choosing a length starts it afresh. */
+export function RestLength({ workout }: { workout: Workout }): ReactElement {
   const { t } = useTranslation();
   const length = usePreference(setRest);
 
@@ -33,10 +36,8 @@ export function RestTimer({ workout }: { workout: Workout }): ReactElement {
   }
 
   return (
-    <Card>
-      {length > 0 && <RestLeft workout={workout} />}
+    <Field label={t('workout.strength.restTimer')}>
       <Choices
-        scroll
         label={t('workout.strength.restTimer')}
         options={LENGTHS_SEC.map((value) => ({
           value,
@@ -45,6 +46,10 @@ export function RestTimer({ workout }: { workout: Workout }): ReactElement {
         value={length}
         onChange={choose}
       />
-    </Card>
+    </Field>
   );
 }
+
+const styles = StyleSheet.create({
+  left: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+});

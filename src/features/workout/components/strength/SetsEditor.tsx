@@ -63,7 +63,7 @@ export function SetsEditor({ sets, onChange, live, until }: Props): ReactElement
 
   return (
     <>
-      {sets.length > 0 && (
+      {cards.length > 0 && (
         <StatGrid
           columns={3}
           stats={[
