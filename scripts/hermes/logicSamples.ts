@@ -73,7 +73,6 @@ export async function backup(): Promise<unknown> {
   const bytes = strToU8(text);
   const file = {
     bytes: bytes.length,
-    text: async () => text,
     slice: async (start: number, end: number) => bytes.slice(start, end),
   };
   return readBackup(file);

@@ -45,7 +45,6 @@ jest.mock('expo-file-system', () => {
       };
     }
     bytes = async () => Buffer.from(mockDisk.get(this.uri));
-    text = async () => mockDisk.get(this.uri);
   }
   return { File: Entry, Directory: Entry, FileMode: { ReadOnly: 'r' }, Paths: { cache: 'cache' } };
 });
@@ -78,7 +77,7 @@ it("reads a picked file and removes the picker's copy", async () => {
     .mockResolvedValueOnce({ assets: [{ uri: 'cache/DocumentPicker/1.json', name: 'backup.json' }] });
   expect(await files.pickJson()).toBeNull();
   const file = await files.pickJson();
-  expect([file.name, file.bytes, await file.text()]).toEqual(['backup.json', 2, '{}']);
+  expect([file.name, file.bytes, String(await file.read())]).toEqual(['backup.json', 2, '{}']);
   file.release();
   expect(mockDisk.size).toBe(0);
 });

@@ -1,7 +1,6 @@
 export interface PickedFile {
   name: string;
   bytes: number;
-  text(): Promise<string>;
   read(): Promise<Uint8Array>;
   /** The bytes from `start` up to `end`, for a file too large to hold whole. */
   slice(start: number, end: number): Promise<Uint8Array>;

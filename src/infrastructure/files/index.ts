@@ -25,7 +25,6 @@ function pickedFile({ name, uri }: DocumentPickerAsset): PickedFile {
   return {
     name,
     bytes: copy.size,
-    text: () => copy.text(),
     read: () => copy.bytes(),
     async slice(start, end) {
       const handle = copy.open(FileMode.ReadOnly);

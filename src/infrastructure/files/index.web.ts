@@ -1,24 +1,34 @@
-import { getDocumentAsync } from 'expo-document-picker';
-
 import type { Files, PickedFile } from './files.types';
 
 let lastDownload = '';
 
-async function pick(type: string[], multiple: boolean): Promise<PickedFile[]> {
-  const { assets } = await getDocumentAsync({ type, multiple, base64: false });
-  return (assets ?? []).flatMap(({ file, uri }) =>
-    file
-      ? {
-          name: file.name,
-          bytes: file.size,
-          text: () => file.text(),
-          read: async () => new Uint8Array(await file.arrayBuffer()),
-          slice: async (start: number, end: number) =>
-            new Uint8Array(await file.slice(start, end).arrayBuffer()),
-          release: () => URL.revokeObjectURL(uri),
-        }
-      : [],
-  );
+const bytesOf = async (blob: Blob): Promise<Uint8Array> => new Uint8Array(await blob.arrayBuffer());
+
+const pickedFile = (file: File): PickedFile => ({
+  name: file.name,
+  bytes: file.size,
+  read: () => bytesOf(file),
+  slice: (start, end) => bytesOf(file.slice(start, end)),
+  // A browser makes no copy.
+  release: () => undefined,
+});
+
+/** expo-document-picker would make an object URL for each file, which holds the page for seconds over a thousand. */
+function pick(types: string[], multiple: boolean): Promise<PickedFile[]> {
+  const input = Object.assign(document.createElement('input'), {
+    type: 'file',
+    accept: types.join(),
+    multiple,
+    hidden: true,
+  });
+  return new Promise((resolve) => {
+    input.onchange = input.oncancel = () => {
+      resolve(Array.from(input.files ?? [], pickedFile));
+      input.remove();
+    };
+    // Safari tells nothing of an input that is not in the page.
+    document.body.appendChild(input).click();
+  });
 }
 
 export const files: Files = {

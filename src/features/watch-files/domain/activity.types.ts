@@ -9,6 +9,7 @@ export interface Span {
 /** One reading of a watch. Whatever it lacks is missing or NaN. */
 export interface Trackpoint {
   at: number;
+  utcOffsetMin?: number;
   lat?: number;
   lon?: number;
   bpm?: number;

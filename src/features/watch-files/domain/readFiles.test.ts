@@ -91,6 +91,8 @@ it('takes the totals from the readings when a lap’s are zero', async () => {
 
 it.each([
   ['a byte-order mark and blank lines before it', (text) => `\uFEFF\n  ${text}`],
+  ['a point without a time', (text) => text.replace('</trkpt>\n', '</trkpt><trkpt lat="1" lon="1"/>')],
+  ['a comment between points', (text) => text.replace('</trkpt>\n', '</trkpt><!-- <trkpt></trkpt> -->')],
   ['Windows line ends', (text) => text.replaceAll('\n', '\r\n')],
   ['decimal commas', (text) => text.replace(/(lat|lon)="(\d+)\./g, '$1="$2,')],
   ['times without a zone', (text) => text.replaceAll('.000Z', '')],

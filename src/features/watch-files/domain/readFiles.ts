@@ -27,7 +27,11 @@ interface Part {
   read(): Uint8Array | Promise<Uint8Array>;
 }
 
-type Take = (finding: Finding) => void | Promise<void>;
+interface Reading {
+  now: number;
+  take(finding: Finding): void | Promise<void>;
+  breathe(): Promise<void>;
+}
 
 const faultOf = (error: unknown): { fault: FileFault; error: unknown } => ({
   fault: error instanceof FileError ? error.fault : 'damaged',
@@ -42,22 +46,27 @@ const partsOf = (whole: Pick<Part, 'place' | 'from' | 'to'>, files: Pick<Part, '
   });
 
 /** A file is known by what it holds, since mail and chat apps change names. */
-async function open(part: Part, wrappings: number): Promise<{ parts: Part[]; stated: StatedActivity[] }> {
+async function open(
+  part: Part,
+  wrappings: number,
+  { breathe }: Reading,
+): Promise<{ parts: Part[]; stated: StatedActivity[] }> {
   const packed = await part.read();
   const bytes = isGzip(packed) ? gunzip(packed) : packed;
   if (!bytes.length) throw new FileError('empty');
   const parts = isZip(bytes) && wrappings < MOST_WRAPPINGS ? partsOf(part, zipEntries(bytes)) : [];
-  const stated = isZip(bytes) ? [] : await (isFit(bytes) ? readFit : readXml)(bytes);
+  const stated = isZip(bytes) ? [] : await (isFit(bytes) ? readFit(bytes) : readXml(bytes, breathe));
   if (!parts.length && !stated.length) throw new FileError(isZip(bytes) ? 'otherKind' : 'noActivity');
   return { parts, stated };
 }
 
-async function readPart(part: Part, wrappings: number, now: number, take: Take): Promise<void> {
+async function readPart(part: Part, wrappings: number, reading: Reading): Promise<void> {
+  const { now, take } = reading;
   const { name, place, to: done } = part;
-  const held = await open(part, wrappings).catch(faultOf);
+  const held = await open(part, wrappings, reading).catch(faultOf);
   if ('fault' in held) return take({ name, place, done, ...held });
 
-  for (const inner of held.parts) await readPart(inner, wrappings + 1, now, take);
+  for (const inner of held.parts) await readPart(inner, wrappings + 1, reading);
   for (const [index, stated] of held.stated.entries()) {
     let result: { activity: Activity } | ReturnType<typeof faultOf>;
     try {
@@ -70,10 +79,16 @@ async function readPart(part: Part, wrappings: number, now: number, take: Take):
 }
 
 /** Hands over each activity and each fault in turn, with one file in memory at a time. It ends early if `take` throws. */
-export async function readFiles(sources: readonly Source[], now: number, take: Take): Promise<void> {
+export async function readFiles(
+  sources: readonly Source[],
+  now: number,
+  take: Reading['take'],
+  breathe = async (): Promise<void> => {},
+): Promise<void> {
   const files = sources.map(({ name, bytes, read }) => ({
     name,
     read: () => (bytes > MOST_BYTES ? Promise.reject(new FileError('tooLarge')) : read()),
   }));
-  for (const part of partsOf({ place: '', from: 0, to: 1 }, files)) await readPart(part, 0, now, take);
+  for (const part of partsOf({ place: '', from: 0, to: 1 }, files))
+    await readPart(part, 0, { now, take, breathe });
 }

@@ -1,28 +1,7 @@
-import { XMLParser } from 'fast-xml-parser';
-
 import { sum } from '@/shared/domain/numbers';
 
 import { FileError, type StatedActivity, type Trackpoint } from './activity.types';
-
-/** An element by the lower-case names of its children and attributes, without their prefixes. */
-type Node = string | undefined | Node[] | { [name: string]: Node };
-
-/** Every element at the end of a path. */
-const all = (node: Node, ...path: string[]): Node[] =>
-  path.reduce<Node[]>(
-    (nodes, name) =>
-      nodes.flatMap((each) => (typeof each === 'object' && !Array.isArray(each) && each[name]) || []),
-    [node],
-  );
-
-function text(node: Node, ...path: string[]): string {
-  const [found] = all(node, ...path);
-  return typeof found === 'string' ? found : found ? text(found, '#text') : '';
-}
-
-/** Some apps write the decimal comma of the phone's language. */
-const number = (node: Node, ...path: string[]): number =>
-  Number(text(node, ...path).replace(',', '.') || NaN);
+import { all, cutPoints, number, parse, text, type Node } from './xml';
 
 const TIME = /^(\d{4}-\d\d-\d\d)[T ](\d\d:\d\d(?::\d\d)?)(?:[.,](\d+))? ?(?:Z|UTC|([+-]\d\d):?(\d\d)?)?$/i;
 
@@ -36,15 +15,17 @@ function timeOf(written: string): { at: number; utcOffsetMin?: number } {
   return { at: shown - utcOffsetMin * 60_000, utcOffsetMin };
 }
 
-function tcxActivity(activity: Node): StatedActivity {
+/** The points of the elements at the end of a path. */
+type PointsIn = (node: Node, ...path: string[]) => Trackpoint[];
+
+function tcxActivity(activity: Node, pointsIn: PointsIn): StatedActivity {
   const laps = all(activity, 'lap');
   /** A lap whose total is zero leaves the sum unknown, unless it is an empty one. */
   const total = (name: string): number =>
     sum(
       laps.map(
         (lap) =>
-          number(lap, name) ||
-          (all(lap, 'track', 'trackpoint').length > 2 && name === 'totaltimeseconds' ? NaN : 0),
+          number(lap, name) || (pointsIn(lap, 'track').length > 2 && name === 'totaltimeseconds' ? NaN : 0),
       ),
     );
   const start = timeOf(text(laps[0], 'starttime') || text(activity, 'id'));
@@ -54,18 +35,20 @@ function tcxActivity(activity: Node): StatedActivity {
     utcOffsetMin: start.utcOffsetMin,
     timerMs: 1000 * total('totaltimeseconds'),
     distanceM: total('distancemeters'),
-    points: all(activity, 'lap', 'track', 'trackpoint').map((point) => ({
-      at: timeOf(text(point, 'time')).at,
-      lat: number(point, 'position', 'latitudedegrees'),
-      lon: number(point, 'position', 'longitudedegrees'),
-      bpm: number(point, 'heartratebpm', 'value') || number(point, 'heartratebpm'),
-      metres: number(point, 'distancemeters'),
-    })),
+    points: pointsIn(activity, 'lap', 'track'),
   };
 }
 
-const gpxPoint = (point: Node): Trackpoint => ({
+const tcxPoint = (point: Node): Trackpoint => ({
   at: timeOf(text(point, 'time')).at,
+  lat: number(point, 'position', 'latitudedegrees'),
+  lon: number(point, 'position', 'longitudedegrees'),
+  bpm: number(point, 'heartratebpm', 'value') || number(point, 'heartratebpm'),
+  metres: number(point, 'distancemeters'),
+});
+
+const gpxPoint = (point: Node): Trackpoint => ({
+  ...timeOf(text(point, 'time')),
   lat: number(point, 'lat'),
   lon: number(point, 'lon'),
   bpm:
@@ -82,14 +65,14 @@ const STRAVA_SPORTS: Partial<Record<string, string>> = {
   10: 'walking',
 };
 
-function gpxActivity(track: Node, creator: string): StatedActivity {
+function gpxActivity(track: Node, creator: string, pointsIn: PointsIn): StatedActivity {
   const segments = all(track, 'trkseg')
-    .map((segment) => all(segment, 'trkpt').map(gpxPoint))
+    .map((segment) => pointsIn(segment))
     .filter((points) => points.length);
   const sport = text(track, 'type');
   return {
     sport: [(/strava/i.test(creator) && STRAVA_SPORTS[sport]) || sport],
-    utcOffsetMin: timeOf(text(track, 'trkseg', 'trkpt', 'time')).utcOffsetMin,
+    utcOffsetMin: segments[0]?.[0].utcOffsetMin,
     pauses: segments
       .slice(1)
       .map((points, index) => ({ start: segments[index].at(-1)!.at, end: points[0].at })),
@@ -97,33 +80,31 @@ function gpxActivity(track: Node, creator: string): StatedActivity {
   };
 }
 
-/** Reads TCX and GPX. */
-export function readXml(bytes: Uint8Array): StatedActivity[] {
+/** Reads TCX and GPX. `breathe` is awaited between one piece of the work and the next. */
+export async function readXml(bytes: Uint8Array, breathe: () => Promise<void>): Promise<StatedActivity[]> {
   const xml = new TextDecoder().decode(bytes);
   const root = /<(?:\w+:)?(gpx|TrainingCenterDatabase)[\s>]/i.exec(xml.slice(0, 4096))?.[1];
   if (!root) throw new FileError('otherKind');
   // The parser would take a file that was cut short for a shorter activity.
   if (!xml.slice(-4096).includes(root + '>')) throw new FileError('damaged');
 
-  const lowerCase = (name: string): string => name.toLowerCase();
-  const file: Node = new XMLParser({
-    ignoreAttributes: false,
-    attributeNamePrefix: '',
-    removeNSPrefix: true,
-    parseTagValue: false,
-    processEntities: false,
-    // Otherwise it spells out the path of every element.
-    jPath: false,
-    transformTagName: lowerCase,
-    transformAttributeName: lowerCase,
-  }).parse(xml);
+  const { outline, pieces } = cutPoints(xml);
+  const points: Trackpoint[][] = [];
+  for (const piece of pieces) {
+    const node = parse(piece);
+    points.push([...all(node, 'trackpoint').map(tcxPoint), ...all(node, 'trkpt').map(gpxPoint)]);
+    await breathe();
+  }
+  const pointsIn: PointsIn = (node, ...path) =>
+    all(node, ...path, 'piece').flatMap((piece) => points[number(piece)]);
 
+  const file = parse(outline);
   const [activities] = all(file, 'trainingcenterdatabase', 'activities');
   const parts = ['firstsport', 'nextsport'].flatMap((part) =>
     all(activities, 'multisportsession', part, 'activity'),
   );
   return [
-    ...[...all(activities, 'activity'), ...parts].map(tcxActivity),
-    ...all(file, 'gpx', 'trk').map((track) => gpxActivity(track, text(file, 'gpx', 'creator'))),
+    ...[...all(activities, 'activity'), ...parts].map((activity) => tcxActivity(activity, pointsIn)),
+    ...all(file, 'gpx', 'trk').map((track) => gpxActivity(track, text(file, 'gpx', 'creator'), pointsIn)),
   ];
 }

@@ -20,10 +20,17 @@ export interface Imported {
 }
 
 /** Each write makes the open screens read again, so sessions are stored about this many samples at a time. */
-const BATCH_SAMPLES = 100_000;
+const BATCH_SAMPLES = 50_000;
 
-/** Lets the screen draw, and take a tap. */
-const breathe = (): Promise<void> => new Promise((resolve) => setTimeout(resolve));
+const LONGEST_TURN_MS = 30;
+let breathedAt = 0;
+
+/** Lets the screen draw and take a tap, once the work has held it for a while. */
+async function breathe(): Promise<void> {
+  if (performance.now() - breathedAt < LONGEST_TURN_MS) return;
+  await new Promise((resolve) => setTimeout(resolve));
+  breathedAt = performance.now();
+}
 
 /**
  * Null if the log has no session of this training. Otherwise those that gain from its pulse, with that pulse.
@@ -67,27 +74,32 @@ export async function scanFiles(sources: readonly Source[], onProgress: OnProgre
     return !twin.hasPulse && activity.hrSamples.length ? 'pulse' : 'known';
   }
 
-  await readFiles(sources, Date.now(), async ({ name, place, done, ...result }) => {
-    if ('fault' in result) {
-      if (result.fault === 'damaged') logError('watchFiles.read', result.error);
-      faults.push({ name, fault: result.fault });
-    } else {
-      const { activity } = result;
-      const { type, sport, distanceM, timerMs, hrSamples } = activity;
-      const effect = await effectOf(activity);
-      const shown = { type, sport, distanceM, timerMs, hasPulse: hrSamples.length > 0 };
-      found.push({
-        place,
-        effect,
-        ...shown,
-        ...whenOf(activity),
-        rpe: null,
-        isUnanswered: effect === 'new' && !type,
-      });
-    }
-    onProgress(done);
-    await breathe();
-  });
+  await readFiles(
+    sources,
+    Date.now(),
+    async ({ name, place, done, ...result }) => {
+      if ('fault' in result) {
+        if (result.fault === 'damaged') logError('watchFiles.read', result.error);
+        faults.push({ name, fault: result.fault });
+      } else {
+        const { activity } = result;
+        const { type, sport, distanceM, timerMs, hrSamples } = activity;
+        const effect = await effectOf(activity);
+        const shown = { type, sport, distanceM, timerMs, hasPulse: hrSamples.length > 0 };
+        found.push({
+          place,
+          effect,
+          ...shown,
+          ...whenOf(activity),
+          rpe: null,
+          isUnanswered: effect === 'new' && !type,
+        });
+      }
+      onProgress(done);
+      await breathe();
+    },
+    breathe,
+  );
   found.sort((a, b) => Number(b.isUnanswered) - Number(a.isUnanswered) || b.startedAt - a.startedAt);
   return { found, faults };
 }
@@ -121,13 +133,18 @@ export async function importFiles(
     if (logged?.length || samples >= BATCH_SAMPLES) await store();
   }
 
-  await readFiles(sources, Date.now(), async (finding) => {
-    const choice = wanted.get(finding.place);
-    await breathe();
-    if (choice && 'activity' in finding) await take(finding.activity, choice);
-    onProgress(finding.done);
-    await breathe();
-  });
+  await readFiles(
+    sources,
+    Date.now(),
+    async (finding) => {
+      const choice = wanted.get(finding.place);
+      await breathe();
+      if (choice && 'activity' in finding) await take(finding.activity, choice);
+      onProgress(finding.done);
+      await breathe();
+    },
+    breathe,
+  );
   await store();
   return imported;
 }
