@@ -1,7 +1,8 @@
 import { chromium, type LaunchOptions } from '@playwright/test';
 import { execSync } from 'node:child_process';
 import { existsSync } from 'node:fs';
-import { delimiter, join } from 'node:path';
+
+import { findProgram } from './findProgram';
 
 const COMMANDS = ['chromium', 'chromium-browser', 'google-chrome', 'google-chrome-stable'];
 const APPLICATIONS = [
@@ -10,14 +11,8 @@ const APPLICATIONS = [
   'C:\\Program Files\\Google\\Chrome\\Application\\chrome.exe',
 ];
 
-function findBrowser(): string | undefined {
-  const onPath = (process.env.PATH ?? '')
-    .split(delimiter)
-    .flatMap((folder) => COMMANDS.map((name) => join(folder, name)));
-  return [process.env.CHROME_PATH ?? '', ...onPath, ...APPLICATIONS, chromium.executablePath()].find(
-    existsSync,
-  );
-}
+const findBrowser = (): string | undefined =>
+  findProgram(process.env.CHROME_PATH, COMMANDS, [...APPLICATIONS, chromium.executablePath()]);
 
 function installBrowser(): string {
   const withApt = process.getuid?.() === 0 && existsSync('/etc/debian_version');
