@@ -84,7 +84,9 @@ function ticksFor(metric: Metric, points: readonly DayPoint[], unit: number, lim
   // Whole steps only, which also keeps a flat series from filling the chart with noise.
   const room = Math.max(0, 4 - (max - min)) / 2;
   const low = metric === 'form' ? min : Math.max(0, min - room);
-  return niceTicks(low, Math.max(max, low + 4), 4).map((tick) => tick * unit);
+  return niceTicks(low, Math.max(max, low + 4), metric === 'load' && isLongRange(points) ? 6 : 4).map(
+    (tick) => tick * unit,
+  );
 }
 
 /** Unbroken runs of the days for which `read` has something. */
@@ -112,7 +114,7 @@ function linePathOf(
 
 /** Weight swings from day to day, so its line is always the trend. */
 export const showsMean = (metric: Metric, points: readonly DayPoint[]): boolean =>
-  metric === 'weight' || (metric !== 'load' && metric !== 'vo2' && isLongRange(points));
+  metric === 'weight' || (!['load', 'form', 'vo2'].includes(metric) && isLongRange(points));
 
 function trace(metric: Metric, points: readonly DayPoint[], plot: Plot): Shape {
   const value = (point: DayPoint): number | null => dotValue(metric, point);

@@ -123,8 +123,8 @@ export function projectionChart(
       labelled.map((at) => ({ at, text: format.day(shiftDay(today, at), 'short') })),
     ),
     { kind: 'path', d: linePath(placed(past, first)), stroke: LOOK.past.color, strokeWidth: 1.5 },
-    ...ahead(present, LOOK.present),
     ...(taper ? ahead(taper, LOOK.taper) : []),
+    ...ahead(present, LOOK.present),
   ];
   return { width, height: HEIGHT, shapes };
 }

@@ -6,7 +6,7 @@ import Feather from 'lucide-react-native/icons/feather';
 import Zap from 'lucide-react-native/icons/zap';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import {
   basisText,
@@ -28,6 +28,9 @@ import { usePalette } from '@/theme/usePalette';
 
 import { CheckInStrip } from './CheckInStrip';
 
+/** Beside the ring, a long word needs a smaller title on the smallest phones. */
+const NARROW_BELOW = 360;
+
 const ICONS: Record<Readiness['advice'], LucideIcon> = {
   kyorugi: SESSION_ICONS.kyorugi,
   light: Feather,
@@ -41,6 +44,7 @@ export function VerdictCard({ readiness }: { readiness: Readiness }): ReactEleme
   const { t } = useTranslation();
   const format = useFormat();
   const palette = usePalette();
+  const narrow = useWindowDimensions().width < NARROW_BELOW;
   const { advice, today } = readiness;
   const { eyebrow, title, reason, plan, warning, tone } = verdictText(readiness, t, format);
   const { from, unjudged } = basisText(today, t);
@@ -53,7 +57,7 @@ export function VerdictCard({ readiness }: { readiness: Readiness }): ReactEleme
           <AppText kind="eyebrow" color={tone ?? 'secondary'}>
             {eyebrow}
           </AppText>
-          <AppText kind="title" aria-level={2}>
+          <AppText kind="title" aria-level={2} style={narrow && styles.narrowTitle}>
             {title}
           </AppText>
         </VStack>
@@ -116,7 +120,8 @@ const styles = StyleSheet.create({
   card: { padding: 0, gap: 0, overflow: 'hidden' },
   top: { paddingHorizontal: space.md, paddingVertical: space.sm + space.hair },
   verdict: { flex: 1, alignItems: 'flex-start' },
+  narrowTitle: { fontSize: 22, lineHeight: 28 },
   why: { paddingHorizontal: space.md, paddingVertical: space.sm + space.xs, gap: space.hair },
-  action: { marginTop: space.sm, alignItems: 'center' },
+  action: { marginTop: space.sm },
   answer: { flex: 1 },
 });

@@ -85,9 +85,15 @@ export function WeekCard({
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', gap: space.xs, paddingVertical: space.sm + space.xs, paddingRight: space.sm },
-  totals: { flex: 2 },
-  bars: { flex: 3, alignItems: 'flex-end', gap: 0 },
+  card: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: space.xs,
+    paddingVertical: space.sm + space.xs,
+    paddingRight: space.sm,
+  },
+  totals: { flex: 2, minWidth: 124 },
+  bars: { flex: 3, minWidth: 168, alignItems: 'flex-end', gap: 0 },
   column: { flex: 1, alignItems: 'center', gap: space.hair },
   small: { fontSize: 11, lineHeight: 14 },
   bar: { width: BAR.width, borderRadius: BAR.empty },

@@ -71,7 +71,7 @@ export function TodayScreen(): ReactElement {
                   {(training) => (
                     <View>
                       <WeekCard readiness={readiness} sessions={training.sessions} />
-                      <HStack style={styles.heading}>
+                      <HStack wrap style={styles.heading}>
                         <AppText kind="label" role="heading" aria-level={2} style={styles.grow}>
                           {t('readiness.today.sessions')}
                         </AppText>
@@ -118,7 +118,7 @@ export function TodayScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  heading: { marginTop: space.xs },
-  grow: { flex: 1 },
-  logPast: { maxWidth: '65%', paddingHorizontal: 0, paddingVertical: 0, gap: space.xs },
+  heading: { marginTop: space.xs, rowGap: 0 },
+  grow: { flexGrow: 1, paddingVertical: space.sm },
+  logPast: { maxWidth: '100%', paddingHorizontal: 0, paddingVertical: 0, gap: space.xs },
 });

@@ -21,7 +21,7 @@ export default {
       sleep: 'Recovery is {{recovery}}, mostly because you slept too little.',
       form: 'Recovery is {{recovery}}, mostly because of your recent training load.',
     },
-    trained: 'You have trained, for a load of {{load}}. Now recover.',
+    trained: 'Load {{load}} is logged. Now recover.',
   },
   plan: {
     kyorugi: 'A good day for sparring and hard rounds.',

@@ -24,7 +24,7 @@ export default {
       sleep: 'Tu recuperación es de {{recovery}}, sobre todo porque has dormido poco.',
       form: 'Tu recuperación es de {{recovery}}, sobre todo por tu carga reciente.',
     },
-    trained: 'Ya has entrenado, con una carga de {{load}}. Ahora toca recuperar.',
+    trained: 'Carga de {{load}} anotada. A recuperar.',
   },
   plan: {
     kyorugi: 'Buen día para combate y asaltos duros.',

@@ -8,7 +8,7 @@ export default {
     light: 'Technique légère',
     test: 'Jour de test',
     rest: 'Repos',
-    done: 'Entraînement fait',
+    done: 'Séance faite',
   },
   reason: {
     ready: 'Ta récupération est à {{recovery}} et ta charge est maîtrisée.',
@@ -25,7 +25,7 @@ export default {
       sleep: 'Ta récupération est à {{recovery}}, surtout parce que tu as trop peu dormi.',
       form: 'Ta récupération est à {{recovery}}, surtout à cause de ta charge récente.',
     },
-    trained: 'Tu as déjà une charge de {{load}}. Place à la récupération.',
+    trained: 'Charge de {{load}} notée. Place à la récup.',
   },
   plan: {
     kyorugi: 'Un bon jour pour le combat et les rounds intenses.',

@@ -36,9 +36,11 @@ export function DailyCharts({ days, page, onPage, chosen, onChoose }: Props): Re
         first={<PeriodChoice page={page} onChange={onPage} />}
         second={<PeriodPager page={page} shown={shown} firstDay={days[0].day} onChange={onPage} />}
       />
-      <AppText kind="caption">{t('readiness.status.subtitle')}</AppText>
       <Staged>
-        <Columns first={card('recovery')} second={card('load')} />
+        <>
+          <Columns first={card('recovery')} second={card('load')} />
+          <AppText kind="caption">{t('readiness.status.subtitle')}</AppText>
+        </>
         <>
           <Columns first={card('form')} second={card('sleep')} />
           <Columns first={card('hrv')} second={card('restingHr')} />

@@ -77,12 +77,10 @@ function Tile({
         style={styles.value}
       >
         {value ?? NO_VALUE}
-        <AppText kind="tag" color="secondary" maxFontSizeMultiplier={1.2}>
-          {` ${[unit, direction && ARROWS[direction]].filter(Boolean).join(' ')}`}
-        </AppText>
+        {unit && <AppText kind="tag" color="secondary" maxFontSizeMultiplier={1.2}>{` ${unit}`}</AppText>}
       </AppText>
       <AppText kind="tag" color={tone ?? 'secondary'} maxFontSizeMultiplier={1.3}>
-        {note || ' '}
+        {[direction && ARROWS[direction], note].filter(Boolean).join(' ') || ' '}
       </AppText>
     </Tappable>
   );
@@ -92,6 +90,6 @@ const styles = StyleSheet.create({
   grid: { gap: 1, borderWidth: 1, borderRadius: radius.card, overflow: 'hidden' },
   row: { flexDirection: 'row', gap: 1 },
   tile: { flex: 1, padding: space.sm },
-  name: { fontSize: 12 },
+  name: { fontSize: 12, flexGrow: 1 },
   value: { fontSize: 21, lineHeight: 28 },
 });
