@@ -26,13 +26,13 @@ function calculateDays(
       if (records === imports) external[place] += record.load;
     });
   }
-  const training = loadStates(loads);
+  const trainingAt = loadStates(loads);
   const firstMorning = calendar.length - mornings.length;
 
   return calendar.map((day, place) => {
     // Field by field: spreading the parts would take a third of the whole calculation's time.
     const morning = place < firstMorning ? NO_MORNING : mornings[place - firstMorning];
-    const form = training[place];
+    const form = trainingAt(place);
     const result: ReadinessDay = {
       day,
       sleepMin: morning.sleepMin,

@@ -12,40 +12,37 @@ const ROUNDING_BPM = 1e-9;
 export const isRaised = (restingHr: number, baseline: number): boolean =>
   restingHr - baseline >= RAISED_BPM - ROUNDING_BPM;
 
-type Baseline = Pick<Morning, 'restingBaseline' | 'restingFromProfile'>;
-
 /** The baseline and the warning for each calendar day. */
 export function setRestingStates(mornings: readonly Morning[], profileHr: number | null): void {
-  const usuals = usualBefore(mornings.map((morning) => morning.restingHr));
-  let held: { baseline: Baseline; since: number } | null = null;
+  const { median } = usualBefore(mornings.map((morning) => morning.restingHr));
+  /** The first morning of a raised spell, whose baseline is held. */
+  let held: { morning: Morning; since: number } | null = null;
   let raisedDays = 0;
   let silentDays = 0;
 
-  mornings.forEach((morning, index) => {
+  for (let day = 0; day < mornings.length; day++) {
+    const morning = mornings[day];
     const reading = morning.restingHr;
+    const measured = median[day] > 0;
     // A rate that stays up for four weeks is the new normal.
-    if (held && index - held.since >= LONGEST_HOLD_DAYS) held = null;
+    if (held && day - held.since >= LONGEST_HOLD_DAYS) held = null;
     // The profile's figure is often a guess, so it gives way as soon as there is a measured baseline.
-    if (held?.baseline.restingFromProfile && usuals[index]) held = null;
-    const baseline = held?.baseline ?? {
-      restingBaseline: usuals[index]?.median ?? profileHr,
-      restingFromProfile: !usuals[index] && profileHr !== null,
-    };
-    const { restingBaseline, restingFromProfile } = baseline;
+    if (held?.morning.restingFromProfile && measured) held = null;
+    const baseline: number | null = held ? held.morning.restingBaseline : measured ? median[day] : profileHr;
+    morning.restingBaseline = baseline;
+    morning.restingFromProfile = held ? held.morning.restingFromProfile : !measured && profileHr !== null;
 
     silentDays = reading === null ? silentDays + 1 : 0;
     const outlastsSilence =
       reading === null && raisedDays >= WARNING_DAYS && silentDays < SILENT_DAYS_TO_CLEAR;
-    if (reading !== null && restingBaseline !== null && isRaised(reading, restingBaseline)) {
+    if (reading !== null && baseline !== null && isRaised(reading, baseline)) {
       raisedDays += 1;
-      held ??= { baseline, since: index };
+      held ??= { morning, since: day };
     } else if (!outlastsSilence) {
       raisedDays = 0;
       held = null;
     }
-    morning.restingBaseline = restingBaseline;
-    morning.restingFromProfile = restingFromProfile;
     morning.raisedDays = raisedDays;
     morning.warning = raisedDays >= WARNING_DAYS;
-  });
+  }
 }

@@ -39,50 +39,51 @@ export function trainingStart(loads: readonly number[]): number | null {
   return loads.length - 1 - last > BREAK_DAYS ? null : start;
 }
 
-interface Close {
-  atl: number;
-  ctl: number;
+/** Both averages at the close of each day. */
+interface Closes {
+  atl: Float64Array;
+  ctl: Float64Array;
 }
 
-const formAt = ({ atl, ctl }: Close): number => ctl - atl;
+const formAt = ({ atl, ctl }: Closes, day: number): number => ctl[day] - atl[day];
 
-/** Both averages at the close of each day. They start at the athlete's own level: from zero, TSB would sink for months. */
-function closesOf(loads: readonly number[]): Close[] {
+/** They start at the athlete's own level: from zero, TSB would sink for months. */
+function closesOf(loads: readonly number[]): Closes {
   const firstDays = loads.slice(0, SETTLING_DAYS);
+  const closes = { atl: new Float64Array(loads.length), ctl: new Float64Array(loads.length) };
   let atl = sum(firstDays) / Math.max(FEWEST_START_DAYS, firstDays.length);
   let ctl = atl;
-  return loads.map((load) => {
-    atl += (load - atl) * ATL_STEP;
-    ctl += (load - ctl) * CTL_STEP;
-    return { atl, ctl };
-  });
+  for (let day = 0; day < loads.length; day++) {
+    closes.atl[day] = atl += (loads[day] - atl) * ATL_STEP;
+    closes.ctl[day] = ctl += (loads[day] - ctl) * CTL_STEP;
+  }
+  return closes;
 }
 
-/** `dailyLoads` holds one load for each calendar day, and ends with today. */
-export function loadStates(dailyLoads: readonly number[]): LoadState[] {
+/** `dailyLoads` holds one load for each calendar day, and ends with today. Gives the state at a place in it. */
+export function loadStates(dailyLoads: readonly number[]): (place: number) => LoadState {
   const first = trainingStart(dailyLoads);
-  if (first === null) return dailyLoads.map(() => NO_LOAD_YET);
+  if (first === null) return () => NO_LOAD_YET;
 
   const loads = dailyLoads.slice(first);
-  const todaysAge = loads.length - 1;
+  const today = loads.length - 1;
   const closes = closesOf(loads);
   // While settling, each day moves the starting value. A morning may only know the days before it.
-  const openingAt = (age: number): Close =>
-    (age < SETTLING_DAYS ? closesOf(loads.slice(0, age)) : closes)[age - 1];
+  const knownOn = (age: number): Closes => (age < SETTLING_DAYS ? closesOf(loads.slice(0, age)) : closes);
   // Today is no rest day until it is over, so a light session must not stand for the whole of it.
-  const waits =
-    todaysAge > 0 && !(loads[todaysAge] > 0 && formAt(closes[todaysAge]) < formAt(openingAt(todaysAge)));
-  const shown = waits && todaysAge < SETTLING_DAYS ? closesOf(loads.slice(0, -1)) : closes;
-  const lastShown = waits ? todaysAge - 1 : todaysAge;
+  const waits = today > 0 && !(loads[today] > 0 && formAt(closes, today) < formAt(knownOn(today), today - 1));
+  const shown = waits ? knownOn(today) : closes;
 
-  return dailyLoads.map((_, index) => {
-    const age = index - first;
+  return (place) => {
+    const age = place - first;
     if (age < 0) return NO_LOAD_YET;
-    const { atl, ctl } = shown[Math.min(age, lastShown)];
+    const closed = waits && age === today ? age - 1 : age;
+    const atl = shown.atl[closed];
+    const ctl = shown.ctl[closed];
     const settling = age < SETTLING_DAYS;
     if (age === 0) return { atl, ctl, tsb: null, openingTsb: null, settling };
-    return { atl, ctl, tsb: ctl - atl, openingTsb: formAt(openingAt(age)), settling };
-  });
+    return { atl, ctl, tsb: ctl - atl, openingTsb: formAt(knownOn(age), age - 1), settling };
+  };
 }
 
 /** The mornings after each of the last `count` days of `dailyLoads`, once those days are over. */
@@ -90,10 +91,9 @@ export function morningsAfter(
   dailyLoads: readonly number[],
   count: number,
 ): Pick<LoadState, 'tsb' | 'ctl'>[] {
-  const first = trainingStart([...dailyLoads, 0]);
-  const closes = first === null ? [] : closesOf(dailyLoads.slice(first));
+  const closes = closesOf(dailyLoads.slice(trainingStart(dailyLoads.concat(0)) ?? dailyLoads.length));
   return Array.from({ length: count }, (_, index) => {
-    const close: Close | undefined = closes[closes.length - count + index];
-    return { tsb: close ? formAt(close) : null, ctl: close?.ctl ?? 0 };
+    const day = closes.ctl.length - count + index;
+    return day < 0 ? { tsb: null, ctl: 0 } : { tsb: formAt(closes, day), ctl: closes.ctl[day] };
   });
 }

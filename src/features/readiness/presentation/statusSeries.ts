@@ -132,18 +132,18 @@ export function seriesOf(
     { length: BASELINE_DAYS + shown.length },
     (_, index) => first + index - BASELINE_DAYS,
   );
-  const recent =
-    usual === 'recent'
-      ? usualBefore(withLead.map((place) => readMetric(metric, days[place]).value)).slice(BASELINE_DAYS)
-      : [];
+  const recent = usualBefore(
+    usual === 'recent' ? withLead.map((place) => readMetric(metric, days[place]).value) : [],
+  );
 
   return shown.map((day, index) => {
     const source: ReadinessDay | undefined = days[first + index];
-    const spread = recent[index];
-    const range =
-      usual === 'recent'
-        ? spread && { low: spread.median - spread.deviation, high: spread.median + spread.deviation }
-        : source && usual(source);
+    const [median, deviation] = [
+      recent.median[BASELINE_DAYS + index],
+      recent.deviation[BASELINE_DAYS + index],
+    ];
+    const spread = median >= 0 ? { low: median - deviation, high: median + deviation } : null;
+    const range = usual === 'recent' ? spread : source && usual(source);
     return { day, ...readMetric(metric, source), usual: range ?? null, source };
   });
 }
