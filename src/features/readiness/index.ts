@@ -5,7 +5,6 @@ export { TrainingRows } from './components/TrainingRows';
 export { WarningBanner } from './components/WarningBanner';
 export { findDay } from './domain/calendar';
 export type { Readiness } from './domain/readiness.types';
-export { formBand } from './domain/trainingLoad';
 export { useAnswerIllness } from './hooks/mutations';
 export { useNextCompetition } from './hooks/useCompetitions';
 export { useOwnerPhysiology } from './hooks/useOwnerPhysiology';

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 
 import type { DayKey } from '@/shared/domain/day';
+import { groupByClass } from '@/shared/domain/sessionList';
 import { AppText } from '@/shared/ui/AppText';
-import { SessionRow } from '@/shared/ui/SessionRow';
+import { ClassRow } from '@/shared/ui/SessionRow';
 import { TestRow } from '@/shared/ui/TestRow';
 
 import type { CountedImport } from '../domain/readiness.types';
@@ -26,8 +27,8 @@ export function TrainingRows({ training, imports, day, empty }: Props): ReactEle
     return <AppText kind="subtitle">{empty}</AppText>;
   return (
     <>
-      {sessions.map((session) => (
-        <SessionRow key={session.id} session={session} />
+      {groupByClass(sessions).map((parts) => (
+        <ClassRow key={parts[0].id} parts={parts} />
       ))}
       {tests.map((test) => (
         <TestRow key={test.id} test={test} />

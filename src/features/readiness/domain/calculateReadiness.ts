@@ -8,6 +8,7 @@ import { morningsOf, NO_MORNING } from './mornings';
 import type { DayLoad, Morning, Outlook, OwnerRecords, Readiness, ReadinessDay } from './readiness.types';
 import { recoveryScore } from './recovery';
 import { loadStates, morningsAfter } from './trainingLoad';
+import { sessionSpans } from './untimedSessions';
 
 function calculateDays(
   calendar: readonly DayKey[],
@@ -92,7 +93,7 @@ export function calculateReadiness(
 ): Readiness {
   const { sessions, ownerTests, checkIns, healthDays, importedWorkouts } = records;
   const lists = [sessions, ownerTests, checkIns, healthDays, importedWorkouts];
-  const imports = countImports(importedWorkouts, sessions);
+  const imports = countImports(importedWorkouts, sessionSpans(sessions, importedWorkouts));
   const days = calculateDays(calendarOf(lists, day), mornings, [sessions, ownerTests], imports);
   const today = days[days.length - 1];
 

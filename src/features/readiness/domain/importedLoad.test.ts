@@ -32,6 +32,22 @@ it('adds only the minutes outside a session that it merely touches', () => {
   expect(countImports([span(41, 81)], [own(0, 60)])).toMatchObject([{ load: 4 * 21, reduced: 'partlyOwn' }]);
 });
 
+describe('a session entered without a time', () => {
+  const untimed = (length, load, type = 'kibon') => own(0, length, load, { hasStartTime: false, type });
+
+  it("is taken to be the day's workout of about its length, whole or in parts", () => {
+    expect(loadOf([span(360, 455), span(361, 455)], [untimed(90, 54)])).toBe(54);
+    expect(loadOf([span(360, 450)], [untimed(30, 15), untimed(25, 10), untimed(30, 30)])).toBe(55);
+    expect(loadOf([span(-300, -270), span(360, 450)], [untimed(30, 15), untimed(90, 54)])).toBe(69);
+  });
+
+  it('hides no workout of another length or kind, nor one that a timed session already is', () => {
+    expect(loadOf([span(0, 20)], [untimed(90, 54)])).toBe(54 + 80);
+    expect(loadOf([span(0, 60, { type: 'run_outdoor' })], [untimed(60, 36)])).toBe(36 + 240);
+    expect(loadOf([span(100, 160), span(300, 370)], [own(100, 160, 30), untimed(60, 36)])).toBe(66);
+  });
+});
+
 it('counts the shared minutes of overlapping imports once', () => {
   expect(loadOf([span(20, 50), span(0, 30), span(5, 10), span(100, 110)])).toBe(4 * 60);
 });

@@ -22,7 +22,12 @@ export interface DayLoad {
 
 /** The owner's records, in any order. */
 export interface OwnerRecords {
-  sessions: readonly (DayLoad & { type: SessionType; startedAt: number; endedAt: number })[];
+  sessions: readonly (DayLoad & {
+    type: SessionType;
+    startedAt: number;
+    endedAt: number;
+    hasStartTime: boolean;
+  })[];
   ownerTests: readonly (DayLoad & { setsRetest: boolean })[];
   checkIns: readonly CheckIn[];
   healthDays: readonly HealthDay[];

@@ -44,7 +44,7 @@ it('draws one dot for each reading, a shape for each colour, and a gap for the m
   const outlines = ({ d }) =>
     d.match(/M[^M]*/g).map((dot) => (dot.includes('a') ? 'round' : dot.match(/[ML]/g).length));
   expect(dots.map(outlines)).toEqual([['round', 'round', 'round'], [4, 4], [3]]);
-  expect(drawing.shapes.find((shape) => shape.kind === 'path' && shape.stroke).d.match(/M/g)).toHaveLength(2);
+  expect(drawing.shapes.find((shape) => shape.stroke === 'secondary').d.match(/M/g)).toHaveLength(2);
   expect([-40, plot.x(3), 900].map((x) => dayIndexAt(x, plot, 7))).toEqual([0, 3, 6]);
 });
 

@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Readiness } from '@/features/readiness';
 import { useFormat } from '@/i18n';
-import { sum } from '@/shared/domain/numbers';
 import type { SessionSummary } from '@/shared/domain/session.types';
+import { groupByClass, totalSeconds } from '@/shared/domain/sessionList';
 import { joined } from '@/shared/presentation/joined';
 import { AppText } from '@/shared/ui/AppText';
 import { Card, HStack } from '@/shared/ui/layout';
@@ -29,9 +29,9 @@ export function WeekCard({
   const today = readiness.today.day;
   const week = weekLoad(readiness.days, today);
   const peak = Math.max(1, ...week.days.map(({ load }) => load));
-  const seconds = sum(sessions.map(({ startedAt, endedAt }) => endedAt - startedAt)) / 1000;
+  const seconds = totalSeconds(sessions);
   const totals = [
-    t('readiness.week.sessions', { count: sessions.length }),
+    t('readiness.week.sessions', { count: groupByClass(sessions).length }),
     seconds > 0 && format.duration(seconds),
   ];
   const spoken = week.days

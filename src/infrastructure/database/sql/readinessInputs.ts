@@ -13,7 +13,10 @@ import type { Sql } from './sql.types';
 
 /** Everything that readiness is calculated from, oldest first. No Club test is in it. */
 export interface ReadinessInputs {
-  sessions: readonly Pick<SessionSummary, 'day' | 'type' | 'startedAt' | 'endedAt' | 'load'>[];
+  sessions: readonly Pick<
+    SessionSummary,
+    'day' | 'type' | 'startedAt' | 'endedAt' | 'hasStartTime' | 'load'
+  >[];
   /** The retest date counts from the last test that `setsRetest`. */
   ownerTests: readonly { day: DayKey; load: number; setsRetest: boolean }[];
   checkIns: readonly CheckIn[];
@@ -66,7 +69,7 @@ export function readinessIn(database: Database) {
   const sources = {
     sessions: source<'sessions'>(
       'loads',
-      byDay('sessions', 'day, startedAt', 'day, type, startedAt, endedAt, load FROM sessions'),
+      byDay('sessions', 'day, startedAt', 'day, type, startedAt, endedAt, hasStartTime, load FROM sessions'),
     ),
     ownerTests: source<'ownerTests'>('loads', ownerTests),
     checkIns: source<'checkIns'>('checkIns', byDay('checkIns')),
