@@ -30,6 +30,7 @@ it('advises only rest when ill, whatever the score and the pulse warning', () =>
     'Rest',
     'It has been 5 bpm or more above your baseline of 50 bpm on 3 mornings.',
   ]);
+  expect(nextTestText(readiness, t, format).detail).toBe('It waits until you are well again.');
   expect(recoveryMark(calculate({ checkIns: slept(480, { unwell: true }) }).today, t)).toEqual({
     word: 'Unwell',
     tone: null,

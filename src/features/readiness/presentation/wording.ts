@@ -27,7 +27,11 @@ export function nextTestText(
   format: Format,
 ): { title: string; detail: string } {
   const { schedule, today, testDue } = readiness;
-  if (!schedule) return { title: t('readiness.nextTest.first'), detail: t('readiness.nextTest.firstDetail') };
+  if (!schedule)
+    return {
+      title: t('readiness.nextTest.first'),
+      detail: t(`readiness.nextTest.${today.unwell ? 'waitsForHealth' : 'firstDetail'}`),
+    };
 
   const day = format.day(schedule.nextTestDay);
   const reason = t(`readiness.retest.${schedule.reason}`, {
