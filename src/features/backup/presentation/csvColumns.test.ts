@@ -27,6 +27,10 @@ it("gives a session's own day and clock time, and empty cells for what was not m
   ]);
 });
 
+it('gives no time to a session that was entered without one', () => {
+  expect(rowsOf(toCsv(SESSION_COLUMNS, [aSession({ hasStartTime: false })], false))[0].start).toBe('');
+});
+
 it.each([
   [false, '2026-03-10,,,,,,36,0,41.26,30,-11.26'],
   [true, '2026-03-10;;;;;;36;0;41,26;30;-11,26'],
@@ -57,5 +61,5 @@ it("names a test's athlete and lists its sets", () => {
 it('marks a count by hand, and leaves its legs empty', () => {
   expect(
     rowsOf(toCsv(testColumns([]), [{ ...aKickTest({ source: 'hand' }), alias: null }], false)),
-  ).toMatchObject([{ source: 'hand', set1_kicks: '70', set1_left: '', set1_right: '' }]);
+  ).toMatchObject([{ source: 'hand', start: '', set1_kicks: '70', set1_left: '', set1_right: '' }]);
 });

@@ -16,6 +16,7 @@ const repeated = <Item>(times: number, columnsOf: (index: number) => Columns<Ite
 
 export const SESSION_COLUMNS: Columns<SessionSummary> = {
   ...WHEN,
+  start: (session) => (session.hasStartTime ? WHEN.start(session) : null),
   type: (session) => session.type,
   duration_min: (session) => (session.endedAt - session.startedAt) / MINUTE_MS,
   active_min: (session) => session.activeSec / 60,
@@ -58,6 +59,8 @@ const filmedSet = ({ source, sets }: NamedTest, set: number) => (source === 'han
 /** With as many sets as the longest protocol among these tests has, and never fewer than the main one's. */
 export const testColumns = (tests: readonly NamedTest[]): Columns<NamedTest> => ({
   ...WHEN,
+  // A test from a video or by hand is given only its day.
+  start: (test) => (test.source === 'camera' ? WHEN.start(test) : null),
   subject: (test) => (test.athleteId === null ? 'owner' : 'athlete'),
   athlete: (test) => test.alias,
   total_kicks: (test) => test.totalKicks,
