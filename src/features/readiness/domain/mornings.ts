@@ -7,7 +7,7 @@ import type { Morning } from './readiness.types';
 import { setRestingStates } from './restingHr';
 
 /** An illness lapses after this many days without an answer. */
-export const UNWELL_DAYS = 14;
+const UNWELL_DAYS = 14;
 
 const NOWHERE: readonly BodyArea[] = [];
 

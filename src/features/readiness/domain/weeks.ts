@@ -6,7 +6,7 @@ import type { Competition } from '@/shared/domain/wellness.types';
 import type { Readiness } from './readiness.types';
 
 const WEEK = 7;
-export const WEEKS_SHOWN = 12;
+const WEEKS_SHOWN = 12;
 
 /** From the bottom of a bar to its top. */
 export const LOAD_KINDS = ['kyorugi', 'poomsae', 'kibon', 'strength', 'run', 'test', 'imported'] as const;

@@ -21,6 +21,7 @@ import {
 import { useFormat } from '@/i18n';
 import { weekStart } from '@/shared/domain/day';
 import { useToday } from '@/shared/hooks/useNow';
+import { useWide } from '@/shared/hooks/useWide';
 import { AppText } from '@/shared/ui/AppText';
 import { Button, IconButton } from '@/shared/ui/Button';
 import { Columns, HStack, VStack } from '@/shared/ui/layout';
@@ -38,6 +39,7 @@ export function TodayScreen(): ReactElement {
   const today = useToday();
   const week = useTraining(weekStart(today), today);
   const query = useTodayReadiness();
+  const wide = useWide();
   const next = useNextCompetition();
 
   return (
@@ -63,6 +65,7 @@ export function TodayScreen(): ReactElement {
               <>
                 <VerdictCard readiness={readiness} />
                 <UnreadKinds />
+                {wide && <LoadChips days={readiness.days} day={readiness.today} />}
               </>
             }
             second={
@@ -94,7 +97,7 @@ export function TodayScreen(): ReactElement {
                     </View>
                   )}
                 </Loaded>
-                <LoadChips days={readiness.days} day={readiness.today} />
+                {!wide && <LoadChips days={readiness.days} day={readiness.today} />}
                 <VStack gap="sm">
                   <NextTest readiness={readiness} onPress={() => router.navigate('/test')} />
                   <Row
