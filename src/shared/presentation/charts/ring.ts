@@ -1,7 +1,7 @@
 import type { ColorName } from '@/theme/palette';
 
 import { clamp } from '../../domain/numbers';
-import { linePath, type Drawing, type Shape } from './drawing';
+import type { Drawing, Shape } from './drawing';
 
 /** A ring filled clockwise from the top. Null leaves it empty. */
 export function ringDrawing(fraction: number | null, color: ColorName, size: number): Drawing {
@@ -13,8 +13,9 @@ export function ringDrawing(fraction: number | null, color: ColorName, size: num
     const angle = 2 * Math.PI * clamp(fraction, 0, 0.999);
     const end = `${centre + r * Math.sin(angle)} ${centre - r * Math.cos(angle)}`;
     shapes.push({
+      // Unrounded: the two ends of a nearly full arc are so close that rounding one would move its centre.
       kind: 'path',
-      d: `${linePath([[centre, centre - r]])}A${r} ${r} 0 ${Number(angle > Math.PI)} 1 ${end}`,
+      d: `M${centre} ${centre - r}A${r} ${r} 0 ${Number(angle > Math.PI)} 1 ${end}`,
       stroke: color,
       strokeWidth,
     });
