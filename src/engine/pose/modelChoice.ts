@@ -1,4 +1,4 @@
-import { median } from '@/shared/domain/numbers';
+import { median, sum } from '@/shared/domain/numbers';
 import { CAMERA_FORMAT } from './camera.types';
 
 /** A trial lasts this long and this many frames with a body in view. */
@@ -28,7 +28,7 @@ export interface ModelChoice {
 export function createModelChoice(setupCount: number): ModelChoice {
   let costs: number[] = [];
   let busy: number[] = [];
-  let trialMs = 0;
+  let intervals: number[] = [];
 
   function moveOn(cost: number) {
     costs[choice.wanted] = cost;
@@ -45,13 +45,16 @@ export function createModelChoice(setupCount: number): ModelChoice {
     measure(intervalMs: number, busyMs: number) {
       if (choice.settled) return;
       busy.push(busyMs);
-      trialMs += intervalMs;
+      intervals.push(intervalMs);
+      const trialMs = sum(intervals);
       if (trialMs < TRIAL_MS || busy.length < TRIAL_FRAMES) return;
       const cost = median(busy) ?? Infinity;
       const keptUp = (1000 * busy.length) / trialMs >= MIN_FPS;
       if (!keptUp && cost > QUICK_MS) return moveOn(cost);
       choice.settled = true;
-      choice.fps = keptUp && cost <= FAST_CAMERA_MS ? CAMERA_FORMAT.fastFps : CAMERA_FORMAT.fps;
+      // The median, because a model's first runs are slow, and so is each look for other people.
+      const wellLit = (median(intervals) ?? Infinity) <= 1000 / MIN_FPS;
+      choice.fps = wellLit && cost <= FAST_CAMERA_MS ? CAMERA_FORMAT.fastFps : CAMERA_FORMAT.fps;
     },
     reject() {
       moveOn(Infinity);
@@ -62,7 +65,7 @@ export function createModelChoice(setupCount: number): ModelChoice {
     reopen() {
       choice.settled = false;
       busy = [];
-      trialMs = 0;
+      intervals = [];
     },
   };
   return choice;

@@ -73,6 +73,13 @@ test.each([
   expect(backEnd.setFps.mock.calls).toEqual(rates);
 });
 
+test("a model's slow first frames do not keep the camera from its faster rate", async () => {
+  const { film, backEnd } = setUp(full(12), lite(5));
+  await film(700, { cameraFps: 5 });
+  await film(2000);
+  expect(backEnd.setFps.mock.calls).toEqual([[60]]);
+});
+
 test('a kept choice starts where it ended, and moves on if the device has slowed', async () => {
   const choice = createModelChoice(3);
   await setUpWith({ choice }, full(60), full(12), lite(10)).film(5000);

@@ -15,12 +15,13 @@ import { type Picture, pictureOf } from '@/engine';
 import { readPixels } from '@/native/pose/readPixels';
 import { type Clip, type ClipFacts, type FileProblem, isTooLong } from '../domain/clip';
 
-const PREVIEW_SIDE = 640;
+const PREVIEW_SIDE = 480;
 
 type Named = Pick<Clip, 'id' | 'file'>;
 
 let opened: { id: number; input: Input } | undefined;
 let stored: Picture | undefined;
+const canvas = new OffscreenCanvas(1, 1);
 
 function inputOf({ id, file }: Named): Input {
   if (opened?.id !== id) {
@@ -67,7 +68,7 @@ export async function pictureIn(sample: VideoSample): Promise<Picture> {
 
 export function previewOf(sample: VideoSample): ImageBitmap {
   const scale = PREVIEW_SIDE / Math.max(sample.displayWidth, sample.displayHeight);
-  const canvas = new OffscreenCanvas(scale * sample.displayWidth, scale * sample.displayHeight);
+  Object.assign(canvas, { width: scale * sample.displayWidth, height: scale * sample.displayHeight });
   const context = canvas.getContext('2d');
   if (context) sample.drawWithFit(context, { fit: 'fill' });
   return canvas.transferToImageBitmap();

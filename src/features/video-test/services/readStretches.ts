@@ -7,11 +7,11 @@ import type { Preview } from '../native/worker.types';
 /** A reader is asked for this much at a time. In a rest it looks at one frame of each step. */
 const STEP_MS = { whole: 200, glance: 430 };
 /** Kicking has stopped when no foot has been raised for this long. */
-const QUIET_MS = 1300;
+const QUIET_MS = 1000;
 /** What is known before the first kick that a glance catches: its rise, and the stance before it. */
-const REWIND_MS = 2000;
+const REWIND_MS = 1800;
 /** A shorter stretch is not worth another reader's seek and run-in. */
-const SHORTEST_SHARE_MS = 1500;
+const SHORTEST_SHARE_MS = 700;
 
 export interface Stretch extends Span {
   clip: Clip;
