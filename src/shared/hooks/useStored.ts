@@ -1,21 +1,42 @@
-import { keepPreviousData, useQuery, type QueryKey, type UseQueryResult } from '@tanstack/react-query';
+import {
+  hashKey,
+  keepPreviousData,
+  useQuery,
+  type QueryKey,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { NavigationContext } from 'expo-router/react-navigation';
+import { use, useEffect } from 'react';
 
 import type { Topic } from '@/infrastructure/database';
 
+import { inTurn, showRead } from './frontFirst';
+
+interface Options {
+  /** Holds the old answer while the key changes. */
+  keepLast?: boolean;
+  /** Reads again at once also while its screen is covered, as a report is by the form that edits it. */
+  eager?: boolean;
+}
+
 /**
- * The base of each feature's query hooks. It reads again after a write that changed one of `reads`.
- * `keepLast` holds the old answer while the key changes.
+ * The base of each feature's query hooks. It reads again after a write that changed one of `reads`. With none, it
+ * reads once for each screen that opens, which suits what only fills a form.
  */
 export function useStored<T>(
   key: QueryKey,
   reads: readonly Topic[],
   read: () => Promise<T>,
-  options?: { keepLast: boolean },
+  { keepLast, eager }: Options = {},
 ): UseQueryResult<T> {
+  const screen = use(NavigationContext);
+  const name = hashKey(key);
+  useEffect(() => showRead(name, eager ? undefined : screen), [name, eager, screen]);
   return useQuery({
     queryKey: key,
-    queryFn: read,
+    queryFn: () => inTurn(name, read),
     meta: { reads },
-    placeholderData: options?.keepLast ? keepPreviousData : undefined,
+    placeholderData: keepLast ? keepPreviousData : undefined,
+    ...(!reads.length && { gcTime: 0 }),
   });
 }

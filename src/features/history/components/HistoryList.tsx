@@ -79,7 +79,7 @@ export function HistoryList({ history, onChange }: Props): ReactElement {
       key={`${filter} ${search} ${month === null}`}
       data={historyRows(listed, filter === 'all' && !search)}
       renderItem={({ item }) => <Entry row={item} />}
-      initialNumToRender={month ? 3 : 10}
+      initialNumToRender={month ? 1 : 8}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       onEndReachedThreshold={3}

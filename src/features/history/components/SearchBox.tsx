@@ -11,6 +11,8 @@ import { font } from '@/theme/fonts';
 import { radius, size, space } from '@/theme/metrics';
 import { usePalette } from '@/theme/usePalette';
 
+import { prepareSearch } from '../hooks/queries';
+
 const LONGEST_SEARCH = 100;
 
 export function SearchBox({
@@ -33,6 +35,7 @@ export function SearchBox({
         placeholder={t('history.searchHint')}
         placeholderTextColor={palette.secondary}
         value={value}
+        onFocus={prepareSearch}
         onChangeText={onChange}
         maxLength={LONGEST_SEARCH}
         autoCapitalize="none"

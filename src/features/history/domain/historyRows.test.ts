@@ -2,7 +2,7 @@ import { aKickTest, aSession } from '@/test/records';
 
 import { bandOf, totalsOn } from './calendar';
 import { historyRows, newestOf } from './historyRows';
-import { matcherOf } from './search';
+import { matcherOf, searchable } from './search';
 
 const session = (day, given) => aSession({ id: day, day, ...given });
 const test = (day) => aKickTest({ id: day, day });
@@ -53,7 +53,7 @@ it('totals a week from the loads as they are shown', () => {
 
 it('finds every typed word, whatever its case, accents or order', () => {
   const texts = ['Đá vòng felt SHARP, 100%', '스쿼트', null];
-  const finds = (typed) => matcherOf(typed)(texts);
+  const finds = (typed) => matcherOf(typed)(searchable(texts));
   expect(['da vong', 'sharp  ĐÁ', '스쿼', '100%'].map(finds)).toEqual([true, true, true, true]);
   expect(['sharp lunge', '_', '.*'].map(finds)).toEqual([false, false, false]);
 });

@@ -3,6 +3,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { useHistoryStart } from '@/features/premium';
 import { i18n, useLanguage } from '@/i18n';
 import { repository, type LiftingSession } from '@/infrastructure/database';
+import { storedReads } from '@/infrastructure/query';
 import { shiftDay, type DayKey } from '@/shared/domain/day';
 import { weeksOf } from '@/shared/domain/month';
 import type { SessionType } from '@/shared/domain/session.types';
@@ -12,7 +13,7 @@ import { useStored } from '@/shared/hooks/useStored';
 import { practiceName } from '@/shared/presentation/practiceText';
 
 import { isSession, newestOf, type LogRecord } from '../domain/historyRows';
-import { matcherOf } from '../domain/search';
+import { matcherOf, searchable } from '../domain/search';
 
 export interface HistoryView {
   filter: 'all' | 'tests' | SessionType;
@@ -37,18 +38,32 @@ interface Span {
   limit?: number;
 }
 
-async function matchingIds(search: string): Promise<string[]> {
-  const matches = matcherOf(search);
+async function readIndex(): Promise<{ id: string; text: string }[]> {
   const words = await repository.sessions.words();
-  return words.flatMap(({ id, notes, names }) =>
-    matches([notes, ...names.map((name) => practiceName(name, i18n.t))]) ? id : [],
+  const shown = new Map(
+    [...new Set(words.flatMap(({ names }) => names))].map((name) => [name, practiceName(name, i18n.t)]),
   );
+  return words.map(({ id, notes, names }) => ({
+    id,
+    text: searchable([notes, ...names.map((name) => shown.get(name) ?? name)]),
+  }));
 }
+
+/** Read once for all the letters of a search, and dropped when a session changes. */
+const indexQuery = () => ({
+  queryKey: ['searchIndex', i18n.language],
+  queryFn: readIndex,
+  meta: { reads: ['sessions'] as const },
+});
+
+/** Gets a search ready while the keyboard comes up. */
+export const prepareSearch = (): void => void storedReads.prefetchQuery(indexQuery());
 
 async function readHistory(view: HistoryView, freeFrom?: DayKey): Promise<History> {
   const { filter, search, month } = view;
-  const ids = search && filter !== 'tests' ? await matchingIds(search) : undefined;
   const matches = matcherOf(search);
+  const index = search ? await storedReads.fetchQuery(indexQuery()) : undefined;
+  const ids = index?.flatMap(({ id, text }) => (matches(text) ? id : []));
 
   async function read(span: Span, touchedSince?: DayKey): Promise<LogRecord[]> {
     const [sessions, tests] = await Promise.all([
@@ -64,7 +79,9 @@ async function readHistory(view: HistoryView, freeFrom?: DayKey): Promise<Histor
         ? repository.tests.list(null, { ...span, limit: search ? undefined : span.limit })
         : [],
     ]);
-    const wanted = tests.filter(({ day, notes }) => day >= (touchedSince ?? day) && matches([notes]));
+    const wanted = tests.filter(
+      ({ day, notes }) => day >= (touchedSince ?? day) && matches(searchable([notes])),
+    );
     return newestOf(sessions, wanted, span.limit);
   }
 

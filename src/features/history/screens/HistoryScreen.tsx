@@ -29,7 +29,7 @@ export function HistoryScreen(): ReactElement {
     limit: FIRST_PAGE,
   });
   const history = useHistory({ ...view, search: view.search.trim() });
-  const change = (to: Partial<HistoryView>): void => setView({ ...view, limit: FIRST_PAGE, ...to });
+  const change = (to: Partial<HistoryView>): void => setView((now) => ({ ...now, limit: FIRST_PAGE, ...to }));
   const filters = [
     { value: 'all' as const, label: t('history.all') },
     { value: 'tests' as const, label: t('history.tests') },
@@ -43,7 +43,6 @@ export function HistoryScreen(): ReactElement {
       title={t('common.tabs.history')}
       action={<WatchFilesButton />}
     >
-      <UnratedRow />
       <VStack gap="sm">
         <HStack>
           {/* A search is of the whole log, not of the month that happens to show. */}
@@ -63,7 +62,14 @@ export function HistoryScreen(): ReactElement {
           onChange={(filter) => change({ filter })}
         />
       </VStack>
-      <Loaded query={history}>{(data) => <HistoryList history={data} onChange={change} />}</Loaded>
+      <Loaded query={history}>
+        {(data) => (
+          <>
+            <UnratedRow />
+            <HistoryList history={data} onChange={change} />
+          </>
+        )}
+      </Loaded>
     </Screen>
   );
 }

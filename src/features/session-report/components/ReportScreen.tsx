@@ -12,6 +12,7 @@ import { Columns } from '@/shared/ui/layout';
 import { DeleteButton, RecordActions } from '@/shared/ui/RecordActions';
 import { ReportCard } from '@/shared/ui/report/ReportCard';
 import { Screen } from '@/shared/ui/Screen';
+import { Staged } from '@/shared/ui/Staged';
 
 import { useRemoveSessions, useSessionNotes } from '../hooks/mutations';
 import type { SessionReport } from '../presentation/describeSession';
@@ -64,8 +65,8 @@ export function ReportScreen({ report, sessions, action, children }: Props): Rea
       <Columns
         first={cards(report.overview)}
         second={
-          <>
-            {children}
+          <Staged>
+            <>{children}</>
             {cards(report.details)}
             <ExportPdfButton report={report} notes={first.notes} />
             <RecordActions
@@ -74,7 +75,7 @@ export function ReportScreen({ report, sessions, action, children }: Props): Rea
               deleteText={deleteText}
               remove={remove}
             />
-          </>
+          </Staged>
         }
       />
     </Screen>

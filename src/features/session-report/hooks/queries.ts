@@ -51,8 +51,11 @@ async function readClass(classId: string): Promise<SessionHistory[]> {
 export function useReportContexts(kind: 'session' | 'class', id: string): Reading<SessionContext[] | null> {
   const { t } = useTranslation();
   const format = useFormat();
-  const stored = useStored(['report', kind, id], ['sessions'], () =>
-    kind === 'class' ? readClass(id) : readHistory(id),
+  const stored = useStored(
+    ['report', kind, id],
+    ['sessions'],
+    () => (kind === 'class' ? readClass(id) : readHistory(id)),
+    { eager: true },
   );
   const readiness = useReadiness();
   // Straight after a save, the cached readiness does not hold this session yet.

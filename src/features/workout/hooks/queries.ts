@@ -28,14 +28,13 @@ async function readLifts(until?: number): Promise<PastLifts> {
 
 /** It only prefills a form, so a failed read is the same as none. */
 export const usePastLifts = (until?: number): PastLifts =>
-  useStored(['pastLifts', until], ['sessions'], () => readLifts(until)).data ?? NO_LIFTS;
+  useStored(['pastLifts', until], [], () => readLifts(until)).data ?? NO_LIFTS;
 
 export const useLastPractised = (type: PracticeType): LastPractised[] =>
-  useStored(['lastPractised', type], ['sessions'], () => repository.sessions.lastPractised(type)).data ??
-  NO_PRACTICE;
+  useStored(['lastPractised', type], [], () => repository.sessions.lastPractised(type)).data ?? NO_PRACTICE;
 
 export const useSession = (id: string): UseQueryResult<Session | null> =>
-  useStored(['session', id], ['sessions'], () => repository.sessions.get(id));
+  useStored(['session', id], [], () => repository.sessions.get(id));
 
 /** The sessions of a day and its neighbours. A failed read gives none, so that it holds up no save. */
 export const nearSessions = (day: DayKey): Promise<SessionSummary[]> =>

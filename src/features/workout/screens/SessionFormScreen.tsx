@@ -32,8 +32,7 @@ function SessionFormScreen({ was, day }: { was: Session | null; day: DayKey }): 
   const physiology = useOwnerPhysiology();
   const { write } = useSaveSession();
   const [id] = useState(randomUUID);
-  // The form's own save refreshes the record, and must not change what its fields are read against.
-  const [basis] = useState({ was, distanceUnit: format.unit('distance') });
+  const basis = { was, distanceUnit: format.unit('distance') };
   const form = useForm({
     defaultValues: was ? formOf(was, basis.distanceUnit, format.typed) : blankForm(day),
   });
