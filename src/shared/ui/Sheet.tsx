@@ -2,7 +2,14 @@ import type { LucideIcon } from 'lucide-react-native';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { createContext, use, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, KeyboardAvoidingView, Platform, StyleSheet, View } from 'react-native';
+import {
+  Keyboard,
+  KeyboardAvoidingView,
+  Platform,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
@@ -49,6 +56,7 @@ export function Sheet({
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const wide = useWide();
+  const window = useWindowDimensions();
   // When two stacked modals close at once, iOS dismisses only the upper, and the lower then swallows every touch.
   const overlaid = use(InSheet) && Platform.OS === 'ios';
   if (!visible) return null;
@@ -56,6 +64,8 @@ export function Sheet({
   const modal = (
     <Modal
       isVisible
+      deviceWidth={window.width}
+      deviceHeight={window.height}
       coverScreen={!overlaid}
       onModalWillShow={() => overlaid && Keyboard.dismiss()}
       aria-label={title}

@@ -27,7 +27,6 @@ export default {
   rounds_other: '{{count}} rounds',
   baseline: 'Baseline',
   flagged: 'Poor tracking',
-  fatigue: 'Fatigue {{value}}',
   sessionType: {
     kyorugi: 'Kyorugi',
     poomsae: 'Poomsae',

@@ -30,7 +30,6 @@ export default {
   rounds_other: '{{count}} asaltos',
   baseline: 'Referencia',
   flagged: 'Seguimiento deficiente',
-  fatigue: 'Fatiga {{value}}',
   sessionType: {
     kyorugi: 'Kyorugi',
     poomsae: 'Poomsae',

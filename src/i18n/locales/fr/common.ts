@@ -30,7 +30,6 @@ export default {
   rounds_other: '{{count}} rounds',
   baseline: 'Référence',
   flagged: 'Suivi insuffisant',
-  fatigue: 'Fatigue {{value}}',
   sessionType: {
     kyorugi: 'Kyorugi',
     poomsae: 'Poomsae',

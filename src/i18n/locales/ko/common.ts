@@ -28,7 +28,6 @@ export default {
   rounds_other: '{{count}}라운드',
   baseline: '기준',
   flagged: '추적 불량',
-  fatigue: '피로 지수 {{value}}',
   sessionType: {
     kyorugi: '겨루기',
     poomsae: '품새',

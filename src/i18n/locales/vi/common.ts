@@ -28,7 +28,6 @@ export default {
   rounds_other: '{{count}} hiệp',
   baseline: 'Mốc chuẩn',
   flagged: 'Theo dõi kém',
-  fatigue: 'Độ mệt {{value}}',
   sessionType: {
     kyorugi: 'Đối kháng',
     poomsae: 'Quyền',
