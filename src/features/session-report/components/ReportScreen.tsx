@@ -65,9 +65,11 @@ export function ReportScreen({ report, sessions, action, children }: Props): Rea
       <Columns
         first={cards(report.overview)}
         second={
-          <Staged>
-            <>{children}</>
-            {cards(report.details)}
+          <>
+            <Staged>
+              <>{children}</>
+              {cards(report.details)}
+            </Staged>
             <ExportPdfButton report={report} notes={first.notes} />
             <RecordActions
               notes={first.notes}
@@ -75,7 +77,7 @@ export function ReportScreen({ report, sessions, action, children }: Props): Rea
               deleteText={deleteText}
               remove={remove}
             />
-          </Staged>
+          </>
         }
       />
     </Screen>
