@@ -5,6 +5,7 @@ import { useHealthSync } from '@/features/health';
 import { useReopenedTest } from '@/features/kick-test';
 import { useBillingSync } from '@/features/premium';
 import { useLanding } from '@/features/profile';
+import { SquadAhead } from '@/features/squad';
 import { useWatchLink } from '@/features/watch';
 import { useWidgetSync } from '@/features/widget';
 import { useWorkoutDraft } from '@/features/workout';
@@ -28,6 +29,7 @@ export function MainStack(): ReactElement {
     <>
       <Stack screenOptions={{ headerShown: false }} />
       <BackgroundWork />
+      <SquadAhead />
     </>
   );
 }

@@ -1,10 +1,9 @@
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { useWording } from '@/features/kick-test';
+import { useWording, type Wording } from '@/features/kick-test';
 import type { ProtocolId } from '@/shared/domain/protocol';
 import { useToday } from '@/shared/hooks/useNow';
 import { joined } from '@/shared/presentation/joined';
@@ -25,13 +24,13 @@ const PINNED_FROM = 600;
 interface RowProps {
   row: SquadRow;
   columns: SquadColumn[];
+  words: Wording;
   spread: boolean;
   selected: boolean;
   onOpen(row: SquadRow): void;
 }
 
-function TableRow({ row, columns, spread, selected, onOpen }: RowProps): ReactElement {
-  const words = useWording();
+function TableRow({ row, columns, words, spread, selected, onOpen }: RowProps): ReactElement {
   const palette = usePalette();
   const { athlete, test } = row;
   const [total, change, ...others] = columns;
@@ -102,9 +101,10 @@ export function SquadTable({
   onOpen,
   header,
 }: Props): ReactElement {
-  const { t } = useTranslation();
+  const words = useWording();
+  const { t } = words;
   const palette = usePalette();
-  const columns = squadColumns(protocol, useWording(), useToday());
+  const columns = squadColumns(protocol, words, useToday());
   const heads = [
     { key: 'name' as const, heading: t('club.squad.athlete') },
     ...(spread ? columns : columns.slice(0, 1)),
@@ -148,6 +148,7 @@ export function SquadTable({
         keyExtractor={(_, index) => String(index)}
         keyboardShouldPersistTaps="handled"
         ItemSeparatorComponent={null}
+        initialNumToRender={spread ? 10 : 6}
         windowSize={3}
         ListHeaderComponent={pinned ? null : top}
         ListEmptyComponent={
@@ -159,6 +160,7 @@ export function SquadTable({
           <TableRow
             row={item}
             columns={columns}
+            words={words}
             spread={spread}
             selected={item.athlete.id === selectedId}
             onOpen={onOpen}

@@ -42,11 +42,10 @@ export const entitlementIn = (database: Database) => ({
     }),
 });
 
-/** The ids of each athlete's newest tests of the protocol `?1`. */
-const newestOfEach = (count: number, condition = 'TRUE'): string =>
-  `SELECT newest.id FROM athletes JOIN tests AS newest ON newest.rowid IN (
-     SELECT rowid FROM tests WHERE athleteId = athletes.id AND ${PROTOCOL_ID} = ?1 AND ${condition}
-     ORDER BY startedAt DESC, id DESC LIMIT ${count})`;
+/** The row of an athlete's newest test of the protocol `?1`. */
+const newestOf = (athleteId: string, condition = 'TRUE'): string =>
+  `(SELECT rowid FROM tests WHERE athleteId = ${athleteId} AND ${PROTOCOL_ID} = ?1 AND ${condition}
+    ORDER BY startedAt DESC, id DESC LIMIT 1)`;
 
 export const athletesIn = (database: Database) => ({
   list: (): Promise<AthleteOverview[]> =>
@@ -68,13 +67,16 @@ export const athletesIn = (database: Database) => ({
       changed(['athletes']);
     }),
 
-  /** Each athlete's latest test of a protocol, and their latest two that can be compared. */
+  /** Each athlete's latest test of a protocol, and the last one before it that can be compared. */
   latestTests: (protocol: ProtocolId): Promise<KickTestSummary[]> =>
     database.read((sql) =>
       select(
         sql,
         'tests',
-        `${selectionOf('tests', 'summary')} WHERE id IN (${newestOfEach(1)} UNION ${newestOfEach(2, CAN_BE_BASELINE)})
+        `${selectionOf('tests', 'summary')} WHERE rowid IN (
+           WITH latest AS MATERIALIZED (SELECT id AS athlete, ${newestOf('athletes.id')} AS found FROM athletes)
+           SELECT found FROM latest UNION ALL
+           SELECT ${newestOf('athlete', `rowid <> found AND ${CAN_BE_BASELINE}`)} FROM latest WHERE found NOT NULL)
          ORDER BY startedAt DESC, id DESC`,
         [protocol],
       ),
