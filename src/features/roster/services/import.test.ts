@@ -1,4 +1,4 @@
-import * as fc from 'fast-check';
+import { assert, asyncProperty, oneof } from 'fast-check';
 import { strToU8, zipSync } from 'fflate';
 
 import { toldApart } from '@/features/club/domain/toldApart';
@@ -111,21 +111,18 @@ it.each([
 it('refuses a damaged file by name, or stores all that its preview showed', async () => {
   const sheets = damaged(strToU8(ROWS)).map((xml) => workbook({ A: Buffer.from(xml).toString() }, 0));
   const outcomes = new Set();
-  await fc.assert(
-    fc.asyncProperty(
-      fc.oneof(damaged(strToU8(csv())), damaged(workbook({ A: ROWS })), sheets),
-      async (bytes) => {
-        const arrivals = await arrivalsIn(bytes).catch((error) => {
-          expect(error).toBeInstanceOf(RosterRefusal);
-          return [];
-        });
-        await saveRoster(arrivals);
-        const stored = (await club()).map(({ alias, testCount }) => [alias, testCount]);
-        expect(stored.sort()).toEqual(arrivals.map(({ alias, results }) => [alias, results.length]).sort());
-        outcomes.add(stored.length);
-        await emptyClub();
-      },
-    ),
+  await assert(
+    asyncProperty(oneof(damaged(strToU8(csv())), damaged(workbook({ A: ROWS })), sheets), async (bytes) => {
+      const arrivals = await arrivalsIn(bytes).catch((error) => {
+        expect(error).toBeInstanceOf(RosterRefusal);
+        return [];
+      });
+      await saveRoster(arrivals);
+      const stored = (await club()).map(({ alias, testCount }) => [alias, testCount]);
+      expect(stored.sort()).toEqual(arrivals.map(({ alias, results }) => [alias, results.length]).sort());
+      outcomes.add(stored.length);
+      await emptyClub();
+    }),
     { seed: 1, numRuns: 150 },
   );
   expect([...outcomes]).toEqual(expect.arrayContaining([0, 1, 2]));

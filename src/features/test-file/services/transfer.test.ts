@@ -1,4 +1,4 @@
-import * as fc from 'fast-check';
+import { assert, asyncProperty } from 'fast-check';
 import { strToU8 } from 'fflate';
 
 import { repository } from '@/infrastructure/database';
@@ -56,8 +56,8 @@ it.each([
 
 it('refuses a damaged file by name, or stores one whole test of the athlete’s', async () => {
   let accepted = 0;
-  await fc.assert(
-    fc.asyncProperty(damaged(strToU8(text)), async (bytes) => {
+  await assert(
+    asyncProperty(damaged(strToU8(text)), async (bytes) => {
       let test;
       try {
         test = readTestFile(bytes, NOW);
