@@ -6,7 +6,7 @@ import type { Loss } from '@/infrastructure/database/records/mend';
 import { Button } from '@/shared/ui/Button';
 import { Notice } from '@/shared/ui/Notice';
 
-import { lossText } from '../presentation/recordWords';
+import { lossText } from './recordWords';
 
 const SHOWN_AT_FIRST = 8;
 

@@ -32,6 +32,7 @@ export function AsAthlete({ state, person, tests, children }: Props): ReactEleme
   const athletes = useAthletes().data ?? [];
   // An athlete who is made from a backup takes its profile's id, and so is found again by the next one.
   const [chosenId, setChosenId] = useState(person.id);
+  const [createdAt] = useState(Date.now);
   const chosen = athletes.find(({ id }) => id === chosenId);
   const { control, handleSubmit } = useForm({ defaultValues: { alias: '' }, shouldUnregister: true });
 
@@ -43,7 +44,7 @@ export function AsAthlete({ state, person, tests, children }: Props): ReactEleme
     options.unshift({ value: person.id, label: t('data.restore.club.new') });
 
   const take = handleSubmit(({ alias }) =>
-    state.restore({ athlete: chosen ?? { ...person, alias: cleanText(alias) ?? '', createdAt: Date.now() } }),
+    state.restore({ athlete: chosen ?? { ...person, alias: cleanText(alias) ?? '', createdAt } }),
   );
 
   return (

@@ -11,7 +11,7 @@ import { Notice } from '@/shared/ui/Notice';
 import { Row } from '@/shared/ui/Row';
 
 import type { RestoreState } from '../../hooks/useRestore';
-import { labelText, profileText } from '../../presentation/recordWords';
+import { labelText, profileText } from '../recordWords';
 import type { Preview } from '../../services/restoreBackup';
 import { RecordTally } from '../RecordTally';
 import { NewBaselines } from './NewBaselines';

@@ -11,7 +11,7 @@ import { Notice } from '@/shared/ui/Notice';
 
 import { whoseBackup } from '../../domain/whose';
 import type { RestoreState } from '../../hooks/useRestore';
-import { profileText } from '../../presentation/recordWords';
+import { profileText } from '../recordWords';
 import type { Preview } from '../../services/restoreBackup';
 import { LossNotice } from '../LossNotice';
 import { AsAthlete } from './AsAthlete';
