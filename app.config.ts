@@ -17,7 +17,7 @@ const android = (...names: string[]): string[] => names.map((name) => `android.p
 const config: ExpoConfig = {
   name: 'Taekwondo Training Tracker',
   slug: 'taekwondo-training-tracker',
-  version: '1.0.0',
+  version: '2.0.0',
   scheme: 'taekwondotracker',
   icon: './assets/images/icon.png',
   orientation: 'default',

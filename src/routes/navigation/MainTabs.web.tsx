@@ -1,6 +1,7 @@
 import { Tabs } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from '@/shared/ui/Icon';
@@ -9,11 +10,15 @@ import { usePalette } from '@/theme/usePalette';
 
 import { TABS } from './tabs';
 
+/** Below this, a fifth of the width is too little for the longest label. */
+const NARROW_PX = 350;
+
 export function MainTabs(): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
   // The bar pads itself by the inset, inside its height.
   const { bottom } = useSafeAreaInsets();
+  const narrow = useWindowDimensions().width < NARROW_PX;
   return (
     <Tabs
       screenOptions={{
@@ -24,7 +29,7 @@ export function MainTabs(): ReactElement {
         tabBarLabelStyle: {
           fontFamily: font.bold,
           fontWeight: 'normal',
-          fontSize: 11,
+          fontSize: narrow ? 10 : 11,
           lineHeight: 16,
           marginHorizontal: -5,
         },
