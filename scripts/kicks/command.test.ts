@@ -59,7 +59,14 @@ test('a decimal comma reads like a point', () => {
   expect(readOptions([trace, ...BODY, '--leg-cm', '92,5']).body.legLengthCm).toBe(92.5);
 });
 
+test("the camera's tilt and field of view are optional", () => {
+  const { lens } = readOptions([trace, ...BODY, '--pitch-deg=14', '--roll-deg=-3']);
+  expect(lens).toEqual({ pitchDeg: 14, rollDeg: -3, fovDeg: null });
+});
+
 test.each([
+  [[trace, ...BODY, '--pitch-deg=14'], 'both --pitch-deg and --roll-deg'],
+  [[trace, ...BODY, '--fov-deg=1.2'], '--fov-deg must be a number from 30 to 125'],
   [[trace, '--height-cm', '1.75', '--weight-kg', '68'], '--height-cm must be a number from 80 to 240'],
   [[trace, '--height-cm', '120', '--weight-kg', '30', '--leg-cm', '125'], 'less than --height-cm'],
   [[join(dir, 'absent.mp4'), ...BODY], 'There is no file'],

@@ -9,7 +9,8 @@ const DOUBT_TEXT: Record<Doubt, string> = {
   fewKicks: 'too few kicks',
   peopleBehind: 'people or a mirror behind',
   poorLight: 'poor light',
-  tiltedCamera: 'camera tilted by an unknown angle',
+  tiltedCamera: "camera's tilt not known",
+  oneLeg: 'one leg only',
 };
 
 const countedOf = (kicks: Kick[]) => kicks.filter((kick) => !kick.tooLow);

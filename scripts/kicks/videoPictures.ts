@@ -4,6 +4,11 @@ import { resolve } from 'node:path';
 import { createInterface } from 'node:readline';
 import { type Picture, rgbaPicture } from '@/engine';
 
+export interface TimedPicture {
+  picture: Picture;
+  t: number;
+}
+
 /** The model sees 256 pixels a side, so more than this would only add aliasing. */
 const MAX_SIDE = 960;
 const FILTERS = [
@@ -20,7 +25,7 @@ const ERROR_LINE = /\[(?:error|fatal)\] (.*)/;
  * Every frame of a video, turned upright, with its own timestamp: none is doubled or dropped to fit a nominal rate.
  * ffmpeg writes the pixels to stdout and describes each frame on stderr. The picture's buffer is reused.
  */
-export async function* picturesOf(videoPath: string): AsyncGenerator<{ picture: Picture; t: number }> {
+export async function* picturesOf(videoPath: string): AsyncGenerator<TimedPicture> {
   const input = ['-nostdin', '-nostats', '-loglevel', 'level+info', '-i', `file:${resolve(videoPath)}`];
   const output = ['-map', '0:V:0', '-vf', FILTERS, '-fps_mode', 'passthrough', '-f', 'rawvideo', '-'];
   const ffmpeg = spawn('ffmpeg', [...input, ...output], { stdio: ['ignore', 'pipe', 'pipe'] });

@@ -7,13 +7,18 @@ import type { Performance } from '@/test/kicker/truth';
 import { readCapture } from './capture';
 import { splice } from './splice';
 
-/** Constants may be fitted on the first, and never on the second, which has two performers of its own. */
-const SEEDS = { tuning: { first: 0, count: 160 }, heldOut: { first: 1000, count: 60 } };
 const DRAWN = 'drawn';
-const PERFORMERS = {
-  tuning: ['E1', 'N1', 'N3', 'N4', DRAWN],
-  heldOut: ['E3', 'N2', 'E3', 'N2', DRAWN],
-};
+const BATCHES = [
+  { first: 0, count: 160, tuning: true, performers: ['E1', 'N1', 'N3', 'N4', DRAWN] },
+  { first: 1000, count: 40, tuning: true, performers: ['E3', 'N2', 'E3', 'N2', DRAWN] },
+  { first: 2000, count: 20, tuning: false, performers: ['E1', 'N2', 'N1', 'E3', 'N3', 'N4', DRAWN] },
+];
+
+/** Constants are fitted on the tuning seeds, and never on the others. */
+export const seedsFor = (tuning: boolean): number[] =>
+  BATCHES.filter((batch) => batch.tuning === tuning).flatMap(({ first, count }) =>
+    Array.from({ length: count }, (_, i) => first + i),
+  );
 
 const ROOMS = [
   'plain',
@@ -97,7 +102,7 @@ function placement(room: Room, legM: number, random: Random) {
 export function caseOf(seed: number, clone: string): Case {
   const random = createRandom(seed);
   const room = ROOMS[seed % ROOMS.length];
-  const performers = seed < SEEDS.heldOut.first ? PERFORMERS.tuning : PERFORMERS.heldOut;
+  const { performers } = BATCHES.findLast(({ first }) => first <= seed) ?? BATCHES[0];
   const performer = performers[(seed + Math.floor(seed / ROOMS.length)) % performers.length];
   const size = random.chance(0.15) ? random.between(0.75, 0.9) : random.between(0.95, 1.08);
   const { legM, ...performance } =

@@ -1,10 +1,11 @@
-import { type Picture, rgbaPicture } from '@/engine';
+import { rgbaPicture } from '@/engine';
 import { LEFT } from '@/test/kicker/figure';
 import { createRandom, type Random } from '@/test/kicker/random';
 import { createRenderer } from '@/test/kicker/render';
 import { type Capsule, type Colour, NAVY, personOf, WHITE } from '@/test/kicker/shapes';
 import { cross, dot, step, turn, UP, type Vector } from '@/test/kicker/vector';
 
+import type { TimedPicture } from '../videoPictures';
 import type { Case } from './cases';
 
 const WALLS: Colour[] = [
@@ -71,7 +72,7 @@ function postsOf({ camera: { towardCamera } }: Case, random: Random): Capsule[] 
 }
 
 /** A case as a camera would film it, with blur and grain. The picture's buffer is reused. */
-export function* film(scene: Case): Generator<{ picture: Picture; t: number }> {
+export function* film(scene: Case): Generator<TimedPicture> {
   const { camera, room, legM, fps, durationMs, landmarksAt } = scene;
   const random = createRandom(scene.seed + 1);
   const draw = createRenderer(

@@ -1,5 +1,6 @@
 import { createKicker } from '@/test/kicker';
-import { moved } from '@/test/kicker/edits';
+import { eachLandmark, moved } from '@/test/kicker/edits';
+import { LEFT } from '@/test/kicker/figure';
 
 import { createFramingCheck } from '.';
 
@@ -34,6 +35,24 @@ test.each([
 
 test('accepts a view from the front, and advises a better one', () => {
   expect(verdict({ camera: { azimuthDeg: 85 } })).toMatchObject({ ready: true, hint: 'turnSideOn' });
+});
+
+test('gives no advice to an athlete in profile whose nose the model draws short', () => {
+  const snubbed = eachLandmark(([x, ...rest], index, { points }) => [
+    index === 0 ? points[4 * LEFT.ear] + 4 : x,
+    ...rest,
+  ]);
+  expect(verdict({ camera: { azimuthDeg: 0 } }, snubbed)).toMatchObject({ ready: true, hint: null });
+});
+
+test.each([
+  ['peopleBehind', { peopleBehind: true }],
+  ['addLight', { dark: true }],
+])('advises on the room without holding the test back: %s', (hint, room) => {
+  expect(verdict({}, (frames) => frames.map((frame) => ({ ...frame, room })))).toMatchObject({
+    ready: true,
+    hint,
+  });
 });
 
 test.each([

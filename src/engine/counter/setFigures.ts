@@ -6,7 +6,7 @@ type SetFigures = Pick<TestSet, 'avgVelocityMs' | 'avgPowerW' | 'impactHeightCm'
 
 /**
  * The least change between two tests' means that is unlikely to be the camera's: a share for velocity and power, and
- * centimetres for height. The same kicks filmed in two rooms differ by less nine times in ten.
+ * centimetres for height. One athlete's figures vary from room to room by a little under half of this.
  */
 export const RESOLVED_CHANGE = { avgVelocityMs: 0.1, avgPowerW: 0.2, impactHeightCm: 6 };
 

@@ -19,8 +19,8 @@ import type { Crop, Picture, PoseDetector, Spot } from './tracking.types';
 
 /** How often to look at who else is there. A set spends nothing on it until the tracked body is in doubt. */
 const SURVEY_MS = { framing: 600, rest: 1000, set: Infinity };
-/** How often to look at the room's light and uprights. */
-const ROOM_MS = { framing: 1200, rest: 3000, set: 3000 };
+/** How often to look at the room's light and uprights. A look costs five frames' work, so a set spends none. */
+const ROOM_MS = { framing: 1200, rest: 3000, set: Infinity };
 /** Doubt must last this long to be looked into, and the looks are this far apart. */
 const DOUBT_MS = 100;
 const RECHECK_MS = 250;

@@ -7,5 +7,6 @@ export const DOUBTS = [
   'peopleBehind',
   'poorLight',
   'tiltedCamera',
+  'oneLeg',
 ] as const;
 export type Doubt = (typeof DOUBTS)[number];

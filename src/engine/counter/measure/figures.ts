@@ -4,8 +4,8 @@ import { roundTo } from '@/shared/domain/numbers';
 import type { Room } from '../../frame.types';
 import { type KickerBody, kickPowerW, legLengthM, STANDING, upperBodyOf } from '../anatomy';
 import { vertex } from '../curves';
-import { doubtsOf, lostFootCause } from './doubts';
-import { FITTED } from './fitted';
+import { doubtsOf, lostFootCause, shortageIn } from './doubts';
+import { FITTED, LIMITS } from './fitted';
 import { footageOf, type LegFootage } from './footage';
 import { slot } from './kickShape';
 import { type Measured, pathInSpace } from './pathInSpace';
@@ -13,6 +13,7 @@ import { peakOf } from './peak';
 import { nearestNode, valueAt } from './phase';
 import { depthOf, flatPlace, LIFT, pathNode, SLOWER } from './reading';
 import { apart } from './sight';
+import { type Signs, signsOf } from './signs';
 import { ANKLE, KNEE, middle, type Take } from './take';
 import { nodeIn } from './usualKick';
 
@@ -29,7 +30,6 @@ const FASTEST_FOOT = 26;
 const LONGEST_GAP_MS = 170;
 /** In leg lengths. A kick whose foot is usually farther than this from the usual kick's is of another kind. */
 const UNLIKE = 0.25;
-const USUAL_FRAME_MS = 1000 / 30;
 
 /** The ankle's height at the top of one kick: on its own line of sight, at the usual kick's depth. In leg lengths. */
 function heightOf({ footage, path, peak }: Measured, { side, trails, departures }: LegFootage, kick: number) {
@@ -38,7 +38,8 @@ function heightOf({ footage, path, peak }: Measured, { side, trails, departures 
     const node = nearestNode(pathNode(values, side, nodeIn(departures[kick], phase)));
     const shrink = 1 + depthOf(values, side, slot(node, ANKLE)) / lens.range;
     // The model draws a covered ankle too low. A shin that points at the lens lies on the line of sight to the knee.
-    const covered = node >= peak.topNode && apart(joints[KNEE], joints[ANKLE]) * shrink < FITTED.endOnShin;
+    const atFullReach = node >= peak.topNode && trails[kick].lift === 1;
+    const covered = atFullReach && apart(joints[KNEE], joints[ANKLE]) * shrink < FITTED.endOnShin;
     const y = covered ? Math.max(joints[KNEE].y, joints[ANKLE].y) : joints[ANKLE].y;
     return lens.up + (flatPlace(footage, lens, 0, y).y - lens.up) * shrink;
   });
@@ -68,18 +69,22 @@ function isFollowed({ footage, peak }: Measured, { trails, departures, tracks }:
   );
 }
 
-/** The usual kick's peak, at one kick's own tempo and height. In leg lengths a second. */
-function speedOf(measured: Measured, leg: LegFootage, kick: number) {
-  const { footage, path, peak } = measured;
+/** The usual kick's true peak, in leg lengths a second. */
+function usualSpeed({ footage, peak }: Measured, { suspectPeak }: Signs) {
+  const smoothed = peak.speed * (peak.sustained / peak.speed) ** FITTED.sustainedShare;
+  // Smoothing takes most from a peak just before a sudden stop. In rough footage such a peak may be the model's.
+  const suddenness = Math.max(0, FITTED.slowStop - (peak.topNode - peak.node));
+  const belief = Math.max(0, 1 - suspectPeak / LIMITS.suspectPeak);
+  return (smoothed * (FITTED.peakGain + FITTED.stopGain * suddenness * belief)) / (footage.unitMs / 1000);
+}
+
+/** The usual kick's speed, at one kick's own tempo and height. */
+function speedOf(measured: Measured, usual: number, leg: LegFootage, kick: number) {
+  const { path, peak } = measured;
   const { tempo, lift } = leg.departures[kick];
   const higher = lift * (1 + leg.side * path.values[LIFT]);
   const stretch = Math.sqrt(1 + (higher ** 2 - 1) * peak.upward ** 2);
-  const usual = peak.speed * (peak.sustained / peak.speed) ** FITTED.sustainedShare;
-  // Smoothing rounds off the peak, and more so between frames that are far apart.
-  const rounding =
-    FITTED.peakGain + FITTED.slowFrameGain * Math.max(0, leg.takes[kick].frameMs / USUAL_FRAME_MS - 1);
-  const speed =
-    (usual * rounding * stretch * tempo) / (1 + leg.side * path.values[SLOWER]) / (footage.unitMs / 1000);
+  const speed = (usual * stretch * tempo) / (1 + leg.side * path.values[SLOWER]);
   return speed < FASTEST_FOOT && isFollowed(measured, leg, kick) ? speed : null;
 }
 
@@ -87,20 +92,23 @@ function speedOf(measured: Measured, leg: LegFootage, kick: number) {
 export function withFigures(filmed: FilmedKick[], body: KickerBody, room?: Room): Kick[] {
   const takes = filmed.flatMap(({ take }) => take ?? []);
   const lostFoot = lostFootCause(room);
-  if (!takes.length) return filmed.map(({ kick }) => ({ ...kick, doubt: lostFoot }));
+  const shortage = takes.length ? shortageIn(takes) : lostFoot;
+  if (shortage) return filmed.map(({ kick }) => ({ ...kick, doubt: shortage }));
 
   const footage = footageOf(takes, upperBodyOf(body));
   const path = pathInSpace(footage);
   const measured = { footage, path, peak: peakOf(path.values) };
   const legM = legLengthM(body);
-  const doubts = doubtsOf(measured, legM, lostFoot);
+  const signs = signsOf(measured);
+  const doubts = doubtsOf(footage, signs, room);
+  const usual = usualSpeed(measured, signs);
 
   return filmed.map(({ kick, take }) => {
     const leg = footage.legs.find((each) => each.takes[0].leg === take?.leg);
     if (!take || !leg) return { ...kick, doubt: lostFoot };
     const at = leg.takes.indexOf(take);
     const height = doubts.height ? null : heightOf(measured, leg, at);
-    const speed = doubts.velocity ? null : speedOf(measured, leg, at);
+    const speed = doubts.velocity ? null : speedOf(measured, usual, leg, at);
     const velocityMs = speed && roundTo(speed * legM, 2);
     return {
       ...kick,

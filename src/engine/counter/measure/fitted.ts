@@ -4,12 +4,12 @@
  */
 export const FITTED = {
   /** The standing leg as the model draws it, from the ankle to between the hips. */
-  standingLeg: 0.93,
+  standingLeg: 0.94,
   /** That leg alone, with the trunk, and up to the ears: each one's say in the scale, and what it loses seen from the front. */
   rulers: [
-    { share: 0.35, aboveHips: 0, facingLoss: 0.06 },
-    { share: 0.25, aboveHips: 0.58, facingLoss: 0.125 },
-    { share: 0.4, aboveHips: 0.75, facingLoss: 0.08 },
+    { share: 0.75, aboveHips: 0, facingLoss: 0.06 },
+    { share: 0.1, aboveHips: 0.565, facingLoss: 0.125 },
+    { share: 0.15, aboveHips: 0.735, facingLoss: 0.08 },
   ],
   /** The steep part of a usual rise, and the share that a set's own has in its unit of time. */
   steepMs: 175,
@@ -18,8 +18,8 @@ export const FITTED = {
   // One frame: its error, and how far off its track, how unseen or how stalled (a second) it is when it loses trust.
   frameError: 0.031,
   strayFrame: 0.08,
-  unseen: 0.136,
-  stall: 1.8,
+  unseen: 0.1,
+  stall: 0.9,
 
   // How far one kick departs from its leg's usual one, and how much a track bends from node to node.
   kickTempo: 0.125,
@@ -35,14 +35,14 @@ export const FITTED = {
   depthError: 0.73,
   endOnPenalty: 1,
   behindPenalty: 1,
-  scatterBias: 0.46,
+  scatterBias: 1,
   strayTrack: 1.1,
 
   // The bones as the model draws them: it sets the ankle a little up the shin, and too low when the shin looks short.
   thighError: 0.033,
   shinError: 0.023,
   shinLoss: 0.014,
-  endOnShin: 0.28,
+  endOnShin: 0.35,
 
   // How far one leg departs from the mean of the two.
   legDelay: 0.1,
@@ -65,28 +65,36 @@ export const FITTED = {
   kneeBend: 16,
   ankleBend: 28,
   kneeJerk: 180,
-  ankleJerk: 140,
+  ankleJerk: 100,
   outwardEase: 0.58,
   gainsUntil: 0.08,
   gainError: 4.3,
-  lossError: 1.5,
+  lossError: 0.7,
 
-  // How far cameras are from where the checklist asks: in height, and (as a sine) behind the athlete.
-  lensError: 0.3,
-  awayError: 0.1,
+  // The height of a lens whose tilt is not known, and how far (as a sine) cameras stand behind the athlete.
+  lensUp: 1.15,
+  awayError: 0.05,
 
-  // From the smoothed path to the true peak: the sustained speed's share, the gain at 30 frames a second, and its growth by 15.
-  sustainedShare: 0.23,
-  peakGain: 1.08,
-  slowFrameGain: 0.02,
+  // From the smoothed path to the true peak: the says of the sustained speed and the sideways part, and what smoothing takes.
+  sustainedShare: 0.15,
+  sidewaysSay: 0.65,
+  peakGain: 1.135,
+  /** Smoothing takes this much more from a peak for each node that it lies nearer the top than a slow stop's length. */
+  stopGain: 0.013,
+  slowStop: 8,
 };
 
-/** Beyond these signs of trouble, which `doubts.ts` describes, a figure is withheld. Fitted in the same way. */
+/** Beyond these signs of trouble, which `signs.ts` describes, a figure is withheld. Fitted in the same way. */
 export const LIMITS = {
   away: 0.45,
-  guessedHeightM: 0.055,
-  scatter: 0.085,
-  discord: 0.09,
-  sharpness: 1.28,
-  stride: 0.9,
+  obliqueForHeight: 0.33,
+  obliqueForVelocity: 0.6,
+  frontal: 0.84,
+  scatter: 0.075,
+  discord: 0.08,
+  frontalDiscord: 0.045,
+  suspectPeak: 0.009,
+  stride: 0.8,
+  topDiscord: 0.1,
+  steepness: 0.22,
 };

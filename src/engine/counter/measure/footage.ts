@@ -31,6 +31,8 @@ export interface Footage {
 const NEIGHBOURS = 3;
 /** In leg lengths squared. From a lower lens the floor is seen too flat for a foot's row to tell its distance. */
 const FLAT_FLOOR = 0.3;
+/** A kick under this share of the usual height is too far off to be laid on the others without a first guess. */
+const LOW_KICK = 0.75;
 
 /** The mean of the two legs' medians, since the model draws a body differently from its two sides. */
 function usual<Item extends Pick<Take, 'leg'>>(items: Item[], valueOf: (item: Item) => number): number {
@@ -65,10 +67,11 @@ function stallAt({ frames }: Take, at: number, unit: number): number {
   return Math.max(0, Math.min(speedTo(at - 1), speedTo(at + 1)) - speedTo(at));
 }
 
-function trailOf(take: Take, unit: number, unitMs: number, usualSteepMs: number): Trail {
+function trailOf(take: Take, unit: number, unitMs: number, like: Pick<Take, 'steepMs' | 'top'>): Trail {
   const { ankle, toe } = take.standing;
   return {
-    tempo: Math.sqrt(clamp(usualSteepMs / take.steepMs, 1 / 2, 2)),
+    tempo: Math.sqrt(clamp(like.steepMs / take.steepMs, 1 / 2, 2)),
+    lift: take.top < LOW_KICK * like.top ? take.top / like.top : 1,
     frames: take.frames.map(({ t, joints }, at) => {
       const unstalled = trust((stallAt(take, at, unit) / FITTED.stall) ** 2) ** 2;
       return {
@@ -100,8 +103,11 @@ export function footageOf(takes: Take[], upperBody: number): Footage {
   const legs = LEGS.flatMap((leg) => {
     const own = placed.filter((kick) => kick.leg === leg);
     if (!own.length) return [];
-    const steepMs = middle(own, ({ take }) => take.steepMs);
-    const trails = own.map((kick) => trailOf(kick.take, kick.unit, unitMs, steepMs));
+    const like = {
+      steepMs: middle(own, ({ take }) => take.steepMs),
+      top: middle(own, ({ take }) => take.top),
+    };
+    const trails = own.map((kick) => trailOf(kick.take, kick.unit, unitMs, like));
     return {
       side: leg === 'right' ? 1 : -1,
       takes: own.map(({ take }) => take),

@@ -6,9 +6,11 @@ import type { LeastSquares } from './leastSquares';
 import { NODE_STEP, NODES, phaseOf, TOP_PHASE } from './phase';
 import { ANKLE, HIP, JOINTS, KNEE } from './take';
 
+const { PI, sin, sqrt } = Math;
+
 /** A path holds, node by node, each joint's place in leg lengths from the floor under the standing ankle. */
 export const [AHEAD, UP, OUT] = [0, 1, 2];
-const AXES = 3;
+export const AXES = 3;
 const PER_NODE = AXES * JOINTS.length;
 export const PATH_LENGTH = PER_NODE * NODES;
 export const slot = (node: number, joint: number): number => PER_NODE * node + AXES * joint;
@@ -25,7 +27,7 @@ const JERK = [-1, 3, -3, 1];
 
 const riseShare = (node: number) =>
   clamp((phaseOf(node) - FOOT_OFF_PHASE) / (TOP_PHASE - FOOT_OFF_PHASE), 0, 1);
-const arc = (node: number) => Math.sin(Math.PI * riseShare(node));
+const arc = (node: number) => sin(PI * riseShare(node));
 
 /** A kicking leg swings out and comes back in, with the foot outside the knee. */
 export function usualOut(node: number, joint: number): number {
@@ -38,11 +40,11 @@ export function usualOut(node: number, joint: number): number {
 export function usualAhead(node: number, joint: number): number {
   const share = riseShare(node);
   if (joint === HIP) return (share - 1) / 4;
-  return joint === KNEE ? -0.2 + 0.65 * Math.sin((share * Math.PI) / 2) : -0.5 + 1.35 * share ** 1.5;
+  return joint === KNEE ? -0.2 + 0.65 * sin((share * PI) / 2) : -0.5 + 1.35 * share ** 1.5;
 }
 
 export const gap = (path: Float64Array, from: number, to: number): number =>
-  Math.sqrt(
+  sqrt(
     (path[to] - path[from]) ** 2 +
       (path[to + 1] - path[from + 1]) ** 2 +
       (path[to + 2] - path[from + 2]) ** 2,

@@ -53,7 +53,7 @@ export function createLeastSquares(size: number): LeastSquares {
       for (let column = first; column <= row; column++) {
         const there = column * size;
         let rest = normal[here + column];
-        for (let k = Math.max(first, firstColumn[column]); k < column; k++)
+        for (let k = first > firstColumn[column] ? first : firstColumn[column]; k < column; k++)
           rest -= normal[here + k] * normal[there + k];
         normal[here + column] = column < row ? rest / normal[there + column] : Math.sqrt(rest);
       }

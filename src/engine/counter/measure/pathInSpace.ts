@@ -1,6 +1,5 @@
 import { clamp, mean, sum } from '@/shared/domain/numbers';
 
-import { STANDING } from '../anatomy';
 import { FITTED } from './fitted';
 import type { Footage } from './footage';
 import { expectKick, slot, usualAhead, usualOut } from './kickShape';
@@ -12,7 +11,6 @@ import {
   expectTracks,
   flatPlace,
   HEADING,
-  LENS_UP,
   LIFT,
   OFFSET,
   type Reading,
@@ -44,14 +42,12 @@ const ROUNDS = { each: 3, best: 5 };
 const [HELD, STEP] = [0.001, 0.5];
 /** The sine of the heading beyond which kicks away from the camera get no less likely. */
 const PLAINLY_AWAY = 0.4;
-/** Where the checklist asks for the lens. */
-export const USUAL_LENS_UP = STANDING.hip;
 
 function firstReading(footage: Footage, heading: number): Reading {
   const { standing, upperBody, levelled, legs } = footage;
   let lens = viewpointOf(standing, upperBody, 0, heading);
   for (let round = 0; round < ROUNDS.each && !levelled; round++)
-    lens = viewpointOf(standing, upperBody, lens.pitch + (lens.up - USUAL_LENS_UP) / lens.range, heading);
+    lens = viewpointOf(standing, upperBody, lens.pitch + (lens.up - FITTED.lensUp) / lens.range, heading);
 
   const values = new Float64Array(UNKNOWNS);
   values[HEADING] = heading;
@@ -82,21 +78,17 @@ function improved(footage: Footage, reading: Reading, first = false): Path {
     problem.term(HEADING, away < PLAINLY_AWAY ? Math.cos(values[HEADING]) : 0);
     problem.equals(away, 1 / FITTED.awayError ** 2);
   }
-  const legsDiffer = (unknown: number, error: number) =>
-    problem.expect(unknown, -values[unknown], legs.length > 1 ? error : HELD);
+  const legsDiffer = (unknown: number, error: number) => problem.expect(unknown, -values[unknown], error);
   legsDiffer(DELAY, FITTED.legDelay);
   legsDiffer(SLOWER, FITTED.legTempo);
   legsDiffer(LIFT, FITTED.legLift);
   legsDiffer(OFFSET, FITTED.legOffset);
-  if (footage.levelled) problem.expect(LENS_UP, 0, HELD);
-  else problem.expect(LENS_UP, USUAL_LENS_UP - lens.up, FITTED.lensError);
 
   const changes = problem.solve();
   const next = values.map((value, i) => value + changes[i]);
-  const pitch = footage.levelled ? 0 : lens.pitch - clamp(changes[LENS_UP], -STEP, STEP) / lens.range;
   return {
     values: next,
-    lens: viewpointOf(footage.standing, footage.upperBody, pitch, next[HEADING]),
+    lens: viewpointOf(footage.standing, footage.upperBody, lens.pitch, next[HEADING]),
     cost: problem.misfit() + sum(legs.map((leg) => leg.forgiven)),
     ankleMisses: legs.map((leg) => leg.ankleMisses),
   };

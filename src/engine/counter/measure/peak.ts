@@ -1,5 +1,6 @@
 import { vertex } from '../curves';
-import { gap, slot, UP } from './kickShape';
+import { FITTED } from './fitted';
+import { AXES, gap, OUT, slot, UP } from './kickShape';
 import { NODE_STEP, NODES, valueAt } from './phase';
 import { ANKLE } from './take';
 
@@ -20,7 +21,9 @@ const SCAN_NODES = 0.25;
 /** In leg lengths. */
 const NEAR_TOP = 0.03;
 
-export function peakOf(path: Float64Array): Peak {
+export function peakOf(values: Float64Array): Peak {
+  // The sideways part of the path is the least well seen, and its errors can only add to a peak.
+  const path = values.map((value, i) => (i % AXES === OUT ? FITTED.sidewaysSay * value : value));
   const heights = Array.from({ length: NODES }, (_, node) => path[slot(node, ANKLE) + UP]);
   const top = Math.max(...heights);
   const topNode = Math.max(

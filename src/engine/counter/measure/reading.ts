@@ -9,11 +9,14 @@ import { ANKLE, HIP, JOINTS } from './take';
 import { LIFT_SHARE, type Track } from './usualKick';
 import type { Viewpoint } from './viewpoint';
 
+// Looked up once: without a JIT, each use of a global costs as much as the sum itself.
+const { abs, cos, log, max, sin, sqrt } = Math;
+
 /**
  * The unknowns after the path's own. The heading is 0 for kicks to the picture's right and a quarter turn for kicks
  * at the camera. The last four are how the right leg departs from the path; the left one does the opposite.
  */
-export const [HEADING, LENS_UP, DELAY, SLOWER, LIFT, OFFSET] = [0, 1, 2, 3, 4, 5].map((i) => PATH_LENGTH + i);
+export const [HEADING, DELAY, SLOWER, LIFT, OFFSET] = [0, 1, 2, 3, 4].map((i) => PATH_LENGTH + i);
 export const UNKNOWNS = OFFSET + 1;
 
 /** One way to read the footage: a path in space, and the place that it was seen from. */
@@ -44,16 +47,16 @@ export function flatPlace({ standing, unit }: Footage, lens: Viewpoint, x: numbe
 
 /** How much farther from the camera than the standing foot the joint in slot `at` is. */
 export const depthOf = (values: Float64Array, side: number, at: number): number =>
-  -values[at + AHEAD] * Math.sin(values[HEADING]) - side * values[at + OUT] * Math.cos(values[HEADING]);
+  -values[at + AHEAD] * sin(values[HEADING]) - side * values[at + OUT] * cos(values[HEADING]);
 
 /** The model errs most on a joint that is behind the body, or at the end of a bone that points at the lens. */
 function varianceOf(tracks: Track[], joint: number, node: number, depth: number): number {
   const { x, y, soundShare, scatter, support } = tracks[joint];
-  const upper = tracks[Math.max(HIP, joint - 1)];
-  const bone = Math.sqrt((x[node] - upper.x[node]) ** 2 + (y[node] - upper.y[node]) ** 2);
-  const endOn = joint === HIP ? 0 : Math.max(0, 1 - bone / (STANDING.hip - STANDING.knee));
+  const upper = tracks[max(HIP, joint - 1)];
+  const bone = sqrt((x[node] - upper.x[node]) ** 2 + (y[node] - upper.y[node]) ** 2);
+  const endOn = joint === HIP ? 0 : max(0, 1 - bone / (STANDING.hip - STANDING.knee));
   const plain = joint === HIP ? FITTED.hipError : joint === ANKLE ? FITTED.ankleError : FITTED.kneeError;
-  const bias = plain * (1 + FITTED.endOnPenalty * endOn + FITTED.behindPenalty * Math.max(0, depth));
+  const bias = plain * (1 + FITTED.endOnPenalty * endOn + FITTED.behindPenalty * max(0, depth));
   return (
     bias ** 2 / (soundShare[node] + UNSEEN) +
     (FITTED.scatterBias * scatter[node]) ** 2 +
@@ -71,16 +74,16 @@ function expectDepth(
   guess: number,
 ) {
   const [at, hip] = [slot(node, joint), slot(node, HIP)];
-  const cos = Math.cos(values[HEADING]);
-  const sin = Math.sin(values[HEADING]);
+  const cosine = cos(values[HEADING]);
+  const sine = sin(values[HEADING]);
   const ahead = values[at + AHEAD] - values[hip + AHEAD];
   const across = side * (values[at + OUT] - values[hip + OUT]);
-  term(at + AHEAD, -sin);
-  term(hip + AHEAD, sin);
-  term(at + OUT, -side * cos);
-  term(hip + OUT, side * cos);
-  term(HEADING, across * sin - ahead * cos);
-  equals(guess / MODEL_DEPTH_GAIN + ahead * sin + across * cos, 1 / FITTED.depthError ** 2);
+  term(at + AHEAD, -sine);
+  term(hip + AHEAD, sine);
+  term(at + OUT, -side * cosine);
+  term(hip + OUT, side * cosine);
+  term(HEADING, across * sine - ahead * cosine);
+  equals(guess / MODEL_DEPTH_GAIN + ahead * sine + across * cosine, 1 / FITTED.depthError ** 2);
 }
 
 /**
@@ -95,8 +98,8 @@ export function expectTracks(
   leniency: number,
 ) {
   const { term, equals } = problem;
-  const cos = Math.cos(values[HEADING]);
-  const sin = Math.sin(values[HEADING]);
+  const cosine = cos(values[HEADING]);
+  const sine = sin(values[HEADING]);
   const tolerance = (leniency * FITTED.strayTrack) ** 2;
   const ankleMisses = new Float64Array(NODES);
   let forgiven = 0;
@@ -104,15 +107,15 @@ export function expectTracks(
   for (let node = 0; node < NODES; node++) {
     const from = trackNode(values, side, node);
     const nearest = nearestNode(from);
-    const overrun = Math.max(0, Math.abs(from - nearest) - 0.5) * NODE_STEP;
+    const overrun = max(0, abs(from - nearest) - 0.5) * NODE_STEP;
     for (let joint = 0; joint < JOINTS.length; joint++) {
       const at = slot(node, joint);
       const track = tracks[joint];
       const lift = 1 + side * values[LIFT] * LIFT_SHARE[joint];
-      const x = values[at + AHEAD] * cos - side * values[at + OUT] * sin;
+      const x = values[at + AHEAD] * cosine - side * values[at + OUT] * sine;
       const y = values[at + UP] * lift;
       const z = depthOf(values, side, at);
-      const zoom = lens.range / Math.max(lens.range + z, NEAREST);
+      const zoom = lens.range / max(lens.range + z, NEAREST);
       const seen = flatPlace(footage, lens, valueAt(track.x, from), valueAt(track.y, from));
       const missX = seen.x - lens.right - (x - lens.right) * zoom - side * values[OFFSET];
       const missY = seen.y - lens.up - (y - lens.up) * zoom;
@@ -120,21 +123,20 @@ export function expectTracks(
       const variance = varianceOf(tracks, joint, nearest, z) + overrun ** 2;
       const miss = (missX ** 2 + missY ** 2) / variance;
       const kept = trust(miss / tolerance);
-      forgiven += tolerance * Math.log(1 + miss / tolerance) - kept * miss;
+      forgiven += tolerance * log(1 + miss / tolerance) - kept * miss;
       if (joint === ANKLE) ankleMisses[node] = miss * variance;
 
       for (let axis = 0; axis < 2; axis++) {
         const byDepth = ((axis ? lens.up - y : lens.right - x) * zoom * zoom) / lens.range;
         const byRight = axis ? 0 : zoom;
         const slope = side * slopeAt(axis ? track.y : track.x, from);
-        term(at + AHEAD, byRight * cos - byDepth * sin);
-        term(at + OUT, -side * (byRight * sin + byDepth * cos));
+        term(at + AHEAD, byRight * cosine - byDepth * sine);
+        term(at + OUT, -side * (byRight * sine + byDepth * cosine));
         term(HEADING, byRight * z - byDepth * x);
         term(DELAY, -slope);
         term(SLOWER, -slope * phaseOf(node));
         if (axis) {
           term(at + UP, zoom * lift);
-          term(LENS_UP, 1 - zoom);
           term(LIFT, side * zoom * values[at + UP] * LIFT_SHARE[joint]);
         } else term(OFFSET, side);
         equals(axis ? missY : missX, kept / variance);

@@ -31,6 +31,8 @@ export interface Take {
   /** When the foot passed the middle of its rise, and how long the steep part of the rise took. */
   midT: number;
   steepMs: number;
+  /** The ankle's top above the standing one, in leg lengths as the picture has them. */
+  top: number;
   /** From foot-off to the top. */
   riseMs: number;
   /** The usual time between two frames that differ. */
@@ -129,10 +131,9 @@ export function takeOf(poses: Pose[], topT: number, leg: Leg): Take | null {
 
   const sightOf = ({ x, y }: Sight) =>
     pitched({ x: (x - top.width / 2) / top.focal, y: (top.height / 2 - y) / top.focal }, top.pitch ?? 0);
-  // Late in the kick the standing leg is at its straightest, and shows its whole length.
+  // Around the top the standing leg is at its straightest, and shows its whole length.
   const late = frames.filter(
-    ({ t, lift }, i) =>
-      i === topAt || (t > midT - steepMs / 2 && t < midT + steepMs && lift > STANDING.knee / 2),
+    ({ t, lift }, i) => i === topAt || (t > midT + steepMs / 8 && lift > STANDING.knee / 2),
   );
   const standing = bodyLine((part) => {
     const inLeg = part === 'toe' || part === 'ankle' || part === 'knee';
@@ -149,6 +150,7 @@ export function takeOf(poses: Pose[], topT: number, leg: Leg): Take | null {
     midT,
     steepMs,
     riseMs,
+    top: frames[topAt].lift,
     standing,
     levelled: top.pitch !== null,
     frameMs: median(distinct.slice(1).map(({ t }, i) => t - distinct[i].t)) ?? Infinity,

@@ -3,9 +3,12 @@ import { createLeastSquares, trust } from './leastSquares';
 import { nodeOf, NODES, slopeAt, valueAt } from './phase';
 import { ANKLE, JOINTS } from './take';
 
-/** One kick's frames, in about leg lengths from the floor under its standing ankle. `tempo` is a first guess. */
+const { abs, exp, floor, log, max, min, sqrt } = Math;
+
+/** One kick's frames, in about leg lengths from the floor under its standing ankle. `tempo` and `lift` are first guesses. */
 export interface Trail {
   tempo: number;
+  lift: number;
   frames: { phase: number; joints: { x: number; y: number; depth: number; weight: number }[] }[];
 }
 
@@ -66,17 +69,17 @@ function trackThrough(
       const y = joints[joint].y / liftOf(departure, joint);
       const miss = before ? (x - valueAt(before.x, node)) ** 2 + (y - valueAt(before.y, node)) ** 2 : 0;
       const weight = joints[joint].weight * trust(miss / reach ** 2) ** 2;
-      const at = Math.floor(node);
+      const at = floor(node);
       for (let axis = 0; axis < 2; axis++) {
         axes[axis].term(at, at + 1 - node);
         axes[axis].term(at + 1, node - at);
         axes[axis].equals(axis ? y : x, weight / FITTED.frameError ** 2);
       }
-      for (let i = Math.max(0, at - 1); i <= at + 2 && i < NODES; i++) {
-        const nearness = (2 - Math.abs(i - node)) / 4;
+      for (let i = max(0, at - 1); i <= at + 2 && i < NODES; i++) {
+        const nearness = (2 - abs(i - node)) / 4;
         frameCounts[i] += nearness;
         support[i] += nearness * weight;
-        squares[i] += nearness * Math.min(miss, LARGEST_MISS ** 2);
+        squares[i] += nearness * min(miss, LARGEST_MISS ** 2);
         depths[i] += nearness * joints[joint].depth;
       }
     }
@@ -102,14 +105,19 @@ function trackThrough(
     support,
     depth: perFrame(depths),
     soundShare: perFrame(support),
-    scatter: perFrame(squares).map(Math.sqrt),
+    scatter: perFrame(squares).map(sqrt),
   };
 }
 
 const [DELAY, TEMPO, LIFT, OFFSET] = [0, 1, 2, 3];
 
 /** One step of Gauss and Newton toward the departure that lays a kick's frames on the tracks. */
-function laidOn(tracks: Track[], { frames }: Trail, departure: Departure, reach: number): Departure {
+function laidOn(
+  tracks: Track[],
+  { frames, lift: firstLift }: Trail,
+  departure: Departure,
+  reach: number,
+): Departure {
   const { term, equals, expect, solve } = createLeastSquares(4);
   const { delay, tempo, lift, offset } = departure;
   for (const { phase, joints } of frames) {
@@ -133,13 +141,13 @@ function laidOn(tracks: Track[], { frames }: Trail, departure: Departure, reach:
     }
   }
   expect(DELAY, -delay, LOOSE.delay);
-  expect(TEMPO, -Math.log(tempo), FITTED.kickTempo);
-  expect(LIFT, 1 - lift, FITTED.kickLift);
+  expect(TEMPO, -log(tempo), FITTED.kickTempo);
+  expect(LIFT, firstLift - lift, FITTED.kickLift);
   expect(OFFSET, -offset, FITTED.kickOffset);
   const change = solve();
   return {
     delay: delay + change[DELAY],
-    tempo: tempo * Math.exp(change[TEMPO]),
+    tempo: tempo * exp(change[TEMPO]),
     lift: lift + change[LIFT],
     offset: offset + change[OFFSET],
   };
@@ -150,7 +158,7 @@ function laidOn(tracks: Track[], { frames }: Trail, departure: Departure, reach:
  * any one does, and outvote the frames in which the model misplaced it.
  */
 export function usualKick(trails: Trail[]): UsualKick {
-  let departures = trails.map(({ tempo }) => ({ delay: 0, tempo, lift: 1, offset: 0 }));
+  let departures = trails.map(({ tempo, lift }) => ({ delay: 0, tempo, lift, offset: 0 }));
   let tracks = JOINTS.map((_, joint) => trackThrough(trails, departures, joint, 1));
   for (const leniency of ROUNDS) {
     const reach = leniency * FITTED.strayFrame;

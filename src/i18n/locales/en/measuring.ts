@@ -21,6 +21,7 @@ export default {
     fewKicks: 'Too few kicks to measure.',
     peopleBehind: 'People or a mirror behind confused the camera. Film against a plain wall.',
     poorLight: 'Too dark to follow the foot. Add light.',
-    tiltedCamera: 'The camera seems tilted. Stand it level, at hip height.',
+    tiltedCamera: 'This camera cannot sense its tilt. Film side-on, or use a phone.',
+    oneLeg: 'Kick with both legs to be measured.',
   },
 };

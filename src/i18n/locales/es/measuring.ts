@@ -24,6 +24,7 @@ export default {
     fewKicks: 'Muy pocas patadas para medir.',
     peopleBehind: 'Había gente o un espejo detrás. Graba ante una pared lisa.',
     poorLight: 'Poca luz para seguir el pie. Pon más luz.',
-    tiltedCamera: 'La cámara parece inclinada. Ponla recta, a la altura de la cadera.',
+    tiltedCamera: 'Esta cámara no detecta su inclinación. Graba de perfil o usa un móvil.',
+    oneLeg: 'Patea con las dos piernas para poder medir.',
   },
 } satisfies Translation<typeof en>;

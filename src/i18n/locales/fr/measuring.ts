@@ -24,6 +24,7 @@ export default {
     fewKicks: 'Trop peu de coups pour mesurer.',
     peopleBehind: 'Des gens ou un miroir derrière ont gêné la caméra. Filme devant un mur uni.',
     poorLight: 'Trop sombre pour suivre le pied. Éclaire plus.',
-    tiltedCamera: 'La caméra semble penchée. Pose-la droite, à hauteur de hanche.',
+    tiltedCamera: 'Cette caméra ne détecte pas son inclinaison. Filme de profil ou avec un téléphone.',
+    oneLeg: 'Frappe des deux jambes pour la mesure.',
   },
 } satisfies Translation<typeof en>;

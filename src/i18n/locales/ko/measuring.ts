@@ -24,6 +24,7 @@ export default {
     fewKicks: '발차기가 너무 적어 측정할 수 없어요.',
     peopleBehind: '뒤에 있는 사람이나 거울이 방해됐어요. 빈 벽 앞에서 찍으세요.',
     poorLight: '어두워서 발을 놓쳤어요. 더 밝게 하세요.',
-    tiltedCamera: '카메라가 기울어진 것 같아요. 골반 높이에 똑바로 세우세요.',
+    tiltedCamera: '이 카메라는 기울기를 알 수 없어요. 옆에서 찍거나 휴대폰을 쓰세요.',
+    oneLeg: '양발로 차야 측정할 수 있어요.',
   },
 } satisfies Translation<typeof en>;

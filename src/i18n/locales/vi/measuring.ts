@@ -24,6 +24,7 @@ export default {
     fewKicks: 'Quá ít cú đá để đo.',
     peopleBehind: 'Người hoặc gương phía sau làm camera nhầm. Hãy quay trước tường trơn.',
     poorLight: 'Quá tối để theo bàn chân. Hãy thêm ánh sáng.',
-    tiltedCamera: 'Camera có vẻ bị nghiêng. Hãy đặt thẳng, ngang hông.',
+    tiltedCamera: 'Camera này không đo được độ nghiêng. Hãy quay từ bên hông hoặc dùng điện thoại.',
+    oneLeg: 'Hãy đá cả hai chân để đo được.',
   },
 } satisfies Translation<typeof en>;
