@@ -21,7 +21,7 @@ function fileOf(name, content) {
 const kicker = createKicker({
   script: [
     { kicks: 3, overMs: 2400 },
-    { kicks: 1, overMs: 800, height: 0.68 },
+    { kicks: 1, overMs: 800, height: 0.68, legs: ['right'] },
   ],
 });
 const frames = kicker.frames().map(({ t, points }) => ({
@@ -51,7 +51,7 @@ test('a fault goes to stderr with a failing status', () => {
 
 test('the table shows the low attempt and the totals', () => {
   const table = kicksAsTable(kicksIn(readTrace(trace), kicker.body));
-  expect(table).toMatch(/left .* too low\n/);
+  expect(table).toMatch(/right .* too low\n/);
   expect(table).toContain('Kicks: 3 (left 2, right 1). Too low: 1.');
 });
 
