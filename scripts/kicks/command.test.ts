@@ -20,8 +20,8 @@ function fileOf(name, content) {
 
 const kicker = createKicker({
   script: [
-    { kicks: 3, overMs: 2400 },
-    { kicks: 1, overMs: 800, height: 0.68, legs: ['right'] },
+    { kicks: 4, overMs: 3200 },
+    { kicks: 1, overMs: 800, height: 0.68 },
   ],
 });
 const frames = kicker.frames().map(({ t, points }) => ({
@@ -36,7 +36,7 @@ const run = (...args) =>
 
 test('--json lists the counted kicks and leaves the low attempt out', () => {
   const { kicks } = JSON.parse(run(trace, ...BODY, '--json').stdout);
-  expect(kicks.map((kick) => kick.leg)).toEqual(['left', 'right', 'left']);
+  expect(kicks.map((kick) => kick.leg)).toEqual(['left', 'right', 'left', 'right']);
   expect(Object.keys(kicks[0])).toEqual(['t', 'leg', 'velocityMs', 'heightCm', 'powerW']);
   expect(Math.abs(kicks[0].t - kicker.kicks[0].t)).toBeLessThan(50);
 });
@@ -51,8 +51,8 @@ test('a fault goes to stderr with a failing status', () => {
 
 test('the table shows the low attempt and the totals', () => {
   const table = kicksAsTable(kicksIn(readTrace(trace), kicker.body));
-  expect(table).toMatch(/right .* too low\n/);
-  expect(table).toContain('Kicks: 3 (left 2, right 1). Too low: 1.');
+  expect(table).toMatch(/left .* too low\n/);
+  expect(table).toContain('Kicks: 4 (left 2, right 2). Too low: 1.');
 });
 
 test('a decimal comma reads like a point', () => {
