@@ -67,7 +67,7 @@ test('"Workout" on the watch starts kyorugi with its pulse, and the watch stops 
 test('connecting the health store brings its readings to Today', async ({ page }) => {
   await page.goto('/settings/health');
   await button(page, 'Connect health data').click();
-  await expect(shown(page, /^Synced$/)).toHaveCount(5);
+  await expect(shown(page, /^Latest: /)).toHaveCount(5);
   await expect(shown(page, 'waiting')).toBeHidden({ timeout: 60_000 });
   await expectSoundScreen(page);
 
