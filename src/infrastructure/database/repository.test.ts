@@ -218,7 +218,7 @@ describe('the repository', () => {
     await repository.sessions.save(aSession({ day: '2026-03-05' }));
     files.before = jest.fn();
     const after = await repository.readiness.inputs();
-    expect(files.before).toHaveBeenCalledTimes(2);
+    expect(files.before).toHaveBeenCalledTimes(1);
     expect(after.sessions.map(({ day }) => day)).toEqual(['2026-03-01', '2026-03-05']);
     expect(after.sessions[0]).toBe(before.sessions[0]);
     expect(after.checkIns).toBe(before.checkIns);

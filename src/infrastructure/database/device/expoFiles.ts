@@ -1,5 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { deleteDatabaseAsync, openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
+import {
+  deleteDatabaseAsync,
+  openDatabaseAsync,
+  type SQLiteDatabase,
+  type SQLiteStatement,
+} from 'expo-sqlite';
 import { logError } from '../../errorLog';
 import type { Connection, DatabaseFiles, SqlValue } from '../sql/sql.types';
 import { DATABASE_NAME } from './databaseName';
@@ -11,19 +16,32 @@ const NEWEST_KEY = `${DATABASE_NAME}.newest`;
 const fileName = (setAside: number) => `${DATABASE_NAME}${setAside ? `-${setAside + 1}` : ''}.db`;
 const countSetAside = async () => Number(await AsyncStorage.getItem(SET_ASIDE_KEY));
 
-const connectionTo = (database: SQLiteDatabase): Connection => ({
-  exec: (script) => database.execAsync(script),
-  async query<Result>(source: string, params: SqlValue[] = []) {
-    const statement = await database.prepareAsync(source);
-    try {
-      return await (await statement.executeAsync<Result>(params)).getAllAsync();
-    } finally {
-      // Finalising repeats a failure without its cause, which is all that the library's shorthands report.
-      await statement.finalizeAsync().catch((error) => logError('database.finalize', error));
-    }
-  },
-  close: () => database.closeAsync(),
-});
+function connectionTo(database: SQLiteDatabase): Connection {
+  let finalised: Promise<unknown> = Promise.resolve();
+
+  // Finalising repeats a failure without its cause, which is all that the library's shorthands report.
+  function finalise(statement: SQLiteStatement): Promise<unknown> {
+    const done = statement.finalizeAsync().catch((error) => logError('database.finalize', error));
+    return (finalised = finalised.then(() => done));
+  }
+
+  return {
+    exec: (script) => database.execAsync(script),
+    async query<Result>(source: string, params: SqlValue[] = []) {
+      const statement = await database.prepareAsync(source);
+      try {
+        const rows = await (await statement.executeAsync<Result>(params)).getAllAsync();
+        // A statement that has run to its end holds nothing, so the next need not wait for this.
+        void finalise(statement);
+        return rows;
+      } catch (error) {
+        await finalise(statement);
+        throw error;
+      }
+    },
+    close: () => finalised.then(() => database.closeAsync()),
+  };
+}
 
 async function open(ahead: 0 | 1): Promise<Connection> {
   const setAside = await countSetAside();

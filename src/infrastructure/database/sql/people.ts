@@ -14,18 +14,26 @@ export interface AthleteOverview extends Athlete {
   lastTestDay: DayKey | null;
 }
 
-export const profileIn = (database: Database) => ({
-  get: (): Promise<Profile | null> =>
-    database.readOrNull(
-      async (sql) => (await select<Profile>(sql, 'profile', selectionOf('profile'))).pop() ?? null,
-    ),
+export function profileIn(database: Database) {
+  // Each calculation of readiness asks for it.
+  let known: Profile | undefined;
+  database.onChange(({ topics }) => {
+    if (topics.includes('profile')) known = undefined;
+  });
+  return {
+    get: (): Promise<Profile | null> =>
+      database.readOrNull(
+        async (sql) =>
+          (known ??= (await select<Profile>(sql, 'profile', selectionOf('profile'))).pop()) ?? null,
+      ),
 
-  save: (profile: Profile): Promise<void> =>
-    database.write(async (sql, changed) => {
-      await save(sql, 'profile', [profile]);
-      changed(['profile']);
-    }),
-});
+    save: (profile: Profile): Promise<void> =>
+      database.write(async (sql, changed) => {
+        await save(sql, 'profile', [profile]);
+        changed(['profile']);
+      }),
+  };
+}
 
 export const entitlementIn = (database: Database) => ({
   get: (): Promise<Entitlement | null> =>

@@ -71,7 +71,7 @@ export function readinessIn(database: Database) {
       'loads',
       byDay('sessions', 'day, startedAt', 'day, type, startedAt, endedAt, hasStartTime, load FROM sessions'),
     ),
-    ownerTests: source<'ownerTests'>('loads', ownerTests),
+    ownerTests: source<'ownerTests'>('tests', ownerTests),
     checkIns: source<'checkIns'>('checkIns', byDay('checkIns')),
     healthDays: source<'healthDays'>('healthDays', byDay('healthDays')),
     importedWorkouts: source<'importedWorkouts'>(
