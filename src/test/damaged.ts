@@ -25,7 +25,7 @@ const PIECES = [
 export function damaged(...files: Uint8Array[]): Arbitrary<Uint8Array> {
   const piece = oneof(constantFrom(...PIECES).map(strToU8), uint8Array({ maxLength: 3 }));
   const edit = tuple(noBias(nat(1e6)), constantFrom(0, 0, 1, 1, 3, 40, Infinity), piece);
-  return fc.tuple(constantFrom(...files), array(edit, { minLength: 1, maxLength: 3 })).map(([file, edits]) =>
+  return tuple(constantFrom(...files), array(edit, { minLength: 1, maxLength: 3 })).map(([file, edits]) =>
     edits.reduce((bytes, [place, removed, added]) => {
       const at = place % (bytes.length + 1);
       return Uint8Array.from([...bytes.subarray(0, at), ...added, ...bytes.subarray(at + removed)]);

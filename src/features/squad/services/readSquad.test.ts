@@ -7,6 +7,7 @@ import { squadCsv } from '../presentation/squadCsv';
 import { readSquad } from './readSquad';
 
 jest.mock('@/infrastructure/database', () => require('@/test/storedData').sqlStorage());
+jest.mock('@/shared/hooks/useStored', () => ({}));
 jest.mock('@/features/club', () => require('@/features/club/hooks/queries'));
 jest.mock('@/features/kick-test', () => ({
   ...require('@/features/kick-test/domain/comparison'),
