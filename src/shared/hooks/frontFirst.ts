@@ -17,6 +17,19 @@ interface Readers {
   waiting: (() => void)[];
 }
 
+/**
+ * A covered screen that shares a read with the one in front also lets it be drawn first. `draw` is called when the
+ * wait is over or the screen comes back, unless the result is called before.
+ */
+export function drawInTurn(screen: Screen, draw: () => void): () => void {
+  const timer = setTimeout(draw, LONGEST_WAIT_MS);
+  const stopListening = screen.addListener('focus', draw);
+  return () => {
+    clearTimeout(timer);
+    stopListening();
+  };
+}
+
 const readersOf = new Map<string, Readers>();
 
 /** Notes that a screen shows a read, until the result is called. */

@@ -6,11 +6,11 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { NavigationContext } from 'expo-router/react-navigation';
-import { use, useEffect } from 'react';
+import { use, useEffect, useRef, useState } from 'react';
 
 import type { Topic } from '@/infrastructure/database';
 
-import { inTurn, showRead } from './frontFirst';
+import { drawInTurn, inTurn, showRead } from './frontFirst';
 
 interface Options {
   /** Holds the old answer while the key changes. */
@@ -32,10 +32,27 @@ export function useStored<T>(
   const screen = use(NavigationContext);
   const name = hashKey(key);
   useEffect(() => showRead(name, eager ? undefined : screen), [name, eager, screen]);
+
+  const [, setDraws] = useState(0);
+  const stopWaiting = useRef<(() => void) | null>(null);
+  useEffect(() => () => stopWaiting.current?.(), []);
+
+  /** No properties: the screen is not told of the change now. */
+  function holdBackIfCovered(): [] | undefined {
+    if (eager || !screen || screen.isFocused()) return undefined;
+    stopWaiting.current ??= drawInTurn(screen, () => {
+      stopWaiting.current?.();
+      stopWaiting.current = null;
+      setDraws((draws) => draws + 1);
+    });
+    return [];
+  }
+
   return useQuery({
     queryKey: key,
     queryFn: () => inTurn(name, read),
     meta: { reads },
+    notifyOnChangeProps: holdBackIfCovered,
     placeholderData: keepLast ? keepPreviousData : undefined,
     ...(!reads.length && { gcTime: 0 }),
   });
