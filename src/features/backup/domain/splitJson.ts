@@ -8,9 +8,7 @@ export const LONGEST_RECORD_CHARS = 8_000_000;
 const MOST_TOKENS = 200_000;
 export const DEEPEST_NESTING = 16;
 
-/** What stands for a value that is not JSON. */
-export const UNREADABLE = Symbol('unreadable');
-
+/** A value that is not JSON is undefined. */
 export type Piece =
   | { part: 'value'; key: string; value: unknown }
   | { part: 'list'; key: string }
@@ -56,7 +54,7 @@ function parsed(text: string): unknown {
   try {
     return JSON.parse(text);
   } catch {
-    return UNREADABLE;
+    return undefined;
   }
 }
 
@@ -106,7 +104,7 @@ export function createJsonSplitter(): JsonSplitter {
     const ownsLine = recordALine && text.slice(at, start).includes('\n');
     const lineEnd = recordALine ? matchAt(NEXT_RECORD, text, start)?.index : undefined;
     const end = endOfValue(text, start, lineEnd ?? text.length);
-    const value = end === null ? UNREADABLE : parsed(text.slice(start, end));
+    const value = end === null ? undefined : parsed(text.slice(start, end));
     const isRecord = typeof value === 'object' && value !== null && !Array.isArray(value);
     const next = end === null || (ownsLine && !isRecord) ? lineEnd : end;
     if (next === undefined) return null;

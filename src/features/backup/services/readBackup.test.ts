@@ -40,6 +40,7 @@ const reversed = (_, value) =>
 it.each([
   ['a byte-order mark', `\uFEFF${SAMPLE}`],
   ['CRLF', SAMPLE.replace(/\n/g, '\r\n')],
+  ['a damaged format number', SAMPLE.replace('"format":2', '"format":x')],
   ['no line breaks', edited(() => {})],
   ['a line break inside a record', SAMPLE.replace(',"rpe"', ',\n"rpe"')],
   ['unknown keys', edited((file) => Object.assign(file, { note: { a: [1] }, tags: ['x', 2] }))],

@@ -54,7 +54,8 @@ export function readBackup(
 
   function noteHeading(key: string, value: unknown): void {
     if (key === 'app' && value !== BACKUP_APP) throw new BackupRefusal('notBackup');
-    if (['app', 'format', 'createdAt', 'profileLost'].includes(key)) heading.set(key, value);
+    if (['app', 'format', 'createdAt', 'profileLost'].includes(key))
+      heading.set(key, typeof value === 'object' ? null : value);
     if (heading.has('app') && Number(heading.get('format')) > FORMAT) throw new BackupRefusal('newer');
     if (key !== 'createdAt') return;
     survey.createdAt = instant.check().safeParse(value).data ?? 0;
