@@ -1,11 +1,11 @@
 import type { Page } from '@playwright/test';
-import { readFileSync } from 'node:fs';
 
 import { DAY_MS } from '../../src/shared/domain/day';
 import { backupText } from '../../src/test/backupText';
 import { aCheckIn, aKickTest, anAthlete, aSession, steadyHeartRate } from '../../src/test/records';
 import { addAthlete, button, buyPremium, expect, field, shown, test } from '../support/app';
 import { patchDatabase, readDatabaseFiles } from '../support/databaseFiles';
+import { download } from '../support/download';
 import { chooseBackup, restoreBackup, seed } from '../support/seed';
 import { expectSoundScreen } from '../support/soundScreen';
 
@@ -22,12 +22,6 @@ const RECORDS = {
 
 const stat = (page: Page, name: string) => page.getByRole('group', { name, exact: true });
 const heading = (page: Page, name: string) => page.getByRole('heading', { name, exact: true });
-
-async function download(page: Page, name: string) {
-  const started = page.waitForEvent('download');
-  await button(page, name).click();
-  return readFileSync(await (await started).path(), 'utf8');
-}
 
 test('backs up, exports, deletes everything and restores from onboarding', async ({ page }) => {
   await seed(page, RECORDS);

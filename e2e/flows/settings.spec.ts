@@ -1,16 +1,9 @@
-import { readFile } from 'node:fs/promises';
-
 import { aKickTest, aSession } from '../../src/test/records';
 import { button, buyPremium, expect, field, openTab, shown, test } from '../support/app';
+import { download } from '../support/download';
 import { chooseBackup, seed } from '../support/seed';
 
 const radio = (page, name) => page.getByRole('radio', { name });
-
-async function download(page, name) {
-  const file = page.waitForEvent('download');
-  await button(page, name).click();
-  return readFile(await (await file).path(), 'utf8');
-}
 
 test.describe('in the United States', () => {
   test.use({ locale: 'en-US' });
